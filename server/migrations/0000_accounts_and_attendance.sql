@@ -1,0 +1,136 @@
+CREATE TYPE "public"."attendance_status" AS ENUM('present', 'late', 'missing', 'leave', 'holiday');--> statement-breakpoint
+CREATE TYPE "public"."day_type" AS ENUM('working', 'rest', 'holiday');--> statement-breakpoint
+CREATE TYPE "public"."missing_reason" AS ENUM('no_check_in', 'no_check_out', 'early_leave');--> statement-breakpoint
+CREATE TYPE "public"."role" AS ENUM('lecturer', 'approver', 'hr_admin');--> statement-breakpoint
+CREATE TABLE "attendance_records" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"status" "attendance_status" NOT NULL,
+	"missing_reason" "missing_reason",
+	"flags" text[] DEFAULT '{}' NOT NULL,
+	"check_in" timestamp (3) with time zone,
+	"check_in_received_at" timestamp (3) with time zone,
+	"check_in_key" text,
+	"in_lat" double precision,
+	"in_lng" double precision,
+	"photo_file_id" uuid,
+	"check_out" timestamp (3) with time zone,
+	"check_out_received_at" timestamp (3) with time zone,
+	"check_out_key" text,
+	"day_type" "day_type" NOT NULL,
+	"late_threshold" time NOT NULL,
+	"morning_end_time" time NOT NULL,
+	"afternoon_start_time" time NOT NULL,
+	"workday_end_time" time
+);
+--> statement-breakpoint
+CREATE TABLE "finalized_days" (
+	"date" date PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "attempt_counters" (
+	"key" text PRIMARY KEY NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "credentials" (
+	"staff_id" uuid PRIMARY KEY NOT NULL,
+	"password_hash" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "password_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"refresh_token_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_refresh_token_unique" UNIQUE("refresh_token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "holidays" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"date" date NOT NULL,
+	"name" text NOT NULL,
+	"is_working_day" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "holidays_date_unique" UNIQUE("date")
+);
+--> statement-breakpoint
+CREATE TABLE "university" (
+	"id" integer PRIMARY KEY DEFAULT 1 NOT NULL,
+	"name" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"working_weekdays" integer[] DEFAULT '{1,2,3,4,5}' NOT NULL,
+	"attendance_start_date" date NOT NULL,
+	CONSTRAINT "university_single_row" CHECK ("university"."id" = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"mime_type" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"reference_count" integer DEFAULT 0 NOT NULL,
+	"uploaded_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "staff" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_uid" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"staff_code" text NOT NULL,
+	"full_name" text NOT NULL,
+	"email" text NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"role" "role" DEFAULT 'lecturer' NOT NULL,
+	"title" text DEFAULT '' NOT NULL,
+	"degree" text DEFAULT '' NOT NULL,
+	"phone" text DEFAULT '' NOT NULL,
+	"date_of_birth" date,
+	"address" text,
+	"start_date" date NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"deactivation_date" date,
+	CONSTRAINT "staff_auth_uid_unique" UNIQUE("auth_uid"),
+	CONSTRAINT "staff_code_unique" UNIQUE("staff_code"),
+	CONSTRAINT "staff_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "units" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"head_staff_id" uuid,
+	"campus_lat" double precision,
+	"campus_lng" double precision,
+	"radius_m" integer DEFAULT 200 NOT NULL,
+	"late_threshold" time DEFAULT '07:30' NOT NULL,
+	"morning_end_time" time DEFAULT '11:30' NOT NULL,
+	"afternoon_start_time" time DEFAULT '13:00' NOT NULL,
+	"workday_end_time" time,
+	CONSTRAINT "units_name_unique" UNIQUE("name")
+);
+--> statement-breakpoint
+ALTER TABLE "attendance_records" ADD CONSTRAINT "attendance_records_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_records" ADD CONSTRAINT "attendance_records_photo_file_id_files_id_fk" FOREIGN KEY ("photo_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credentials" ADD CONSTRAINT "credentials_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "password_tokens" ADD CONSTRAINT "password_tokens_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_staff_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff" ADD CONSTRAINT "staff_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "units" ADD CONSTRAINT "units_head_staff_id_staff_id_fk" FOREIGN KEY ("head_staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "attendance_staff_date_unique" ON "attendance_records" USING btree ("staff_id","date");--> statement-breakpoint
+CREATE UNIQUE INDEX "attendance_check_in_key_unique" ON "attendance_records" USING btree ("check_in_key","staff_id");--> statement-breakpoint
+CREATE INDEX "attendance_check_out_key_index" ON "attendance_records" USING btree ("check_out_key") WHERE "attendance_records"."check_out_key" is not null;--> statement-breakpoint
+CREATE INDEX "attendance_photo_index" ON "attendance_records" USING btree ("photo_file_id") WHERE "attendance_records"."photo_file_id" is not null;--> statement-breakpoint
+CREATE INDEX "attendance_date_index" ON "attendance_records" USING btree ("date");--> statement-breakpoint
+CREATE INDEX "password_tokens_staff_index" ON "password_tokens" USING btree ("staff_id");--> statement-breakpoint
+CREATE INDEX "sessions_staff_index" ON "sessions" USING btree ("staff_id");--> statement-breakpoint
+CREATE INDEX "files_unreferenced_index" ON "files" USING btree ("uploaded_at") WHERE "files"."reference_count" = 0;--> statement-breakpoint
+CREATE INDEX "staff_unit_index" ON "staff" USING btree ("unit_id");--> statement-breakpoint
+CREATE INDEX "units_head_index" ON "units" USING btree ("head_staff_id");

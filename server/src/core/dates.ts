@@ -1,0 +1,55 @@
+import { DateTime } from 'luxon';
+
+// A date is `YYYY-MM-DD` and a clock time is `HH:mm`, so both compare correctly as strings.
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Both bounds are inclusive. */
+export interface DateRange {
+  from: string;
+  to: string;
+}
+
+export function getLocalDate(instant: Date, timeZone: string): string {
+  return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat('yyyy-MM-dd');
+}
+
+/** Truncates seconds: 07:30:59 gives `07:30`. */
+export function getLocalTime(instant: Date, timeZone: string): string {
+  return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat('HH:mm');
+}
+
+export function getInstant(date: string, clockTime: string, timeZone: string): Date {
+  return DateTime.fromISO(`${date}T${clockTime}`, { zone: timeZone }).toJSDate();
+}
+
+export function addMilliseconds(instant: Date, durationMs: number): Date {
+  return new Date(instant.getTime() + durationMs);
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Returns the ISO weekday: 1 for Monday to 7 for Sunday. */
+export function getWeekday(date: string): number {
+  return new Date(date).getUTCDay() || 7;
+}
+
+export function getWeekRange(date: string): DateRange {
+  const monday = addDays(date, 1 - getWeekday(date));
+  return { from: monday, to: addDays(monday, 6) };
+}
+
+export function getMonthRange(month: string): DateRange {
+  const { daysInMonth } = DateTime.fromISO(month, { zone: 'utc' });
+  return { from: `${month}-01`, to: `${month}-${String(daysInMonth)}` };
+}
+
+export function listDates({ from, to }: DateRange): string[] {
+  const dates: string[] = [];
+  for (let date = from; date <= to; date = addDays(date, 1)) dates.push(date);
+  return dates;
+}

@@ -1,0 +1,68 @@
+import {
+  type AnyPgColumn,
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { clockTime } from '../columns.ts';
+
+// `units` and `staff` reference each other, so they share a module.
+
+export const roleEnum = pgEnum('role', ['lecturer', 'approver', 'hr_admin']);
+
+export const units = pgTable(
+  'units',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    name: text().notNull().unique(),
+    headStaffId: uuid().references((): AnyPgColumn => staff.id),
+    /** Null only in the unit that `create-admin` creates, until HR sets its campus point. */
+    campusLat: doublePrecision(),
+    campusLng: doublePrecision(),
+    radiusM: integer().notNull().default(200),
+    lateThreshold: clockTime().notNull().default('07:30'),
+    morningEndTime: clockTime().notNull().default('11:30'),
+    afternoonStartTime: clockTime().notNull().default('13:00'),
+    workdayEndTime: clockTime(),
+  },
+  (table) => [index('units_head_index').on(table.headStaffId)],
+);
+
+export const staff = pgTable(
+  'staff',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    authUid: uuid().notNull().unique('staff_auth_uid_unique').defaultRandom(),
+    staffCode: text().notNull().unique('staff_code_unique'),
+    fullName: text().notNull(),
+    /** Stored trimmed and in lower case. */
+    email: text().notNull().unique(),
+    unitId: uuid()
+      .notNull()
+      .references(() => units.id),
+    role: roleEnum().notNull().default('lecturer'),
+    title: text().notNull().default(''),
+    degree: text().notNull().default(''),
+    phone: text().notNull().default(''),
+    dateOfBirth: date(),
+    address: text(),
+    startDate: date().notNull(),
+    active: boolean().notNull().default(true),
+    /** The last day on which attendance is required. */
+    deactivationDate: date(),
+  },
+  (table) => [index('staff_unit_index').on(table.unitId)],
+);
+
+export type Role = (typeof roleEnum.enumValues)[number];
+export type UnitRow = typeof units.$inferSelect;
+export type NewUnitRow = typeof units.$inferInsert;
+export type StaffRow = typeof staff.$inferSelect;
+export type NewStaffRow = typeof staff.$inferInsert;

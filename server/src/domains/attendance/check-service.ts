@@ -1,0 +1,116 @@
+import type { Actor } from '../../core/actor.ts';
+import type { AppContext } from '../../core/context.ts';
+import { getLocalDate } from '../../core/dates.ts';
+import { ApiError } from '../../core/errors.ts';
+import type { Database } from '../../database/client.ts';
+import type { AttendanceRow } from '../../database/schema/attendance.ts';
+import {
+  listCheckInFlags,
+  listCheckOutFlags,
+  requireOnCampus,
+  resolveCheckTime,
+} from './check-rules.ts';
+import { mapAttendanceRecord } from './mappers.ts';
+import { lockStaffDay } from './recompute-service.ts';
+import { findRecordByKey, insertCheckIn, updateRecord } from './repository.ts';
+import type { AttendanceRecord, CheckIn, CheckOut } from './schemas.ts';
+import { getStaffDay } from './staff-day-repository.ts';
+import { computeStaffDayStatus, type StaffDay } from './staff-day.ts';
+
+type CheckInColumns = Pick<
+  AttendanceRow,
+  'checkIn' | 'checkInReceivedAt' | 'checkInKey' | 'inLat' | 'inLng' | 'flags'
+>;
+
+/** Handles a day that has a record: one written by the day-close job, or by another check-in. */
+function addCheckInToRecord(
+  database: Database,
+  { staffId, date }: StaffDay,
+  columns: CheckInColumns,
+  now: Date,
+): Promise<AttendanceRow> {
+  return database.transaction(async (transaction) => {
+    const day = await lockStaffDay(transaction, staffId, date);
+    const { record } = day;
+    if (record?.checkInKey === columns.checkInKey) return record;
+    if (!record || record.checkIn) {
+      throw new ApiError('already_checked_in', `date ${date} already has a check-in`);
+    }
+    const statusResult = computeStaffDayStatus(day, now, columns.checkIn);
+    return updateRecord(transaction, record.id, { ...columns, ...statusResult });
+  });
+}
+
+export async function recordCheckIn(
+  { database, clock }: AppContext,
+  { staffId, timeZone }: Actor,
+  input: CheckIn,
+): Promise<AttendanceRecord> {
+  const firstResult = await findRecordByKey(database, 'checkInKey', staffId, input.idempotencyKey);
+  if (firstResult) return mapAttendanceRecord(firstResult);
+
+  const now = clock.now();
+  const checkIn = resolveCheckTime(input.capturedAt, now, 'check_in_too_old');
+  const date = getLocalDate(checkIn, timeZone);
+  const day = await getStaffDay(database, staffId, date);
+  requireOnCampus(input, day.campus);
+
+  const columns: CheckInColumns = {
+    checkIn,
+    checkInReceivedAt: input.capturedAt ? now : null,
+    checkInKey: input.idempotencyKey,
+    inLat: input.lat,
+    inLng: input.lng,
+    flags: listCheckInFlags(input, day.campus),
+  };
+  // The usual case is one insert, without a transaction.
+  const statusResult = computeStaffDayStatus(day, now, checkIn);
+  const insertedRecord =
+    statusResult &&
+    (await insertCheckIn(database, {
+      staffId,
+      date,
+      ...day.settings,
+      ...columns,
+      ...statusResult,
+    }));
+  return mapAttendanceRecord(
+    insertedRecord ?? (await addCheckInToRecord(database, day, columns, now)),
+  );
+}
+
+export async function recordCheckOut(
+  { database, clock }: AppContext,
+  { staffId, timeZone }: Actor,
+  input: CheckOut,
+): Promise<AttendanceRecord> {
+  const firstResult = await findRecordByKey(database, 'checkOutKey', staffId, input.idempotencyKey);
+  if (firstResult) return mapAttendanceRecord(firstResult);
+
+  const now = clock.now();
+  const checkOut = resolveCheckTime(input.capturedAt, now, 'check_out_too_old');
+  const date = getLocalDate(checkOut, timeZone);
+
+  const updatedRecord = await database.transaction(async (transaction) => {
+    const day = await lockStaffDay(transaction, staffId, date);
+    const { record } = day;
+    if (!record?.checkIn) throw new ApiError('not_checked_in', `date ${date} has no check-in`);
+    if (record.checkOutKey === input.idempotencyKey) return record;
+    if (record.checkOut)
+      throw new ApiError('already_checked_out', `date ${date} already has a check-out`);
+    if (checkOut <= record.checkIn) {
+      throw new ApiError(
+        'check_out_before_check_in',
+        `checkOut must be after checkIn ${record.checkIn.toISOString()}`,
+      );
+    }
+    return updateRecord(transaction, record.id, {
+      checkOut,
+      checkOutReceivedAt: input.capturedAt ? now : null,
+      checkOutKey: input.idempotencyKey,
+      flags: [...new Set([...record.flags, ...listCheckOutFlags(input, day.campus)])],
+      ...computeStaffDayStatus({ ...day, record: { ...record, checkOut } }, now),
+    });
+  });
+  return mapAttendanceRecord(updatedRecord);
+}

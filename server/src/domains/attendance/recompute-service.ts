@@ -1,0 +1,81 @@
+import type { AppContext } from '../../core/context.ts';
+import { addDays, getLocalDate, listDates } from '../../core/dates.ts';
+import type { Executor } from '../../database/client.ts';
+import type { NewAttendanceRow } from '../../database/schema/attendance.ts';
+import { findUniversity, getUniversity } from '../calendar/service.ts';
+import * as repository from './repository.ts';
+import { getStaffDay, listStaffDays } from './staff-day-repository.ts';
+import { computeStaffDayStatus, type StaffDay } from './staff-day.ts';
+
+export async function lockStaffDay(
+  transaction: Executor,
+  staffId: string,
+  date: string,
+): Promise<StaffDay> {
+  await repository.lockDayRecords(transaction, date, staffId);
+  return getStaffDay(transaction, staffId, date);
+}
+
+async function lockAllStaffDays(transaction: Executor, date: string): Promise<StaffDay[]> {
+  await repository.lockDayRecords(transaction, date);
+  return listStaffDays(transaction, date);
+}
+
+/** Inserts, updates or deletes records until each matches the computed status of its locked day. */
+async function saveComputedStatuses(
+  transaction: Executor,
+  days: StaffDay[],
+  now: Date,
+): Promise<void> {
+  const changedRows: NewAttendanceRow[] = [];
+  const obsoleteIds: string[] = [];
+  for (const day of days) {
+    const { staffId, date, settings, record } = day;
+    const result = computeStaffDayStatus(day, now);
+    if (!result) {
+      if (record) obsoleteIds.push(record.id);
+    } else if (
+      result.status !== record?.status ||
+      result.missingReason !== record.missingReason ||
+      settings.dayType !== record.dayType
+    ) {
+      changedRows.push({ id: record?.id, staffId, date, ...settings, ...result });
+    }
+  }
+  await repository.upsertStatuses(transaction, changedRows);
+  await repository.deleteRecords(transaction, obsoleteIds);
+}
+
+/** Writes every ended day that is not finalized yet, oldest first. Idempotent. */
+export async function finalizeAttendanceDays({ database, clock }: AppContext): Promise<void> {
+  const university = await findUniversity(database);
+  if (!university) return;
+  const now = clock.now();
+  const lastFinalizedDate = await repository.findLastFinalizedDate(database);
+  const from = lastFinalizedDate ? addDays(lastFinalizedDate, 1) : university.attendanceStartDate;
+  const to = addDays(getLocalDate(now, university.timeZone), -1);
+
+  for (const date of listDates({ from, to })) {
+    await database.transaction(async (transaction) => {
+      if (!(await repository.markDayFinalized(transaction, date))) return;
+      await saveComputedStatuses(transaction, await lockAllStaffDays(transaction, date), now);
+    });
+  }
+}
+
+/** Recomputes everyone's `date` with the day type that the calendar now gives it. */
+export async function applyCalendarChange(
+  { database, clock }: AppContext,
+  { date }: { date: string },
+): Promise<void> {
+  const now = clock.now();
+  const { timeZone } = await getUniversity(database);
+  const hasDayEnded = date < getLocalDate(now, timeZone);
+  await database.transaction(async (transaction) => {
+    const days = await lockAllStaffDays(transaction, date);
+    const reclassifiedDays = days
+      .filter((day) => hasDayEnded || day.record)
+      .map((day) => ({ ...day, settings: { ...day.settings, dayType: day.calendarDay.dayType } }));
+    await saveComputedStatuses(transaction, reclassifiedDays, now);
+  });
+}

@@ -1,0 +1,191 @@
+import { and, between, eq, inArray, max, sql } from 'drizzle-orm';
+
+import type { DateRange } from '../../core/dates.ts';
+import type { Executor } from '../../database/client.ts';
+import { definePreparedQuery, getSingleRow, splitIntoBatches } from '../../database/queries.ts';
+import {
+  attendanceRecords,
+  type AttendanceRow,
+  finalizedDays,
+  type NewAttendanceRow,
+} from '../../database/schema/attendance.ts';
+import { staff } from '../../database/schema/staff.ts';
+
+const checkInPlaceholders = {
+  staffId: sql.placeholder('staffId'),
+  date: sql.placeholder('date'),
+  status: sql.placeholder('status'),
+  flags: sql.placeholder('flags'),
+  checkIn: sql.placeholder('checkIn'),
+  // Wrapped in `sql` to bypass Drizzle's timestamp encoder, which throws on a null placeholder.
+  checkInReceivedAt: sql`${sql.placeholder('checkInReceivedAt')}`,
+  checkInKey: sql.placeholder('checkInKey'),
+  inLat: sql.placeholder('inLat'),
+  inLng: sql.placeholder('inLng'),
+  dayType: sql.placeholder('dayType'),
+  lateThreshold: sql.placeholder('lateThreshold'),
+  morningEndTime: sql.placeholder('morningEndTime'),
+  afternoonStartTime: sql.placeholder('afternoonStartTime'),
+  workdayEndTime: sql.placeholder('workdayEndTime'),
+};
+
+const prepareCheckInInsert = definePreparedQuery((executor) =>
+  executor
+    .insert(attendanceRecords)
+    .values(checkInPlaceholders)
+    .onConflictDoNothing()
+    .returning()
+    .prepare('insert_check_in'),
+);
+
+/** Returns undefined when the day already has a record. */
+export async function insertCheckIn(
+  executor: Executor,
+  values: Pick<AttendanceRow, keyof typeof checkInPlaceholders>,
+): Promise<AttendanceRow | undefined> {
+  const [record] = await prepareCheckInInsert(executor).execute(values);
+  return record;
+}
+
+const isOwnRecord = eq(attendanceRecords.staffId, sql.placeholder('staffId'));
+
+const prepareKeyQueries = definePreparedQuery((executor) => {
+  const key = sql.placeholder('idempotencyKey');
+  return {
+    checkInKey: executor
+      .select()
+      .from(attendanceRecords)
+      .where(and(isOwnRecord, eq(attendanceRecords.checkInKey, key)))
+      .prepare('find_record_by_check_in_key'),
+    checkOutKey: executor
+      .select()
+      .from(attendanceRecords)
+      .where(and(isOwnRecord, eq(attendanceRecords.checkOutKey, key)))
+      .prepare('find_record_by_check_out_key'),
+  };
+});
+
+export async function findRecordByKey(
+  executor: Executor,
+  keyColumn: 'checkInKey' | 'checkOutKey',
+  staffId: string,
+  idempotencyKey: string,
+): Promise<AttendanceRow | undefined> {
+  const [record] = await prepareKeyQueries(executor)[keyColumn].execute({
+    staffId,
+    idempotencyKey,
+  });
+  return record;
+}
+
+const prepareRangeQuery = definePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(attendanceRecords)
+    .where(
+      and(
+        isOwnRecord,
+        between(attendanceRecords.date, sql.placeholder('from'), sql.placeholder('to')),
+      ),
+    )
+    .orderBy(attendanceRecords.date)
+    .prepare('list_attendance_records'),
+);
+
+export function listRecords(
+  executor: Executor,
+  staffId: string,
+  range: DateRange,
+): Promise<AttendanceRow[]> {
+  return prepareRangeQuery(executor).execute({ staffId, ...range });
+}
+
+export async function findRecordWithOwner(
+  executor: Executor,
+  id: string,
+): Promise<{ record: AttendanceRow; owner: { id: string; unitId: string } } | undefined> {
+  const [row] = await executor
+    .select({ record: attendanceRecords, owner: { id: staff.id, unitId: staff.unitId } })
+    .from(attendanceRecords)
+    .innerJoin(staff, eq(staff.id, attendanceRecords.staffId))
+    .where(eq(attendanceRecords.id, id));
+  return row;
+}
+
+export async function lockRecord(
+  transaction: Executor,
+  id: string,
+): Promise<AttendanceRow | undefined> {
+  const [record] = await transaction
+    .select()
+    .from(attendanceRecords)
+    .where(eq(attendanceRecords.id, id))
+    .for('update');
+  return record;
+}
+
+/** Locks the records of `date`: one person's, or everyone's when `staffId` is omitted. */
+export async function lockDayRecords(
+  transaction: Executor,
+  date: string,
+  staffId?: string,
+): Promise<void> {
+  const isSelectedStaff = staffId ? eq(attendanceRecords.staffId, staffId) : undefined;
+  await transaction
+    .select({ id: attendanceRecords.id })
+    .from(attendanceRecords)
+    .where(and(eq(attendanceRecords.date, date), isSelectedStaff))
+    .orderBy(attendanceRecords.id)
+    .for('update');
+}
+
+export async function updateRecord(
+  executor: Executor,
+  id: string,
+  values: Partial<NewAttendanceRow>,
+): Promise<AttendanceRow> {
+  const rows = await executor
+    .update(attendanceRecords)
+    .set(values)
+    .where(eq(attendanceRecords.id, id))
+    .returning();
+  return getSingleRow(rows);
+}
+
+/** A row without `id` is new: it yields to a record that a concurrent check-in has inserted. */
+export async function upsertStatuses(executor: Executor, rows: NewAttendanceRow[]): Promise<void> {
+  for (const batch of splitIntoBatches(rows)) {
+    await executor
+      .insert(attendanceRecords)
+      .values(batch)
+      .onConflictDoUpdate({
+        target: [attendanceRecords.staffId, attendanceRecords.date],
+        set: {
+          status: sql`excluded.status`,
+          missingReason: sql`excluded.missing_reason`,
+          dayType: sql`excluded.day_type`,
+        },
+        setWhere: sql`${attendanceRecords.id} = excluded.id`,
+      });
+  }
+}
+
+export async function deleteRecords(executor: Executor, ids: string[]): Promise<void> {
+  for (const batch of splitIntoBatches(ids)) {
+    await executor.delete(attendanceRecords).where(inArray(attendanceRecords.id, batch));
+  }
+}
+
+export async function findLastFinalizedDate(executor: Executor): Promise<string | null> {
+  return getSingleRow(await executor.select({ date: max(finalizedDays.date) }).from(finalizedDays))
+    .date;
+}
+
+/** Returns false when another process has finalized `date`. */
+export async function markDayFinalized(transaction: Executor, date: string): Promise<boolean> {
+  const { rowCount } = await transaction
+    .insert(finalizedDays)
+    .values({ date })
+    .onConflictDoNothing();
+  return rowCount === 1;
+}

@@ -1,0 +1,71 @@
+import type { AppContext } from '../../core/context.ts';
+import { getMonthRange } from '../../core/dates.ts';
+import type { Router } from '../../core/routing.ts';
+import { idParamsSchema } from '../../core/schemas.ts';
+import { fileReferenceSchema } from '../file/schemas.ts';
+import { sendDownload } from '../file/transfer.ts';
+import { recordCheckIn, recordCheckOut } from './check-service.ts';
+import { getAttendancePeriod } from './history-service.ts';
+import { attachPhoto, openPhoto } from './photo-service.ts';
+import * as schemas from './schemas.ts';
+
+export function registerAttendanceRoutes(router: Router, context: AppContext): void {
+  router.post(
+    '/attendance/checkin',
+    {
+      schema: {
+        operationId: 'recordCheckIn',
+        body: schemas.checkInSchema,
+        response: { 201: schemas.attendanceRecordSchema },
+      },
+    },
+    ({ actor, body }, reply) => {
+      reply.status(201);
+      return recordCheckIn(context, actor, body);
+    },
+  );
+
+  router.post(
+    '/attendance/checkout',
+    {
+      schema: {
+        operationId: 'recordCheckOut',
+        body: schemas.checkOutSchema,
+        response: { 200: schemas.attendanceRecordSchema },
+      },
+    },
+    ({ actor, body }) => recordCheckOut(context, actor, body),
+  );
+
+  router.get(
+    '/attendance',
+    {
+      schema: {
+        operationId: 'getAttendanceMonth',
+        querystring: schemas.monthQuerySchema,
+        response: { 200: schemas.attendancePeriodSchema },
+      },
+    },
+    ({ actor, query }) => getAttendancePeriod(context, actor, getMonthRange(query.month)),
+  );
+
+  router.put(
+    '/attendance/:id/photo',
+    {
+      schema: {
+        operationId: 'attachAttendancePhoto',
+        params: idParamsSchema,
+        body: fileReferenceSchema,
+        response: { 200: schemas.attendanceRecordSchema },
+      },
+    },
+    ({ actor, params, body }) => attachPhoto(context, actor, params.id, body.fileId),
+  );
+
+  router.get(
+    '/attendance/:id/photo',
+    { schema: { operationId: 'downloadAttendancePhoto', params: idParamsSchema } },
+    async ({ actor, params }, reply) =>
+      sendDownload(reply, await openPhoto(context, actor, params.id)),
+  );
+}

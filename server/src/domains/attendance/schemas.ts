@@ -1,0 +1,83 @@
+import { z } from 'zod';
+
+import {
+  clockTimeSchema,
+  idempotencyKeySchema,
+  instantInputSchema,
+  instantSchema,
+  monthSchema,
+} from '../../core/schemas.ts';
+import {
+  attendanceFlags,
+  attendanceStatusEnum,
+  missingReasonEnum,
+} from '../../database/schema/attendance.ts';
+import { calendarDaySchema } from '../calendar/schemas.ts';
+
+export const checkOutSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lng: z.number().min(-180).max(180),
+  idempotencyKey: idempotencyKeySchema,
+  capturedAt: instantInputSchema.optional().describe('The device time; sent only when queued'),
+  accuracyM: z.number().min(0).optional(),
+  isMockLocation: z.boolean().optional(),
+});
+
+export const checkInSchema = checkOutSchema.extend({ isCameraDenied: z.boolean().optional() });
+
+export const monthQuerySchema = z.object({ month: monthSchema });
+
+const attendanceStatusSchema = z
+  .enum(attendanceStatusEnum.enumValues)
+  .meta({ id: 'AttendanceStatus' });
+
+export const attendanceRecordSchema = z
+  .object({
+    id: z.uuid(),
+    staffId: z.uuid(),
+    date: z.iso.date(),
+    status: attendanceStatusSchema,
+    missingReason: z.enum(missingReasonEnum.enumValues).nullable(),
+    flags: z.array(z.enum(attendanceFlags).meta({ id: 'AttendanceFlag' })),
+    checkIn: instantSchema.nullable(),
+    checkOut: instantSchema.nullable(),
+    receivedAt: instantSchema.nullable().describe('When a queued check-in reached the server'),
+    inLat: z.number().nullable(),
+    inLng: z.number().nullable(),
+    photoPath: z.string().nullable().describe('The API path that serves the selfie'),
+  })
+  .meta({ id: 'AttendanceRecord' });
+
+const campusSchema = z
+  .object({ lat: z.number(), lng: z.number(), radiusM: z.int() })
+  .meta({ id: 'Campus' });
+
+export const attendanceTodaySchema = calendarDaySchema
+  .extend({
+    lateThreshold: clockTimeSchema.nullable().describe('Null when the day is not required'),
+    expectedEndTime: clockTimeSchema.nullable(),
+    campus: campusSchema.nullable(),
+    record: attendanceRecordSchema.nullable(),
+  })
+  .meta({ id: 'AttendanceToday' });
+
+export const attendancePeriodSchema = z
+  .object({
+    items: z.array(attendanceRecordSchema),
+    days: z.array(calendarDaySchema),
+    counts: z.object({
+      present: z.int(),
+      late: z.int(),
+      missing: z.int(),
+      leave: z.int(),
+      holiday: z.int(),
+    }),
+  })
+  .meta({ id: 'AttendancePeriod' });
+
+export type CheckIn = z.infer<typeof checkInSchema>;
+export type CheckOut = z.infer<typeof checkOutSchema>;
+export type Campus = z.infer<typeof campusSchema>;
+export type AttendanceRecord = z.infer<typeof attendanceRecordSchema>;
+export type AttendanceToday = z.infer<typeof attendanceTodaySchema>;
+export type AttendancePeriod = z.infer<typeof attendancePeriodSchema>;

@@ -1,0 +1,48 @@
+import { IANAZone } from 'luxon';
+import { z } from 'zod';
+
+import { createTextSchema, dateSchema } from '../../core/schemas.ts';
+
+export const timeZoneSchema = z
+  .string()
+  .max(64)
+  .refine((timeZone) => IANAZone.isValidZone(timeZone), 'Expected an IANA time zone');
+
+export const universitySchema = z
+  .object({
+    name: createTextSchema(200).min(1),
+    timeZone: timeZoneSchema,
+    workingWeekdays: z.array(z.int().min(1).max(7)).min(1).max(7).describe('1 is Monday'),
+  })
+  .meta({ id: 'University' });
+
+export const universityPatchSchema = universitySchema.partial();
+
+const holidayFieldsSchema = z.object({
+  date: dateSchema,
+  name: createTextSchema(200).min(1),
+  isWorkingDay: z.boolean(),
+});
+
+export const holidaySchema = holidayFieldsSchema.extend({ id: z.uuid() }).meta({ id: 'Holiday' });
+export const newHolidaySchema = holidayFieldsSchema.partial({ isWorkingDay: true });
+export const holidayPatchSchema = holidayFieldsSchema.partial();
+
+export const holidayQuerySchema = z.object({
+  from: dateSchema.default('1900-01-01'),
+  to: dateSchema.default('2099-12-31'),
+});
+
+export const calendarDaySchema = z
+  .object({
+    date: z.iso.date(),
+    dayType: z.enum(['working', 'rest', 'holiday']).meta({ id: 'DayType' }),
+    holidayName: z.string().nullable(),
+  })
+  .meta({ id: 'CalendarDay' });
+
+export type University = z.infer<typeof universitySchema>;
+export type Holiday = z.infer<typeof holidaySchema>;
+export type NewHoliday = z.infer<typeof newHolidaySchema>;
+export type CalendarDay = z.infer<typeof calendarDaySchema>;
+export type DayType = CalendarDay['dayType'];

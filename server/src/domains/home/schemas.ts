@@ -1,0 +1,12 @@
+import { z } from 'zod';
+
+import { attendancePeriodSchema, attendanceTodaySchema } from '../attendance/schemas.ts';
+
+export const homeSchema = z
+  .object({
+    attendance: attendanceTodaySchema,
+    recentAttendance: attendancePeriodSchema,
+  })
+  .meta({ id: 'Home' });
+
+export type Home = z.infer<typeof homeSchema>;
