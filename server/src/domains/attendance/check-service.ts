@@ -14,8 +14,8 @@ import { mapAttendanceRecord } from './mappers.ts';
 import { lockStaffDay } from './recompute-service.ts';
 import { findRecordByKey, insertCheckIn, updateRecord } from './repository.ts';
 import type { AttendanceRecord, CheckIn, CheckOut } from './schemas.ts';
-import { getStaffDay } from './staff-day-repository.ts';
 import { computeStaffDayStatus, type StaffDay } from './staff-day.ts';
+import { getStaffDay } from './staff-day-repository.ts';
 
 type CheckInColumns = Pick<
   AttendanceRow,

@@ -5,8 +5,8 @@ import { listCalendarDays } from '../calendar/service.ts';
 import { mapAttendanceRecord } from './mappers.ts';
 import { listRecords } from './repository.ts';
 import type { AttendancePeriod, AttendanceToday } from './schemas.ts';
-import { getStaffDay } from './staff-day-repository.ts';
 import { getDayRequirement } from './staff-day.ts';
+import { getStaffDay } from './staff-day-repository.ts';
 
 export async function getAttendanceToday(
   { database, clock }: AppContext,

@@ -4,8 +4,8 @@ import type { Executor } from '../../database/client.ts';
 import type { NewAttendanceRow } from '../../database/schema/attendance.ts';
 import { findUniversity, getUniversity } from '../calendar/service.ts';
 import * as repository from './repository.ts';
-import { getStaffDay, listStaffDays } from './staff-day-repository.ts';
 import { computeStaffDayStatus, type StaffDay } from './staff-day.ts';
+import { getStaffDay, listStaffDays } from './staff-day-repository.ts';
 
 export async function lockStaffDay(
   transaction: Executor,

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AttendanceHeroCard } from '@/components/attendance/AttendanceHeroCard';
+import { RecentAttendance } from '@/components/attendance/RecentAttendance';
+import { RefusedCheckNotices } from '@/components/attendance/RefusedCheckNotices';
+import { QueryState } from '@/components/ui/QueryState';
+import { Screen } from '@/components/ui/Screen';
+import { useNow } from '@/core/hooks/useNow';
+import { useFormatters } from '@/core/i18n/useFormatters';
+import { useDayState } from '@/domains/attendance/useDayState';
+import { getDayPeriod } from '@/domains/home/dayPeriod';
+import { useHomeQuery } from '@/domains/home/queries';
+
+export default function HomeRoute(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatTime, getLocalDate } = useFormatters();
+  const now = useNow();
+  const query = useHomeQuery();
+  const day = useDayState();
+
+  return (
+    <Screen
+      variant="tab"
+      eyebrow={formatDate(getLocalDate(now), 'long')}
+      title={t(`home.greetings.${getDayPeriod(formatTime(now))}`)}
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query} skeleton={['card', 'tiles', 'rows']}>
+        {(home) => (
+          <>
+            <RefusedCheckNotices />
+            {day && <AttendanceHeroCard day={day} />}
+            <RecentAttendance period={home.recentAttendance} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

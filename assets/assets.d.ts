@@ -1,0 +1,6 @@
+/// <reference types="expo/types" />
+
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}

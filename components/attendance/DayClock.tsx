@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormatters } from '@/core/i18n/useFormatters';
+import type { DayState } from '@/domains/attendance/dayState';
+import { spacing } from '@/tokens';
+
+import { Column } from '../ui/Flex';
+import { ProgressRing } from '../ui/ProgressRing';
+import { StatTile, StatTileRow } from '../ui/StatTile';
+import { StatusChip } from '../ui/StatusChip';
+import { Text } from '../ui/Text';
+import { EMPTY_TIME } from './statusAppearance';
+import { useDaySummary } from './useDaySummary';
+
+/** Draws a dot where the ring will start to fill. */
+const START_MARKER_FRACTION = 0.001;
+
+export function DayClock({ day }: { day: DayState }): ReactNode {
+  const { formatDate } = useFormatters();
+  const { currentTime, chip, progress } = useDaySummary(day);
+  return (
+    <Column gap="md" align="center" style={styles.clock}>
+      <ProgressRing fraction={Math.max(progress?.fraction ?? 0, START_MARKER_FRACTION)}>
+        <Text variant="clock">{currentTime}</Text>
+        <Text variant="eyebrow" color="secondaryText" align="center">
+          {progress?.duration ?? formatDate(day.date)}
+        </Text>
+      </ProgressRing>
+      <StatusChip {...chip} />
+    </Column>
+  );
+}
+
+export function CheckTimeTiles({
+  checkIn,
+  checkOut,
+}: Pick<DayState, 'checkIn' | 'checkOut'>): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  return (
+    <StatTileRow>
+      <StatTile
+        isMonospace
+        label={t('attendance.today.checkInTime')}
+        value={checkIn ? formatTime(checkIn) : EMPTY_TIME}
+      />
+      <StatTile
+        isMonospace
+        label={t('attendance.today.checkOutTime')}
+        value={checkOut ? formatTime(checkOut) : EMPTY_TIME}
+      />
+    </StatTileRow>
+  );
+}
+
+const styles = StyleSheet.create({ clock: { paddingVertical: spacing.sm } });

@@ -1,0 +1,74 @@
+import { Image } from 'expo-image';
+import Camera from 'lucide-react-native/icons/camera';
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useServices } from '@/core/runtime';
+import { useSelfie } from '@/domains/attendance/useSelfie';
+import { radii, sizes } from '@/tokens';
+
+import { Button } from '../ui/Button';
+import { RowCard } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { useToast } from '../ui/Toast';
+
+export function SelfieCard(): ReactNode {
+  const { t } = useTranslation();
+  const { openSettings } = useServices();
+  const toast = useToast();
+  const { photo, isCameraDenied, takePhoto, removePhoto } = useSelfie();
+  return (
+    <>
+      {isCameraDenied && (
+        <Notice tone="warning" icon={CameraOff} message={t('attendance.selfie.denied')}>
+          <Button
+            variant="outlined"
+            size="small"
+            label={t('actions.openSettings')}
+            onPress={openSettings}
+          />
+        </Notice>
+      )}
+      <RowCard>
+        {photo ? (
+          <ListRow
+            title={t('attendance.selfie.added')}
+            subtitle={t('attendance.selfie.addedHint')}
+            leading={
+              <Image
+                source={photo.uri}
+                accessibilityLabel={t('attendance.selfie.label')}
+                style={styles.thumbnail}
+              />
+            }
+            trailing={
+              <IconButton
+                icon={X}
+                variant="plain"
+                label={t('attendance.selfie.remove')}
+                onPress={removePhoto}
+              />
+            }
+          />
+        ) : (
+          <ListRow
+            icon={Camera}
+            tone="primary"
+            title={t('attendance.selfie.add')}
+            subtitle={t('attendance.selfie.hint')}
+            onPress={() => void takePhoto().catch(toast.showError)}
+          />
+        )}
+      </RowCard>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: sizes.iconTile, height: sizes.iconTile, borderRadius: radii.iconTile },
+});

@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useHardwareBack } from '@/core/hooks/useHardwareBack';
+import { createThemedStyles } from '@/core/theme';
+import { radii, spacing } from '@/tokens';
+
+import { AttendanceSuggestion } from '../attendance/AttendanceSuggestion';
+import { Row } from '../ui/Flex';
+import { IconTile } from '../ui/IconTile';
+import { fadeInAnimation, slideInAnimation } from '../ui/motion';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { CREATE_ACTIONS } from './createActions';
+import { CreateButton } from './CreateButton';
+
+/** The floating grid of create actions, under one suggestion. */
+export function CreateMenu({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  useHardwareBack(onClose);
+
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={t('home.create.open')}
+        style={[styles.overlay, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+      >
+        <Animated.View aria-hidden entering={fadeInAnimation} style={styles.scrim}>
+          <Pressable tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        </Animated.View>
+        <Animated.View entering={slideInAnimation} style={styles.menu}>
+          <ScrollView contentContainerStyle={styles.content}>
+            <AttendanceSuggestion onSelect={onClose} />
+            <Row wrap align="stretch">
+              {CREATE_ACTIONS.map(({ labelKey, icon, tone, href }) => (
+                <Touchable
+                  key={labelKey}
+                  style={styles.action}
+                  onPress={() => {
+                    onClose();
+                    router.push(href);
+                  }}
+                >
+                  <IconTile icon={icon} tone={tone} isSolid />
+                  <Text variant="chip" align="center">
+                    {t(labelKey)}
+                  </Text>
+                </Touchable>
+              ))}
+            </Row>
+          </ScrollView>
+        </Animated.View>
+        <CreateButton isOpen onPress={onClose} />
+      </View>
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  overlay: { position: 'absolute', inset: 0, justifyContent: 'flex-end' },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  menu: {
+    flexShrink: 1,
+    overflow: 'hidden',
+    margin: spacing.md,
+    marginBottom: spacing.xl,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.card,
+  },
+  content: { gap: spacing.md, padding: spacing.lg },
+  action: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.lg,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.tile,
+    backgroundColor: colors.inset,
+  },
+}));

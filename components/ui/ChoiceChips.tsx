@@ -1,0 +1,90 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+
+import { createThemedStyles } from '@/core/theme';
+import { radii, sizes, spacing } from '@/tokens';
+
+import { Row } from './Flex';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  icon?: LucideIcon;
+  isSelected: boolean;
+  onPress: () => void;
+  role?: 'radio' | 'checkbox';
+}
+
+export function Chip({ label, icon, isSelected, onPress, role = 'radio' }: ChipProps): ReactNode {
+  const styles = useStyles();
+  const color = isSelected ? 'onContrast' : 'text';
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
+      {icon && <Icon icon={icon} color={color} size={sizes.smallIcon} />}
+      <Text variant="label" color={color}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  icon?: LucideIcon;
+}
+
+interface ChoiceChipsProps<Value> {
+  label: string;
+  choices: Choice<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+}
+
+export function ChoiceChips<Value>({
+  label,
+  choices,
+  value,
+  onChange,
+}: ChoiceChipsProps<Value>): ReactNode {
+  return (
+    <Row wrap role="radiogroup" aria-label={label}>
+      {choices.map((choice) => (
+        <Chip
+          key={String(choice.value)}
+          label={choice.label}
+          icon={choice.icon}
+          isSelected={choice.value === value}
+          onPress={() => onChange(choice.value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.md + spacing.xxs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.contrast, backgroundColor: colors.contrast },
+}));

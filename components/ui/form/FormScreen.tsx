@@ -1,0 +1,46 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+
+import type { ScreenHeaderProps } from '../ScreenHeader';
+import { FormLayout } from './FormLayout';
+import { SubmitButton } from './SubmitButton';
+import { useDiscardGuard } from './useDiscardGuard';
+import { useFormSubmit } from './useFormSubmit';
+
+interface FormScreenProps<Values extends FieldValues, Output>
+  extends PropsWithChildren, Omit<ScreenHeaderProps, 'variant'> {
+  form: UseFormReturn<Values, unknown, Output>;
+  submitLabel: string;
+  /** Navigates away on success. A thrown error is shown, and the input stays. */
+  onSubmit: (values: Output) => Promise<unknown>;
+  /** A live summary above the button. */
+  summary?: ReactNode;
+}
+
+export function FormScreen<Values extends FieldValues, Output>({
+  form,
+  submitLabel,
+  onSubmit,
+  summary,
+  children,
+  ...header
+}: FormScreenProps<Values, Output>): ReactNode {
+  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
+  const submitForm = useFormSubmit(form, onSubmit);
+  useDiscardGuard(isDirty && !isSubmitting && !isSubmitSuccessful);
+
+  return (
+    <FormLayout
+      header={{ ...header, variant: 'form' }}
+      isSubmitting={isSubmitting}
+      footer={
+        <>
+          {summary}
+          <SubmitButton control={form.control} label={submitLabel} onPress={submitForm} />
+        </>
+      }
+    >
+      {children}
+    </FormLayout>
+  );
+}

@@ -1,0 +1,83 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { type ReactNode, type Ref, useState } from 'react';
+import {
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+  View,
+} from 'react-native';
+
+import { createThemedStyles, useColors, useThemeName } from '@/core/theme';
+import { radii, sizes, spacing, typography } from '@/tokens';
+
+import { Icon } from '../Icon';
+
+export interface TextInputProps extends Omit<NativeTextInputProps, 'style' | 'onFocus'> {
+  ref?: Ref<NativeTextInput>;
+  icon?: LucideIcon;
+  trailing?: ReactNode;
+  hasError?: boolean;
+}
+
+export function TextInput({
+  icon,
+  trailing,
+  hasError,
+  onBlur,
+  ...props
+}: TextInputProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const themeName = useThemeName();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.frame, isFocused && styles.focused, hasError && styles.invalid]}>
+      {icon && <Icon icon={icon} color="secondaryText" />}
+      <NativeTextInput
+        placeholderTextColor={colors.secondaryText}
+        keyboardAppearance={themeName}
+        {...props}
+        style={[styles.input, props.multiline && styles.multiline]}
+        onFocus={() => setIsFocused(true)}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    borderRadius: radii.input,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.tones.primary.text },
+  invalid: { borderColor: colors.tones.danger.fill },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.input,
+    paddingVertical: spacing.md,
+    paddingLeft: 0,
+    paddingRight: spacing.md,
+    color: colors.text,
+    fontFamily: typography.input.fontFamily,
+    fontSize: typography.input.fontSize,
+    // The frame shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: {
+    minHeight: sizes.multilineInput,
+    lineHeight: typography.input.lineHeight,
+    textAlignVertical: 'top',
+  },
+}));

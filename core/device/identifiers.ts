@@ -1,0 +1,5 @@
+import Constants from 'expo-constants';
+
+export { randomUUID as generateUuid } from 'expo-crypto';
+
+export const appVersion = Constants.expoConfig?.version ?? '';

@@ -1,0 +1,3 @@
+export const calendarErrors = {
+  holiday_date_duplicate: 'This date is already in the list.',
+};

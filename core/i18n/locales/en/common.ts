@@ -1,0 +1,55 @@
+export const common = {
+  actions: {
+    back: 'Back',
+    cancel: 'Cancel',
+    close: 'Close',
+    dismiss: 'Dismiss',
+    done: 'Done',
+    goBack: 'Go back',
+    openSettings: 'Open settings',
+    retry: 'Retry',
+  },
+  states: {
+    loading: 'Loading',
+    offline: 'Offline',
+    refreshFailed: 'Could not refresh',
+    lastUpdated: 'Last updated {{time}}',
+    loadFailed: 'Could not load this',
+    unavailable: 'Not available',
+  },
+  failure: {
+    title: 'Something went wrong',
+    network: 'No connection to the server. Check your network and try again.',
+    timeout: 'The server took too long to answer. Try again.',
+    unexpected: 'That did not work. Try again.',
+  },
+  form: {
+    optional: 'Optional',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+    discardTitle: 'Discard your changes?',
+    discardMessage: 'What you entered here has not been saved.',
+    discard: 'Discard',
+    keepEditing: 'Keep editing',
+  },
+  validation: {
+    required: 'This is required.',
+    email: 'Enter an e-mail address, such as name@university.edu.',
+    tooShort: 'Use at least {{limit, number}} characters.',
+    tooLong: 'Use at most {{limit, number}} characters.',
+    tooSmall: 'Enter {{limit, number}} or more.',
+    tooLarge: 'Enter {{limit, number}} or less.',
+    invalid: 'Check this value.',
+  },
+};
+
+export const commonErrors = {
+  invalid_input: 'Some of what you entered is not valid. Check it and try again.',
+  unauthenticated: 'Your session has ended. Sign in again.',
+  forbidden: 'You do not have access to this.',
+  not_found: 'This does not exist or has been deleted.',
+  payload_too_large: 'That is more than the server accepts at once.',
+  too_many_attempts: 'Too many attempts. Try again in 15 minutes.',
+  internal_error: 'The server ran into a problem. Try again in a moment.',
+  service_unavailable: 'The server is unavailable. Try again in a moment.',
+};

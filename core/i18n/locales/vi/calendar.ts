@@ -1,0 +1,3 @@
+export const calendarErrors = {
+  holiday_date_duplicate: 'Ngày này đã có trong danh sách.',
+};

@@ -1,0 +1,55 @@
+export const common = {
+  actions: {
+    back: 'Quay lại',
+    cancel: 'Hủy',
+    close: 'Đóng',
+    dismiss: 'Bỏ qua',
+    done: 'Xong',
+    goBack: 'Trở về',
+    openSettings: 'Mở cài đặt',
+    retry: 'Thử lại',
+  },
+  states: {
+    loading: 'Đang tải',
+    offline: 'Ngoại tuyến',
+    refreshFailed: 'Không làm mới được',
+    lastUpdated: 'Cập nhật lúc {{time}}',
+    loadFailed: 'Không tải được nội dung',
+    unavailable: 'Không xem được',
+  },
+  failure: {
+    title: 'Đã xảy ra lỗi',
+    network: 'Không kết nối được máy chủ. Hãy kiểm tra mạng và thử lại.',
+    timeout: 'Máy chủ phản hồi quá lâu. Hãy thử lại.',
+    unexpected: 'Thao tác không thành công. Hãy thử lại.',
+  },
+  form: {
+    optional: 'Không bắt buộc',
+    showPassword: 'Hiện mật khẩu',
+    hidePassword: 'Ẩn mật khẩu',
+    discardTitle: 'Bỏ các thay đổi?',
+    discardMessage: 'Nội dung bạn vừa nhập chưa được lưu.',
+    discard: 'Bỏ thay đổi',
+    keepEditing: 'Tiếp tục nhập',
+  },
+  validation: {
+    required: 'Mục này là bắt buộc.',
+    email: 'Hãy nhập địa chỉ e-mail, ví dụ ten@truong.edu.vn.',
+    tooShort: 'Hãy dùng ít nhất {{limit, number}} ký tự.',
+    tooLong: 'Chỉ được dùng tối đa {{limit, number}} ký tự.',
+    tooSmall: 'Hãy nhập từ {{limit, number}} trở lên.',
+    tooLarge: 'Hãy nhập từ {{limit, number}} trở xuống.',
+    invalid: 'Hãy kiểm tra lại giá trị này.',
+  },
+};
+
+export const commonErrors = {
+  invalid_input: 'Có thông tin chưa hợp lệ. Hãy kiểm tra và thử lại.',
+  unauthenticated: 'Phiên đăng nhập đã kết thúc. Hãy đăng nhập lại.',
+  forbidden: 'Bạn không có quyền truy cập mục này.',
+  not_found: 'Mục này không tồn tại hoặc đã bị xóa.',
+  payload_too_large: 'Dữ liệu vượt quá mức máy chủ nhận trong một lần.',
+  too_many_attempts: 'Bạn đã thử quá nhiều lần. Hãy thử lại sau 15 phút.',
+  internal_error: 'Máy chủ gặp sự cố. Hãy thử lại sau giây lát.',
+  service_unavailable: 'Máy chủ tạm thời không hoạt động. Hãy thử lại sau giây lát.',
+};

@@ -1,0 +1,45 @@
+import { focusManager } from '@tanstack/react-query';
+
+import type { LocationService, Services } from '@/core/services';
+
+import type { DevClock } from '../devServer';
+import { createPositionWatcher, FIXED_POSITIONS } from '../fixedLocation';
+import { camera } from './camera';
+import { DatePicker } from './DatePicker';
+import { files } from './files';
+import { httpAdapter, network } from './network';
+import { getSimulation, updateSimulation } from './simulation';
+import { openBrowserDatabase, tokenStore } from './storage';
+
+const location: LocationService = {
+  getAccess: () => Promise.resolve(getSimulation().location),
+  requestAccess() {
+    if (getSimulation().location === 'undetermined') updateSimulation({ location: 'granted' });
+    return location.getAccess();
+  },
+  watchPosition: createPositionWatcher(() => FIXED_POSITIONS[getSimulation().position]),
+};
+
+/** Acts as the return from the phone's Settings app, after which the app reads everything again. */
+export function simulateResume(): void {
+  focusManager.onFocus();
+}
+
+export async function createBrowserServices(apiUrl: string, clock: DevClock): Promise<Services> {
+  return {
+    apiUrl,
+    httpAdapter,
+    clock,
+    tokenStore,
+    database: await openBrowserDatabase(),
+    network,
+    location,
+    camera,
+    files,
+    DatePicker,
+    openSettings: () => {
+      updateSimulation({ location: 'granted', camera: 'granted' });
+      simulateResume();
+    },
+  };
+}
