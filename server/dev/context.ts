@@ -5,6 +5,7 @@ import type { Config } from '../src/core/config.ts';
 import type { AppContext } from '../src/core/context.ts';
 import { createDiskFileStore } from '../src/core/file-store.ts';
 import { createLogger } from '../src/core/logger.ts';
+import { createPostgresPushSender } from '../src/core/push-sender.ts';
 import { createDatabase } from '../src/database/client.ts';
 import { consoleMailer } from './console-mailer.ts';
 import { getDatabaseUrl } from './databases.ts';
@@ -30,12 +31,14 @@ export function createDevConfig(databaseName: string): Config {
 /** Builds the dependencies that development and tests share: a real database, and no SMTP. */
 export function createDevContext(config: Config, clock: Clock): AppContext {
   const logger = createLogger(config.LOG_LEVEL);
+  const database = createDatabase(config.DATABASE_URL, logger);
   return {
     config,
     clock,
     logger,
-    database: createDatabase(config.DATABASE_URL, logger),
+    database,
     mailer: consoleMailer,
     fileStore: createDiskFileStore(config.STORAGE_DIRECTORY),
+    pushSender: createPostgresPushSender(database),
   };
 }

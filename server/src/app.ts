@@ -1,6 +1,7 @@
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
+import websocket from '@fastify/websocket';
 import { fastify, type FastifyInstance } from 'fastify';
 import {
   serializerCompiler,
@@ -13,13 +14,29 @@ import { handleError } from './core/error-handler.ts';
 import { ApiError } from './core/errors.ts';
 import { registerHealthRoute } from './core/health.ts';
 import { registerOpenApi } from './core/openapi.ts';
+import { registerApprovalRoutes } from './domains/approval/routes.ts';
 import { registerAttendanceRoutes } from './domains/attendance/routes.ts';
+import { registerAuditRoutes } from './domains/audit/routes.ts';
 import { registerAuthentication } from './domains/auth/authentication.ts';
 import { registerPasswordPageRoutes } from './domains/auth/password-page-routes.ts';
 import { registerAuthRoutes } from './domains/auth/routes.ts';
 import { registerCalendarRoutes } from './domains/calendar/routes.ts';
+import { registerDocumentRoutes } from './domains/document/routes.ts';
 import { registerFileRoutes } from './domains/file/routes.ts';
 import { registerHomeRoutes } from './domains/home/routes.ts';
+import { registerImportRoutes } from './domains/import/routes.ts';
+import { registerPushRoutes } from './domains/notification/push-routes.ts';
+import { registerNotificationRoutes } from './domains/notification/routes.ts';
+import { registerProcessRoutes } from './domains/process/routes.ts';
+import { registerOverviewRoutes } from './domains/report/overview-routes.ts';
+import { registerSetupRoutes } from './domains/report/setup-routes.ts';
+import { registerRequestRoutes } from './domains/request/routes.ts';
+import { registerDirectoryRoutes } from './domains/staff/directory-routes.ts';
+import { registerProfileRoutes } from './domains/staff/profile-routes.ts';
+import { registerStaffRoutes } from './domains/staff/routes.ts';
+import { registerTaskRoutes } from './domains/task/routes.ts';
+import { registerTeachingRoutes } from './domains/teaching/routes.ts';
+import { registerUnitRoutes } from './domains/unit/routes.ts';
 
 export async function buildApp(context: AppContext): Promise<FastifyInstance> {
   const app = fastify({ loggerInstance: context.logger, frameworkErrors: handleError });
@@ -36,6 +53,8 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
   });
   await app.register(rateLimit, { global: false });
   await app.register(multipart);
+  // Clients send only control frames.
+  await app.register(websocket, { options: { maxPayload: 1024 } });
   await registerOpenApi(app);
   await registerAuthentication(app, context);
 
@@ -46,6 +65,22 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
   registerAuthRoutes(router, context);
   registerPasswordPageRoutes(router, context);
   registerAttendanceRoutes(router, context);
+  registerNotificationRoutes(router, context);
+  registerPushRoutes(router, context);
+  registerDirectoryRoutes(router, context);
+  registerAuditRoutes(router, context);
+  registerStaffRoutes(router, context);
+  registerProfileRoutes(router, context);
+  registerUnitRoutes(router, context);
+  registerTeachingRoutes(router, context);
+  registerDocumentRoutes(router, context);
+  registerRequestRoutes(router, context);
+  registerTaskRoutes(router, context);
+  registerProcessRoutes(router, context);
+  registerApprovalRoutes(router, context);
+  registerImportRoutes(router, context);
+  registerOverviewRoutes(router, context);
+  registerSetupRoutes(router, context);
   registerHomeRoutes(router, context);
   return app;
 }

@@ -8,6 +8,7 @@ import type { AppContext } from './core/context.ts';
 import { createDiskFileStore } from './core/file-store.ts';
 import { createLogger } from './core/logger.ts';
 import { createSmtpMailer } from './core/mailer.ts';
+import { createPostgresPushSender } from './core/push-sender.ts';
 import { createDatabase } from './database/client.ts';
 import { requireCurrentSchema } from './database/migrate.ts';
 import { startServer } from './server.ts';
@@ -19,13 +20,15 @@ await runCommand(async () => {
   await requireCurrentSchema(config.DATABASE_URL);
 
   const logger = createLogger(config.LOG_LEVEL);
+  const database = createDatabase(config.DATABASE_URL, logger);
   const context: AppContext = {
     config,
     logger,
-    database: createDatabase(config.DATABASE_URL, logger),
+    database,
     clock: systemClock,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     fileStore: createDiskFileStore(config.STORAGE_DIRECTORY),
+    pushSender: createPostgresPushSender(database),
   };
   const serverPromise = startServer(await buildApp(context), context);
 

@@ -6,16 +6,18 @@ import { redactError } from './core/logger.ts';
 import { attendanceJobHandlers } from './domains/attendance/job-handlers.ts';
 import { authJobHandlers } from './domains/auth/job-handlers.ts';
 import { fileJobHandlers } from './domains/file/job-handlers.ts';
+import { notificationJobHandlers } from './domains/notification/job-handlers.ts';
 
 const jobHandlers: JobHandler[] = [
   ...fileJobHandlers,
+  ...notificationJobHandlers,
   ...authJobHandlers,
   ...attendanceJobHandlers,
 ];
 
 const LOG_METHODS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
 
-export function buildWorkerOptions(context: AppContext): RunnerOptions {
+export function buildWorkerOptions(context: AppContext, handlers = jobHandlers): RunnerOptions {
   const createTask = (handler: JobHandler) => async (payload: unknown) => {
     try {
       await handler.run(context, payload);
@@ -30,19 +32,37 @@ export function buildWorkerOptions(context: AppContext): RunnerOptions {
     logger: new Logger(() => (level, message) => {
       context.logger[LOG_METHODS[level]](message);
     }),
-    taskList: Object.fromEntries(jobHandlers.map((handler) => [handler.name, createTask(handler)])),
+    taskList: Object.fromEntries(handlers.map((handler) => [handler.name, createTask(handler)])),
   };
 }
 
-export async function startWorker(context: AppContext): Promise<Runner> {
-  const cronItems = jobHandlers.flatMap(({ name, schedule }) =>
+async function startRunner(context: AppContext, handlers: JobHandler[]): Promise<Runner> {
+  const cronItems = handlers.flatMap(({ name, schedule }) =>
     schedule ? [{ task: name, match: schedule }] : [],
   );
   const runner = await run({
-    ...buildWorkerOptions(context),
+    ...buildWorkerOptions(context, handlers),
     concurrency: 4,
     parsedCronItems: parseCronItems(cronItems),
   });
   for (const { task } of cronItems) await runner.addJob(task, {}, { jobKey: task });
   return runner;
+}
+
+export async function startWorker(context: AppContext): Promise<Pick<Runner, 'stop'>> {
+  const runners = [
+    await startRunner(
+      context,
+      jobHandlers.filter(({ sendsMail }) => !sendsMail),
+    ),
+    await startRunner(
+      context,
+      jobHandlers.filter(({ sendsMail }) => sendsMail),
+    ),
+  ];
+  return {
+    async stop() {
+      await Promise.all(runners.map((runner) => runner.stop()));
+    },
+  };
 }

@@ -3,7 +3,14 @@ import { getLocalDate } from '../../src/core/dates.ts';
 import { seedAttendance } from './attendance.ts';
 import { seedCalendar } from './calendar.ts';
 import type { Demo } from './demo.ts';
+import { seedDocuments } from './document.ts';
+import { finalizeSeededNotifications } from './notification.ts';
+import { seedProcesses } from './process.ts';
+import { seedProfiles } from './profile.ts';
+import { seedRequests } from './request.ts';
 import { seedStaff } from './staff.ts';
+import { seedTasks } from './task.ts';
+import { seedTeaching } from './teaching.ts';
 
 /** Fills an empty database with a small university, dated relative to today in `timeZone`. */
 export async function seedDemoUniversity(context: AppContext, timeZone: string): Promise<Demo> {
@@ -11,5 +18,12 @@ export async function seedDemoUniversity(context: AppContext, timeZone: string):
   await seedCalendar(context.database, today, timeZone);
   const demo: Demo = { today, timeZone, ...(await seedStaff(context.database, today)) };
   await seedAttendance(context, demo);
+  await seedProfiles(context, demo);
+  await seedTeaching(context, demo);
+  await seedDocuments(context, demo);
+  await seedRequests(context, demo);
+  await seedTasks(context, demo);
+  await seedProcesses(context, demo);
+  await finalizeSeededNotifications(context, demo);
   return demo;
 }

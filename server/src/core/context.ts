@@ -4,6 +4,7 @@ import type { Config } from './config.ts';
 import type { FileStore } from './file-store.ts';
 import type { Logger } from './logger.ts';
 import type { Mailer } from './mailer.ts';
+import type { PushSender } from './push-sender.ts';
 
 /** The dependencies that an entry point builds and every service function receives. */
 export interface AppContext {
@@ -13,4 +14,5 @@ export interface AppContext {
   logger: Logger;
   mailer: Mailer;
   fileStore: FileStore;
+  pushSender: PushSender;
 }

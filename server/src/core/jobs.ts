@@ -14,6 +14,8 @@ export interface JobHandler {
   name: string;
   /** When set, the job runs at start-up and then on this crontab schedule. */
   schedule?: string;
+  /** Mail has workers of its own, so a hanging SMTP server delays no other job. */
+  sendsMail?: boolean;
   run(context: AppContext, payload: unknown): Promise<void>;
 }
 
@@ -31,13 +33,22 @@ export function createJobHandler<Payload>(
   return { name, run: (context, payload) => run(context, payloadSchema.parse(payload)) };
 }
 
+interface JobOptions {
+  delayMs?: number;
+  /** Jobs of one queue run one at a time. */
+  queueName?: string;
+}
+
 /** Adds a job inside the caller's transaction, so it runs only if that transaction commits. */
 export async function enqueueJob<Payload>(
   executor: Executor,
   job: JobDefinition<Payload>,
   payload: Payload,
+  { delayMs = 0, queueName }: JobOptions = {},
 ): Promise<void> {
+  // The worker compares `run_at` with PostgreSQL's clock, so the injected one does not apply.
   await executor.execute(
-    sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json)`,
+    sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json,
+          queue_name => ${queueName ?? null}, run_at => now() + ${delayMs} * interval '1 millisecond')`,
   );
 }

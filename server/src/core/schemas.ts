@@ -33,6 +33,8 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .refine((text) => !/[\0\p{Surrogate}]/u.test(text), 'Contains NUL or an unpaired surrogate');
 }
 
+export const searchSchema = createTextSchema(100);
+
 export function createListSchema<Item extends z.ZodType>(
   itemSchema: Item,
 ): z.ZodObject<{ items: z.ZodArray<Item> }> {

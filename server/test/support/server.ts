@@ -51,6 +51,12 @@ export class TestServer {
     return runOnce(buildWorkerOptions(this.context));
   }
 
+  /** Also runs the jobs that are delayed or waiting for a retry. */
+  async runDelayedJobs() {
+    await this.database.$client.query('update graphile_worker._private_jobs set run_at = now()');
+    await this.runJobs();
+  }
+
   async countStoredFiles() {
     const entries = await readdir(this.context.config.STORAGE_DIRECTORY, {
       recursive: true,

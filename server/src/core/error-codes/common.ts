@@ -4,6 +4,7 @@ export const commonErrorStatuses = {
   forbidden: 403,
   not_found: 404,
   payload_too_large: 413,
+  comment_required: 422,
   too_many_attempts: 429,
   internal_error: 500,
   service_unavailable: 503,

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, date, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, date, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 export const university = pgTable(
   'university',
@@ -9,6 +9,11 @@ export const university = pgTable(
     timeZone: text().notNull(),
     /** ISO weekdays: 1 for Monday to 7 for Sunday. */
     workingWeekdays: integer().array().notNull().default([1, 2, 3, 4, 5]),
+    /** The clock times of the numbered teaching periods. */
+    periods: jsonb()
+      .$type<{ number: number; start: string; end: string }[]>()
+      .notNull()
+      .default([]),
     /** The installation date. No earlier day requires attendance. */
     attendanceStartDate: date().notNull(),
   },

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   type AnyPgColumn,
   boolean,
@@ -12,6 +13,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { clockTime } from '../columns.ts';
+import { collateAlphabetically } from '../search.ts';
 
 // `units` and `staff` reference each other, so they share a module.
 
@@ -31,6 +33,7 @@ export const units = pgTable(
     morningEndTime: clockTime().notNull().default('11:30'),
     afternoonStartTime: clockTime().notNull().default('13:00'),
     workdayEndTime: clockTime(),
+    archived: boolean().notNull().default(false),
   },
   (table) => [index('units_head_index').on(table.headStaffId)],
 );
@@ -51,6 +54,8 @@ export const staff = pgTable(
     title: text().notNull().default(''),
     degree: text().notNull().default(''),
     phone: text().notNull().default(''),
+    /** No foreign key, because `files` references this table. Its `referenceCount` keeps the file. */
+    avatarFileId: uuid(),
     dateOfBirth: date(),
     address: text(),
     startDate: date().notNull(),
@@ -58,7 +63,17 @@ export const staff = pgTable(
     /** The last day on which attendance is required. */
     deactivationDate: date(),
   },
-  (table) => [index('staff_unit_index').on(table.unitId)],
+  (table) => [
+    index('staff_unit_index').on(table.unitId),
+    index('staff_hr_admin_index')
+      .on(table.id)
+      .where(sql`${table.role} = 'hr_admin'`),
+    index('staff_name_index').on(collateAlphabetically(table.fullName), table.id),
+    index('staff_search_index').using(
+      'gin',
+      sql`normalize_search_text(${table.fullName} || ' ' || ${table.email}) gin_trgm_ops`,
+    ),
+  ],
 );
 
 export type Role = (typeof roleEnum.enumValues)[number];

@@ -1,5 +1,5 @@
 import jwt from '@fastify/jwt';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import type { AppContext } from '../../core/context.ts';
 import { ApiError } from '../../core/errors.ts';
@@ -30,6 +30,12 @@ export function issueTokens(
   return { accessToken: app.jwt.sign(claims), refreshToken, staffId };
 }
 
+/** The standard WebSocket constructor cannot set headers, so a socket offers it as a subprotocol. */
+function findAccessToken({ headers }: FastifyRequest): string | undefined {
+  const credentials = headers.authorization ?? headers['sec-websocket-protocol'];
+  return credentials?.match(/^bearer[, ] ?(\S+)$/i)?.[1];
+}
+
 /** Requires an access token on every route whose schema does not declare `security: []`. */
 export async function registerAuthentication(
   app: FastifyInstance,
@@ -38,7 +44,7 @@ export async function registerAuthentication(
   // The library reads the system time, so the hook checks `exp` against the injected clock.
   await app.register(jwt, {
     secret: context.config.JWT_SECRET,
-    verify: { algorithms: ['HS256'], ignoreExpiration: true },
+    verify: { algorithms: ['HS256'], ignoreExpiration: true, extractToken: findAccessToken },
   });
   app.decorateRequest('actor');
 

@@ -14,6 +14,6 @@ async function purgeExpiredAuthRows({ database, clock }: AppContext): Promise<vo
 }
 
 export const authJobHandlers: JobHandler[] = [
-  createJobHandler(sendPasswordMailJob, sendPasswordMail),
+  { ...createJobHandler(sendPasswordMailJob, sendPasswordMail), sendsMail: true },
   { name: 'purgeExpiredAuthRows', schedule: '40 * * * *', run: purgeExpiredAuthRows },
 ];

@@ -32,6 +32,7 @@ export const accountSchema = z
   .object({
     id: z.uuid().describe('The staff id'),
     fullName: z.string(),
+    avatarPath: z.string().nullable(),
     email: z.string(),
     title: z.string(),
     role: roleSchema,

@@ -2,6 +2,7 @@ import { and, eq, gt, inArray, lte, ne, sql } from 'drizzle-orm';
 
 import type { Actor } from '../../core/actor.ts';
 import type { Executor } from '../../database/client.ts';
+import { selectAvatarPath } from '../../database/person.ts';
 import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
 import { sessions } from '../../database/schema/auth.ts';
 import { university } from '../../database/schema/calendar.ts';
@@ -57,6 +58,7 @@ export async function getAccountDetails(
     .select({
       id: staff.id,
       fullName: staff.fullName,
+      avatarPath: selectAvatarPath(staff),
       email: staff.email,
       title: staff.title,
       role: staff.role,

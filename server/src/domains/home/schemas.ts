@@ -6,6 +6,7 @@ export const homeSchema = z
   .object({
     attendance: attendanceTodaySchema,
     recentAttendance: attendancePeriodSchema,
+    unreadNotificationCount: z.int(),
   })
   .meta({ id: 'Home' });
 

@@ -29,6 +29,17 @@ CREATE TABLE "finalized_days" (
 	"date" date PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"actor_id" uuid NOT NULL,
+	"entity_type" text NOT NULL,
+	"entity_id" uuid,
+	"entity_name" text NOT NULL,
+	"action" text NOT NULL,
+	"changes" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "attempt_counters" (
 	"key" text PRIMARY KEY NOT NULL,
 	"attempt_count" integer NOT NULL,
@@ -67,6 +78,7 @@ CREATE TABLE "university" (
 	"name" text NOT NULL,
 	"time_zone" text NOT NULL,
 	"working_weekdays" integer[] DEFAULT '{1,2,3,4,5}' NOT NULL,
+	"periods" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"attendance_start_date" date NOT NULL,
 	CONSTRAINT "university_single_row" CHECK ("university"."id" = 1)
 );
@@ -81,6 +93,40 @@ CREATE TABLE "files" (
 	"uploaded_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"staff_id" uuid NOT NULL,
+	"operation" text NOT NULL,
+	"key" text NOT NULL,
+	"entity_id" uuid NOT NULL,
+	CONSTRAINT "idempotency_keys_staff_id_operation_key_pk" PRIMARY KEY("staff_id","operation","key")
+);
+--> statement-breakpoint
+CREATE TABLE "devices" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"push_channel_id" text NOT NULL,
+	"platform" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notification_preferences" (
+	"staff_id" uuid PRIMARY KEY NOT NULL,
+	"language" text DEFAULT 'en' NOT NULL,
+	"is_email_enabled" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notifications_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"staff_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"parameters" jsonb NOT NULL,
+	"ref_type" text NOT NULL,
+	"ref_id" uuid NOT NULL,
+	"read" boolean DEFAULT false NOT NULL,
+	"is_mail_pending" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "staff" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"auth_uid" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -92,6 +138,7 @@ CREATE TABLE "staff" (
 	"title" text DEFAULT '' NOT NULL,
 	"degree" text DEFAULT '' NOT NULL,
 	"phone" text DEFAULT '' NOT NULL,
+	"avatar_file_id" uuid,
 	"date_of_birth" date,
 	"address" text,
 	"start_date" date NOT NULL,
@@ -113,15 +160,22 @@ CREATE TABLE "units" (
 	"morning_end_time" time DEFAULT '11:30' NOT NULL,
 	"afternoon_start_time" time DEFAULT '13:00' NOT NULL,
 	"workday_end_time" time,
+	"archived" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "units_name_unique" UNIQUE("name")
 );
 --> statement-breakpoint
 ALTER TABLE "attendance_records" ADD CONSTRAINT "attendance_records_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_records" ADD CONSTRAINT "attendance_records_photo_file_id_files_id_fk" FOREIGN KEY ("photo_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_staff_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "password_tokens" ADD CONSTRAINT "password_tokens_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_staff_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "devices" ADD CONSTRAINT "devices_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_head_staff_id_staff_id_fk" FOREIGN KEY ("head_staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "attendance_staff_date_unique" ON "attendance_records" USING btree ("staff_id","date");--> statement-breakpoint
@@ -129,8 +183,15 @@ CREATE UNIQUE INDEX "attendance_check_in_key_unique" ON "attendance_records" USI
 CREATE INDEX "attendance_check_out_key_index" ON "attendance_records" USING btree ("check_out_key") WHERE "attendance_records"."check_out_key" is not null;--> statement-breakpoint
 CREATE INDEX "attendance_photo_index" ON "attendance_records" USING btree ("photo_file_id") WHERE "attendance_records"."photo_file_id" is not null;--> statement-breakpoint
 CREATE INDEX "attendance_date_index" ON "attendance_records" USING btree ("date");--> statement-breakpoint
+CREATE INDEX "audit_entity_type_index" ON "audit_entries" USING btree ("entity_type","id");--> statement-breakpoint
 CREATE INDEX "password_tokens_staff_index" ON "password_tokens" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "sessions_staff_index" ON "sessions" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "files_unreferenced_index" ON "files" USING btree ("uploaded_at") WHERE "files"."reference_count" = 0;--> statement-breakpoint
+CREATE INDEX "devices_staff_index" ON "devices" USING btree ("staff_id");--> statement-breakpoint
+CREATE INDEX "notifications_feed_index" ON "notifications" USING btree ("staff_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("staff_id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE INDEX "staff_unit_index" ON "staff" USING btree ("unit_id");--> statement-breakpoint
+CREATE INDEX "staff_hr_admin_index" ON "staff" USING btree ("id") WHERE "staff"."role" = 'hr_admin';--> statement-breakpoint
+CREATE INDEX "staff_name_index" ON "staff" USING btree ("full_name" collate "vi-x-icu","id");--> statement-breakpoint
+CREATE INDEX "staff_search_index" ON "staff" USING gin (normalize_search_text("full_name" || ' ' || "email") gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "units_head_index" ON "units" USING btree ("head_staff_id");

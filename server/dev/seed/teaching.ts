@@ -1,0 +1,4 @@
+import type { AppContext } from '../../src/core/context.ts';
+import type { Demo } from './demo.ts';
+
+export async function seedTeaching(_context: AppContext, _demo: Demo): Promise<void> {}

@@ -1,0 +1,1 @@
+export const profileErrorStatuses = {} as const;

@@ -1,0 +1,1 @@
+export const teachingErrorStatuses = {} as const;

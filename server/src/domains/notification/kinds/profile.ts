@@ -1,0 +1,3 @@
+import type { NotificationKind } from './definition.ts';
+
+export const profileNotificationKinds: NotificationKind[] = [];

@@ -1,0 +1,109 @@
+import { and, count, desc, eq, lt, not, sql } from 'drizzle-orm';
+
+import type { Executor } from '../../database/client.ts';
+import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
+import {
+  type DeviceRow,
+  devices,
+  type NewNotificationRow,
+  notificationPreferences,
+  type NotificationRow,
+  notifications,
+} from '../../database/schema/notification.ts';
+import type { FeedQuery, Preferences } from './schemas.ts';
+
+const READ_VALUES = { read: true, isMailPending: false };
+
+export async function insertNotifications(
+  executor: Executor,
+  rows: NewNotificationRow[],
+): Promise<string[]> {
+  const insertedRows = await executor
+    .insert(notifications)
+    .values(rows)
+    .returning({ id: notifications.id });
+  return insertedRows.map(({ id }) => id);
+}
+
+export function listFeed(
+  executor: Executor,
+  staffId: string,
+  { cursor, limit }: FeedQuery,
+): Promise<NotificationRow[]> {
+  return executor
+    .select()
+    .from(notifications)
+    .where(
+      and(
+        eq(notifications.staffId, staffId),
+        cursor && lt(notifications.sequenceNumber, cursor[0]),
+      ),
+    )
+    .orderBy(desc(notifications.sequenceNumber))
+    .limit(limit + 1);
+}
+
+const prepareUnreadCount = definePreparedQuery((executor) =>
+  executor
+    .select({ unreadCount: count() })
+    .from(notifications)
+    .where(and(eq(notifications.staffId, sql.placeholder('staffId')), not(notifications.read)))
+    .prepare('count_unread_notifications'),
+);
+
+export async function countUnreadNotifications(
+  executor: Executor,
+  staffId: string,
+): Promise<number> {
+  return getSingleRow(await prepareUnreadCount(executor).execute({ staffId })).unreadCount;
+}
+
+export async function markNotificationRead(
+  executor: Executor,
+  staffId: string,
+  id: string,
+): Promise<NotificationRow | undefined> {
+  const [row] = await executor
+    .update(notifications)
+    .set(READ_VALUES)
+    .where(and(eq(notifications.id, id), eq(notifications.staffId, staffId)))
+    .returning();
+  return row;
+}
+
+export async function markAllNotificationsRead(executor: Executor, staffId: string): Promise<void> {
+  await executor
+    .update(notifications)
+    .set(READ_VALUES)
+    .where(and(eq(notifications.staffId, staffId), not(notifications.read)));
+}
+
+export async function upsertDevice(executor: Executor, device: DeviceRow): Promise<void> {
+  await executor
+    .insert(devices)
+    .values(device)
+    .onConflictDoUpdate({ target: devices.sessionId, set: device });
+}
+
+export async function findPreferences(
+  executor: Executor,
+  staffId: string,
+): Promise<Preferences | undefined> {
+  const [row] = await executor
+    .select()
+    .from(notificationPreferences)
+    .where(eq(notificationPreferences.staffId, staffId));
+  return row;
+}
+
+export async function upsertPreferences(
+  executor: Executor,
+  values: typeof notificationPreferences.$inferInsert,
+): Promise<Preferences> {
+  const rows = await executor
+    .insert(notificationPreferences)
+    .values(values)
+    .onConflictDoUpdate({ target: notificationPreferences.staffId, set: values })
+    .returning();
+  return getSingleRow(rows);
+}

@@ -1,0 +1,55 @@
+import { and, eq, not, sql } from 'drizzle-orm';
+
+import type { Executor } from '../../database/client.ts';
+import { selectAvatarPath } from '../../database/person.ts';
+import { staff, units } from '../../database/schema/staff.ts';
+import { collateAlphabetically, matchSearchWords } from '../../database/search.ts';
+import type { Colleague, DirectoryQuery, UnitName } from './directory-schemas.ts';
+
+export function listColleagues(
+  executor: Executor,
+  { search, unitId, cursor, limit }: DirectoryQuery,
+): Promise<Colleague[]> {
+  const sortName = collateAlphabetically(staff.fullName);
+  return executor
+    .select({
+      id: staff.id,
+      fullName: staff.fullName,
+      avatarPath: selectAvatarPath(staff),
+      title: staff.title,
+      email: staff.email,
+      unitId: staff.unitId,
+      unitName: units.name,
+    })
+    .from(staff)
+    .innerJoin(units, eq(units.id, staff.unitId))
+    .where(
+      and(
+        staff.active,
+        unitId ? eq(staff.unitId, unitId) : undefined,
+        matchSearchWords(sql`${staff.fullName} || ' ' || ${staff.email}`, search),
+        cursor && sql`(${sortName}, ${staff.id}) > ${cursor}`,
+      ),
+    )
+    .orderBy(sortName, staff.id)
+    .limit(limit + 1);
+}
+
+export function listUnitNames(executor: Executor): Promise<UnitName[]> {
+  return executor
+    .select({ id: units.id, name: units.name })
+    .from(units)
+    .where(not(units.archived))
+    .orderBy(collateAlphabetically(units.name));
+}
+
+export async function findAvatarFileId(
+  executor: Executor,
+  staffId: string,
+): Promise<string | null> {
+  const [row] = await executor
+    .select({ avatarFileId: staff.avatarFileId })
+    .from(staff)
+    .where(eq(staff.id, staffId));
+  return row?.avatarFileId ?? null;
+}
