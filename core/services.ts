@@ -1,7 +1,8 @@
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 
-import type { SessionTokens } from './api/generated';
+import type { Notification, SessionTokens } from './api/generated';
+import type { PushChannel } from './push/PushChannel';
 
 export type Unsubscribe = () => void;
 
@@ -83,6 +84,18 @@ export interface FileService {
   deleteRetainedFile(retainedName: string): void;
 }
 
+export type NotificationLink = Pick<Notification, 'id' | 'staffId' | 'refType' | 'refId'>;
+
+export interface SystemNotifications {
+  requestPermission(): Promise<void>;
+  isPermissionGranted(): Promise<boolean>;
+  presentNotification(notification: Notification): Promise<void>;
+  /** Reports the tap that started the app, if any, then every later one. */
+  watchTaps(listener: (link: NotificationLink) => void): Unsubscribe;
+  /** Removes the shown and the scheduled notifications. */
+  clearNotifications(): Promise<void>;
+}
+
 export interface DatePickerProps {
   mode: 'date' | 'time';
   title: string;
@@ -105,6 +118,8 @@ export interface Services {
   location: LocationService;
   camera: CameraService;
   files: FileService;
+  notifications: SystemNotifications;
+  createPushChannel: (getAccessToken: () => Promise<string>) => PushChannel;
   /** Open for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
   openSettings: () => void;

@@ -1,6 +1,7 @@
 import initSqlJs from 'sql.js';
 
 import { DatePicker } from '@/core/device/DatePicker';
+import { createFakePushChannel } from '@/dev/fakePush';
 import { createPositionWatcher, FIXED_POSITIONS } from '@/dev/fixedLocation';
 import { wrapSqlJsDatabase } from '@/dev/sqlJsDatabase';
 
@@ -35,6 +36,8 @@ export async function createTestDevice() {
   const api = new FakeApi();
   api.setReply('GET /me', buildAccount());
   api.setReply('GET /home', buildHome());
+  api.setReply('GET /notifications', { items: [], nextCursor: null, unreadCount: 0 });
+  api.setReply('POST /devices', {});
   api.setReply(
     'POST /auth/refresh',
     buildTokens({ accessToken: 'access-2', refreshToken: 'refresh-2' }),
@@ -43,6 +46,7 @@ export async function createTestDevice() {
   const device = {
     api,
     now: getCampusInstant('2027-03-01 07:20'),
+    pushChannel: createFakePushChannel(),
     tokens: buildTokens(),
     locationAccess: 'granted',
     position: FIXED_POSITIONS.campus,
@@ -79,6 +83,14 @@ export async function createTestDevice() {
         recoverPendingPhoto: jest.fn(async () => null),
       },
       files: createFakeFiles(),
+      notifications: {
+        requestPermission: jest.fn(async () => {}),
+        isPermissionGranted: jest.fn(async () => true),
+        presentNotification: jest.fn(async () => {}),
+        watchTaps: jest.fn(() => () => {}),
+        clearNotifications: jest.fn(async () => {}),
+      },
+      createPushChannel: () => device.pushChannel,
       DatePicker,
       openSettings: jest.fn(),
     },

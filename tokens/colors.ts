@@ -19,6 +19,7 @@ export const lightColors = {
   sheet: '#F5F6F8',
   hairline: '#11182712',
   border: '#DDE1E8',
+  switchTrack: '#B6BCC8',
   scrim: '#09090B6B',
   text: '#111827',
   secondaryText: '#5B6472',
@@ -32,6 +33,8 @@ export const lightColors = {
   onFillInset: '#0B1B3B38',
   onFillTrack: '#FFFFFF3D',
   cardShadow: '0 6px 16px #0B1B3B12',
+  /** Falls below the row only, so it does not darken the row above in the same card. */
+  lastRowShadow: '0 14px 14px -8px #0B1B3B12',
   heroShadow: '0 18px 18px -8px #1D61E752',
   tones: {
     primary: createTone('#1D61E7', '#1D4ED8'),
@@ -60,6 +63,7 @@ export const darkColors: Colors = {
   sheet: '#111114',
   hairline: '#FFFFFF14',
   border: '#36363C',
+  switchTrack: '#52525B',
   scrim: '#000000A6',
   text: '#FAFAFA',
   secondaryText: '#A1A1AA',

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { QueueSync } from '@/components/attendance/QueueSync';
 import { AccountProviders } from '@/components/navigation/AccountProviders';
 import { useStackOptions } from '@/components/navigation/useStackOptions';
+import { PushSync } from '@/components/notification/PushSync';
 import { useSessionTokens } from '@/core/hooks/useSessionTokens';
 
 /** Keeps the tabs under a screen that a link opens, so that Back leads to Home. */
@@ -15,8 +16,9 @@ export default function AccountLayout(): ReactNode {
   if (!staffId) return null;
   return (
     <AccountProviders key={staffId} staffId={staffId}>
-      <QueueSync />
       <Stack screenOptions={screenOptions} />
+      <QueueSync />
+      <PushSync />
     </AccountProviders>
   );
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,7 +13,8 @@ import { radii, spacing } from '@/tokens';
 import { AttendanceSuggestion } from '../attendance/AttendanceSuggestion';
 import { Row } from '../ui/Flex';
 import { IconTile } from '../ui/IconTile';
-import { fadeInAnimation, slideInAnimation } from '../ui/motion';
+import { slideInAnimation } from '../ui/motion';
+import { Scrim } from '../ui/Scrim';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { CREATE_ACTIONS } from './createActions';
@@ -34,9 +35,7 @@ export function CreateMenu({ onClose }: { onClose: () => void }): ReactNode {
         aria-label={t('home.create.open')}
         style={[styles.overlay, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
-        <Animated.View aria-hidden entering={fadeInAnimation} style={styles.scrim}>
-          <Pressable tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        </Animated.View>
+        <Scrim onPress={onClose} />
         <Animated.View entering={slideInAnimation} style={styles.menu}>
           <ScrollView contentContainerStyle={styles.content}>
             <AttendanceSuggestion onSelect={onClose} />
@@ -67,7 +66,6 @@ export function CreateMenu({ onClose }: { onClose: () => void }): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   overlay: { position: 'absolute', inset: 0, justifyContent: 'flex-end' },
-  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   menu: {
     flexShrink: 1,
     overflow: 'hidden',

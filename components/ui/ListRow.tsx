@@ -19,7 +19,7 @@ export interface ListRowProps {
   tone?: Tone;
   /** Replaces the icon tile. */
   leading?: ReactNode;
-  /** Replaces the chevron of a pressable row. */
+  /** Replaces the chevron of a pressable row; `false` removes it. */
   trailing?: ReactNode;
   badgeCount?: number;
   onPress?: () => void;

@@ -1,8 +1,4 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,36 +14,32 @@ import { motion, radii, sizes, spacing } from '@/tokens';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
 import { easing } from './motion';
+import { Scrim } from './Scrim';
 import { Text } from './Text';
 
 const ANIMATION_CONFIG = { duration: motion.entranceMs, easing };
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
-
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-    />
-  );
-}
 
 interface SheetProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
   /** For content whose height changes as the user types, such as search results. */
   isFullHeight?: boolean;
+  /** For when `onClose` may decide to keep the sheet open. */
+  isSwipeDisabled?: boolean;
 }
 
 /**
  * Open for as long as it is mounted. The content renders in a portal, one commit after its
  * parent, so a text input keeps its state in a component inside the sheet.
  */
-export function Sheet({ title, onClose, isFullHeight = false, children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  onClose,
+  isFullHeight = false,
+  isSwipeDisabled,
+  children,
+}: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -60,16 +52,16 @@ export function Sheet({ title, onClose, isFullHeight = false, children }: SheetP
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
         <Column fill role="dialog" aria-modal aria-label={title}>
+          <Scrim onPress={onClose} />
           <BottomSheet
             accessible={false}
             accessibilityRole="none"
             accessibilityLabel={null}
-            enablePanDownToClose
+            enablePanDownToClose={!isSwipeDisabled}
             enableDynamicSizing={!isFullHeight}
             snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
             topInset={insets.top + spacing.xxl}
             animationConfigs={ANIMATION_CONFIG}
-            backdropComponent={Backdrop}
             backgroundComponent={null}
             handleComponent={null}
             style={styles.sheet}

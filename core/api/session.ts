@@ -10,7 +10,7 @@ export interface Session {
   getTokens: () => SessionTokens | null;
   subscribe: (listener: () => void) => Unsubscribe;
   startSession: (tokens: SessionTokens) => Promise<void>;
-  /** Removes the tokens, the cache and downloaded files. Queued check-ins stay with their account. */
+  /** Removes tokens, cache, downloads and notifications. Queued check-ins stay with their account. */
   endSession: () => Promise<void>;
   /** Concurrent callers share one refresh. Only the server's refusal ends the session. */
   refreshAccessToken: () => Promise<string>;
@@ -26,6 +26,7 @@ export async function restoreSession({
   tokenStore,
   database,
   files,
+  notifications,
   clock,
 }: Services): Promise<Session> {
   const listeners = new Set<() => void>();
@@ -50,6 +51,7 @@ export async function restoreSession({
       tokenStore.clearTokens(),
       clearQueryCache(database),
       files.clearDownloads(),
+      notifications.clearNotifications(),
     ]);
   }
 

@@ -2,17 +2,19 @@ import { getAdapter } from 'axios';
 import { openDatabaseSync } from 'expo-sqlite';
 import { Linking } from 'react-native';
 
+import { WebSocketPushChannel } from '../push/WebSocketPushChannel';
 import type { Services } from '../services';
 import { camera } from './camera';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { location } from './location';
 import { network } from './network';
+import { createSystemNotifications } from './notifications';
 import { tokenStore } from './tokenStore';
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
-    apiUrl: apiUrl.replace(/\/$/, ''),
+    apiUrl,
     httpAdapter: getAdapter('xhr'),
     clock: { now: () => new Date() },
     tokenStore,
@@ -21,6 +23,8 @@ export function createDeviceServices(apiUrl: string): Services {
     location,
     camera,
     files,
+    notifications: createSystemNotifications(),
+    createPushChannel: (getAccessToken) => new WebSocketPushChannel(apiUrl, getAccessToken),
     DatePicker,
     openSettings: () => void Linking.openSettings(),
   };

@@ -18,7 +18,8 @@ const MIGRATIONS = [
      refusal text
    );
    create unique index attendance_queue_pending_unique on attendance_queue (staff_id, date, kind)
-     where record_id is null and refusal is null;`,
+     where record_id is null and refusal is null;
+   create table seen_notifications (id text primary key);`,
 ];
 
 export async function migrateDatabase(database: SqlDatabase): Promise<void> {

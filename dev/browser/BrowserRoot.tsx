@@ -8,6 +8,7 @@ import { AppRoot } from '@/AppRoot';
 import { lightColors, radii, spacing } from '@/tokens';
 
 import { DevPanel } from './DevPanel';
+import { APP_FRAME_ID } from './notifications';
 import { startBrowserApp } from './startBrowserApp';
 
 const MIN_FRAMED_WIDTH = 500;
@@ -20,7 +21,10 @@ export default function BrowserRoot(): ReactNode {
   const { width } = useWindowDimensions();
   return (
     <View style={styles.window}>
-      <View style={width < MIN_FRAMED_WIDTH ? styles.fullScreen : styles.phoneFrame}>
+      <View
+        id={APP_FRAME_ID}
+        style={width < MIN_FRAMED_WIDTH ? styles.fullScreen : styles.phoneFrame}
+      >
         <AppRoot runtimePromise={runtimePromise} />
       </View>
       {width >= MIN_PANEL_WIDTH && <DevPanel />}

@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 
+import { WebSocketPushChannel } from '@/core/push/WebSocketPushChannel';
 import type { LocationService, Services } from '@/core/services';
 
 import type { DevClock } from '../devServer';
@@ -8,6 +9,7 @@ import { camera } from './camera';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { httpAdapter, network } from './network';
+import { notifications } from './notifications';
 import { getSimulation, updateSimulation } from './simulation';
 import { openBrowserDatabase, tokenStore } from './storage';
 
@@ -36,6 +38,8 @@ export async function createBrowserServices(apiUrl: string, clock: DevClock): Pr
     location,
     camera,
     files,
+    notifications,
+    createPushChannel: (getAccessToken) => new WebSocketPushChannel(apiUrl, getAccessToken),
     DatePicker,
     openSettings: () => {
       updateSimulation({ location: 'granted', camera: 'granted' });

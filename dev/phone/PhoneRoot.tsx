@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { AppRoot } from '@/AppRoot';
+import { registerBackgroundPoll } from '@/core/device/backgroundPoll';
 import { createDeviceServices } from '@/core/device/services';
 import { startRuntime } from '@/core/runtime';
 import type { LocationService } from '@/core/services';
@@ -43,6 +44,7 @@ const location: LocationService = {
 };
 
 const runtimePromise = startRuntime({ ...deviceServices, clock, location });
+registerBackgroundPoll(runtimePromise);
 
 export default function PhoneRoot(): ReactNode {
   const [isSwitchOn, setIsSwitchOn] = useState(isPositionFixed);

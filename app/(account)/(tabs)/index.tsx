@@ -1,9 +1,12 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AttendanceHeroCard } from '@/components/attendance/AttendanceHeroCard';
 import { RecentAttendance } from '@/components/attendance/RecentAttendance';
 import { RefusedCheckNotices } from '@/components/attendance/RefusedCheckNotices';
+import { IconButton } from '@/components/ui/IconButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { useNow } from '@/core/hooks/useNow';
@@ -24,6 +27,14 @@ export default function HomeRoute(): ReactNode {
       variant="tab"
       eyebrow={formatDate(getLocalDate(now), 'long')}
       title={t(`home.greetings.${getDayPeriod(formatTime(now))}`)}
+      actions={
+        <IconButton
+          icon={Bell}
+          label={t('notification.title')}
+          badgeCount={query.data?.unreadNotificationCount}
+          onPress={() => router.push('/notifications')}
+        />
+      }
       onRefresh={query.refetch}
     >
       <QueryState query={query} skeleton={['card', 'tiles', 'rows']}>

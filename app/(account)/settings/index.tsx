@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SignOutRow } from '@/components/auth/SignOutRow';
+import { NotificationSettings } from '@/components/notification/NotificationSettings';
 import { DisplayPreferences } from '@/components/settings/DisplayPreferences';
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -17,6 +18,7 @@ export default function SettingsRoute(): ReactNode {
   return (
     <Screen title={t('settings.title')}>
       <DisplayPreferences />
+      <NotificationSettings />
       <SectionHeader variant="groupLabel" title={t('settings.account')} />
       <RowCard>
         <ListRow

@@ -23,7 +23,7 @@ export interface BoundFieldProps<Values extends FieldValues, Output> extends Fie
   name: FieldPath<Values>;
 }
 
-interface FieldProps extends FieldLabelProps, PropsWithChildren {
+interface FieldProps extends Partial<FieldLabelProps>, PropsWithChildren {
   error?: string;
 }
 
@@ -39,16 +39,18 @@ export function Field({ label, hint, isOptional, error, children }: FieldProps):
 
   return (
     <Column ref={fieldRef} collapsable={false} gap="sm">
-      <Row>
-        <Text variant="groupLabel" color="secondaryText" fill>
-          {label}
-        </Text>
-        {isOptional && (
-          <Text variant="caption" color="secondaryText">
-            {t('form.optional')}
+      {label !== undefined && (
+        <Row>
+          <Text variant="groupLabel" color="secondaryText" fill>
+            {label}
           </Text>
-        )}
-      </Row>
+          {isOptional && (
+            <Text variant="caption" color="secondaryText">
+              {t('form.optional')}
+            </Text>
+          )}
+        </Row>
+      )}
       {children}
       {error !== undefined && (
         <Row accessible role="alert" aria-live="polite">

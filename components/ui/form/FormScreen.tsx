@@ -1,9 +1,10 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 
 import type { ScreenHeaderProps } from '../ScreenHeader';
 import { FormLayout } from './FormLayout';
 import { SubmitButton } from './SubmitButton';
+import { SubmitLockContext } from './submitLock';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useFormSubmit } from './useFormSubmit';
 
@@ -26,6 +27,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   ...header
 }: FormScreenProps<Values, Output>): ReactNode {
   const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
+  const [lockCount, setLockCount] = useState(0);
   const submitForm = useFormSubmit(form, onSubmit);
   useDiscardGuard(isDirty && !isSubmitting && !isSubmitSuccessful);
 
@@ -36,11 +38,16 @@ export function FormScreen<Values extends FieldValues, Output>({
       footer={
         <>
           {summary}
-          <SubmitButton control={form.control} label={submitLabel} onPress={submitForm} />
+          <SubmitButton
+            control={form.control}
+            label={submitLabel}
+            isDisabled={lockCount > 0}
+            onPress={submitForm}
+          />
         </>
       }
     >
-      {children}
+      <SubmitLockContext value={setLockCount}>{children}</SubmitLockContext>
     </FormLayout>
   );
 }

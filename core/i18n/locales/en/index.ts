@@ -1,23 +1,61 @@
 import type { ErrorCode } from '../../../api/generated';
+import { admin } from './admin';
+import { approval } from './approval';
 import { attendance, attendanceErrors } from './attendance';
+import { audit } from './audit';
 import { auth, authErrors } from './auth';
-import { calendarErrors } from './calendar';
+import { calendar, calendarErrors } from './calendar';
 import { common, commonErrors } from './common';
-import { fileErrors } from './file';
+import { document } from './document';
+import { file, fileErrors } from './file';
 import { home } from './home';
+import { notification } from './notification';
+import { overview } from './overview';
+import { process, processErrors } from './process';
+import { profile, profileErrors } from './profile';
+import { request, requestErrors } from './request';
 import { settings } from './settings';
+import { spreadsheetImport, spreadsheetImportErrors } from './spreadsheetImport';
+import { staff, staffErrors } from './staff';
+import { task, taskErrors } from './task';
+import { teaching, teachingErrors } from './teaching';
+import { unit, unitErrors } from './unit';
 
 export const en = {
   ...common,
+  admin,
+  approval,
   attendance,
+  audit,
   auth,
+  calendar,
+  document,
+  file,
   home,
+  notification,
+  overview,
+  process,
+  profile,
+  request,
   settings,
+  spreadsheetImport,
+  staff,
+  task,
+  teaching,
+  unit,
   errors: {
     ...commonErrors,
     ...attendanceErrors,
     ...authErrors,
     ...calendarErrors,
     ...fileErrors,
+    ...processErrors,
+    ...profileErrors,
+    ...requestErrors,
+    ...spreadsheetImportErrors,
+    ...staffErrors,
+    ...taskErrors,
+    ...teachingErrors,
+    ...unitErrors,
   } satisfies Record<ErrorCode, string>,
 };

@@ -1,0 +1,68 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
+import FileText from 'lucide-react-native/icons/file-text';
+import User from 'lucide-react-native/icons/user';
+import Workflow from 'lucide-react-native/icons/workflow';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Notification, NotificationRefType } from '@/core/api/generated';
+import { useFormatters } from '@/core/i18n/useFormatters';
+import { createThemedStyles } from '@/core/theme';
+import { radii, sizes, type Tone } from '@/tokens';
+
+import { Column } from '../ui/Flex';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+
+const APPEARANCES: Record<NotificationRefType, { icon: LucideIcon; tone: Tone }> = {
+  request: { icon: FileText, tone: 'hr' },
+  task: { icon: CircleCheckBig, tone: 'work' },
+  process: { icon: Workflow, tone: 'processes' },
+  profile: { icon: User, tone: 'hr' },
+  profile_change: { icon: User, tone: 'hr' },
+  teaching_session: { icon: CalendarClock, tone: 'lecturers' },
+  semester: { icon: CalendarClock, tone: 'lecturers' },
+};
+
+export function NotificationRow({
+  notification,
+  onPress,
+}: {
+  notification: Notification;
+  onPress: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatTime } = useFormatters();
+  return (
+    <ListRow
+      {...APPEARANCES[notification.refType]}
+      title={notification.title}
+      subtitle={notification.body}
+      onPress={onPress}
+      trailing={
+        <Column gap="sm" align="flex-end" style={styles.trailing}>
+          <Text variant="time" color="secondaryText">
+            {formatTime(notification.createdAt)}
+          </Text>
+          {!notification.read && (
+            <View role="img" aria-label={t('notification.unread')} style={styles.unreadDot} />
+          )}
+        </Column>
+      }
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  trailing: { alignSelf: 'flex-start' },
+  unreadDot: {
+    width: sizes.dot,
+    height: sizes.dot,
+    borderRadius: radii.pill,
+    backgroundColor: colors.tones.primary.text,
+  },
+}));

@@ -1,0 +1,102 @@
+import User from 'lucide-react-native/icons/user';
+import { type ReactNode, useState } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Colleague, Person } from '@/core/api/generated';
+import { listPageItems } from '@/core/api/paging';
+import { joinMetadata } from '@/core/i18n/format';
+import { useColleaguesQuery } from '@/domains/staff/directory';
+import { sizes } from '@/tokens';
+
+import { Avatar } from '../ui/Avatar';
+import { RowCard } from '../ui/Card';
+import { type BoundFieldProps, Field } from '../ui/form/Field';
+import { PickerButton } from '../ui/form/PickerButton';
+import { ListRow } from '../ui/ListRow';
+import { NextPageIndicator } from '../ui/NextPageIndicator';
+import { NoMatches } from '../ui/NoMatches';
+import { QueryState } from '../ui/QueryState';
+import { SearchField, useSearch } from '../ui/SearchField';
+import { Sheet } from '../ui/Sheet';
+
+interface StaffFilter {
+  unitId?: string;
+  excludedStaffId?: string;
+}
+
+/** The searchable content of a sheet that picks a colleague. */
+export function StaffOptions({
+  unitId,
+  excludedStaffId,
+  onSelect,
+}: StaffFilter & { onSelect: (colleague: Colleague) => void }): ReactNode {
+  const { t } = useTranslation();
+  const search = useSearch();
+  const query = useColleaguesQuery({ unitId, search: search.term });
+  const rows = listPageItems(query.data)
+    .filter(({ id }) => id !== excludedStaffId)
+    .map((colleague) => (
+      <ListRow
+        key={colleague.id}
+        leading={<Avatar person={colleague} />}
+        title={colleague.fullName}
+        subtitle={joinMetadata(colleague.unitName, colleague.email)}
+        onPress={() => onSelect(colleague)}
+      />
+    ));
+  return (
+    <>
+      <SearchField label={t('pickers.searchPeople')} search={search} />
+      <QueryState query={query}>
+        {() =>
+          rows.length > 0 ? (
+            <RowCard>{rows}</RowCard>
+          ) : (
+            <NoMatches onClear={() => search.setText('')} />
+          )
+        }
+      </QueryState>
+      <NextPageIndicator query={query} />
+    </>
+  );
+}
+
+/** Holds a `Person`, or null. */
+export function StaffField<Values extends FieldValues, Output>({
+  control,
+  name,
+  unitId,
+  excludedStaffId,
+  ...labelProps
+}: BoundFieldProps<Values, Output> & StaffFilter): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { field, fieldState } = useController({ control, name });
+  const person = field.value as Person | null;
+
+  function selectPerson(nextPerson: Person | null): void {
+    setIsOpen(false);
+    field.onChange(nextPerson);
+  }
+
+  return (
+    <Field {...labelProps} error={fieldState.error?.message}>
+      <PickerButton
+        label={labelProps.label}
+        icon={User}
+        leading={person && <Avatar person={person} size={sizes.largeIcon} />}
+        valueText={person?.fullName}
+        placeholder={t('pickers.choosePerson')}
+        hasError={fieldState.invalid}
+        onPress={() => setIsOpen(true)}
+        onClear={labelProps.isOptional ? () => selectPerson(null) : undefined}
+      />
+      {isOpen && (
+        <Sheet isFullHeight title={labelProps.label} onClose={() => setIsOpen(false)}>
+          <StaffOptions unitId={unitId} excludedStaffId={excludedStaffId} onSelect={selectPerson} />
+        </Sheet>
+      )}
+    </Field>
+  );
+}

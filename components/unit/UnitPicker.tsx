@@ -1,0 +1,86 @@
+import Building from 'lucide-react-native/icons/building';
+import { type ReactNode, useState } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { UnitName } from '@/core/api/generated';
+import { matchesSearch } from '@/core/search';
+import { useUnitNamesQuery } from '@/domains/staff/directory';
+import { getCategoryTone } from '@/tokens';
+
+import { RowCard } from '../ui/Card';
+import { type BoundFieldProps, Field } from '../ui/form/Field';
+import { PickerButton } from '../ui/form/PickerButton';
+import { ListRow } from '../ui/ListRow';
+import { NoMatches } from '../ui/NoMatches';
+import { QueryState } from '../ui/QueryState';
+import { SearchField, useSearch } from '../ui/SearchField';
+import { Sheet } from '../ui/Sheet';
+
+/** The searchable content of a sheet that picks a unit. */
+export function UnitOptions({ onSelect }: { onSelect: (unit: UnitName) => void }): ReactNode {
+  const { t } = useTranslation();
+  const search = useSearch();
+  const query = useUnitNamesQuery();
+  const rows = (query.data?.items ?? [])
+    .filter(({ name }) => matchesSearch(name, search.term))
+    .map((unit) => (
+      <ListRow
+        key={unit.id}
+        icon={Building}
+        tone={getCategoryTone(unit.name)}
+        title={unit.name}
+        onPress={() => onSelect(unit)}
+      />
+    ));
+  return (
+    <>
+      <SearchField label={t('pickers.searchUnits')} search={search} />
+      <QueryState query={query}>
+        {() =>
+          rows.length > 0 ? (
+            <RowCard>{rows}</RowCard>
+          ) : (
+            <NoMatches onClear={() => search.setText('')} />
+          )
+        }
+      </QueryState>
+    </>
+  );
+}
+
+/** Holds a unit's id. The empty string means no unit. */
+export function UnitField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...labelProps
+}: BoundFieldProps<Values, Output>): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { field, fieldState } = useController({ control, name });
+  const unit = useUnitNamesQuery().data?.items.find(({ id }) => id === field.value);
+
+  function selectUnitId(unitId: string): void {
+    setIsOpen(false);
+    field.onChange(unitId);
+  }
+
+  return (
+    <Field {...labelProps} error={fieldState.error?.message}>
+      <PickerButton
+        label={labelProps.label}
+        icon={Building}
+        valueText={unit?.name}
+        placeholder={t('pickers.chooseUnit')}
+        hasError={fieldState.invalid}
+        onPress={() => setIsOpen(true)}
+        onClear={labelProps.isOptional ? () => selectUnitId('') : undefined}
+      />
+      {isOpen && (
+        <Sheet isFullHeight title={labelProps.label} onClose={() => setIsOpen(false)}>
+          <UnitOptions onSelect={({ id }) => selectUnitId(id)} />
+        </Sheet>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,3 @@
+export const request = {};
+
+export const requestErrors = {};

@@ -1,0 +1,3 @@
+export const spreadsheetImport = {};
+
+export const spreadsheetImportErrors = {};

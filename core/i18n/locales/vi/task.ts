@@ -1,0 +1,3 @@
+export const task = {};
+
+export const taskErrors = {};

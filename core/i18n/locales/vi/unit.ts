@@ -1,0 +1,3 @@
+export const unit = {};
+
+export const unitErrors = {};

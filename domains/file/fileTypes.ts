@@ -1,0 +1,45 @@
+import { ApiError } from '@/core/api/errors';
+import type { LocalFile } from '@/core/services';
+
+export type FileCategory = 'pdf' | 'text' | 'spreadsheet' | 'presentation' | 'image';
+
+const OOXML = 'application/vnd.openxmlformats-officedocument';
+const OPEN_DOCUMENT = 'application/vnd.oasis.opendocument';
+
+export const ALLOWED_MIME_TYPES = [
+  'application/pdf',
+  'image/*',
+  'application/msword',
+  'application/rtf',
+  'application/vnd.ms-excel',
+  'application/vnd.ms-excel.sheet.macroenabled.12',
+  'application/vnd.ms-powerpoint',
+  `${OOXML}.wordprocessingml.document`,
+  `${OOXML}.spreadsheetml.sheet`,
+  `${OOXML}.presentationml.presentation`,
+  `${OOXML}.presentationml.slideshow`,
+  `${OPEN_DOCUMENT}.text`,
+  `${OPEN_DOCUMENT}.spreadsheet`,
+  `${OPEN_DOCUMENT}.presentation`,
+];
+
+const ALLOWED_EXTENSION =
+  /\.(pdf|docx?|xls[xm]?|pptx?|ppsx|od[tsp]|rtf|jpe?g|jfif|png|gif|webp|hei[cf]|avif|bmp|tiff?)$/i;
+const ANY_EXTENSION = /\.[a-z][a-z0-9]{1,4}$/i;
+
+/** Saves an upload that would be refused. The server decides by content, also for a bare name. */
+export function requireAllowedExtension({ name }: LocalFile): void {
+  if (ANY_EXTENSION.test(name) && !ALLOWED_EXTENSION.test(name)) {
+    throw new ApiError({
+      code: 'file_type_not_allowed',
+      message: `name ${name} has a refused extension`,
+    });
+  }
+}
+
+export function getFileCategory(mimeType: string): FileCategory {
+  if (mimeType.startsWith('image/')) return 'image';
+  if (mimeType === 'application/pdf') return 'pdf';
+  if (/spreadsheet|excel/.test(mimeType)) return 'spreadsheet';
+  return /presentation|powerpoint/.test(mimeType) ? 'presentation' : 'text';
+}
