@@ -1,1 +1,1 @@
-export const admin = {};
+export const admin = { title: 'Admin' };
