@@ -164,6 +164,31 @@ CREATE TABLE "units" (
 	CONSTRAINT "units_name_unique" UNIQUE("name")
 );
 --> statement-breakpoint
+CREATE TABLE "semesters" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"start" date NOT NULL,
+	"end" date NOT NULL,
+	CONSTRAINT "semesters_name_unique" UNIQUE("name"),
+	CONSTRAINT "semesters_date_order" CHECK ("semesters"."start" <= "semesters"."end")
+);
+--> statement-breakpoint
+CREATE TABLE "teaching_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"semester_id" uuid NOT NULL,
+	"course" text NOT NULL,
+	"section_code" text,
+	"room" text DEFAULT '' NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"cancelled" boolean DEFAULT false NOT NULL,
+	"held_override" boolean,
+	"series_id" uuid,
+	"is_imported" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "teaching_sessions_duration" CHECK ("teaching_sessions"."ends_at" > "teaching_sessions"."starts_at" and "teaching_sessions"."ends_at" - "teaching_sessions"."starts_at" <= interval '24 hours')
+);
+--> statement-breakpoint
 ALTER TABLE "attendance_records" ADD CONSTRAINT "attendance_records_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_records" ADD CONSTRAINT "attendance_records_photo_file_id_files_id_fk" FOREIGN KEY ("photo_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_staff_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -178,6 +203,8 @@ ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_head_staff_id_staff_id_fk" FOREIGN KEY ("head_staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "teaching_sessions" ADD CONSTRAINT "teaching_sessions_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "teaching_sessions" ADD CONSTRAINT "teaching_sessions_semester_id_semesters_id_fk" FOREIGN KEY ("semester_id") REFERENCES "public"."semesters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "attendance_staff_date_unique" ON "attendance_records" USING btree ("staff_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "attendance_check_in_key_unique" ON "attendance_records" USING btree ("check_in_key","staff_id");--> statement-breakpoint
 CREATE INDEX "attendance_check_out_key_index" ON "attendance_records" USING btree ("check_out_key") WHERE "attendance_records"."check_out_key" is not null;--> statement-breakpoint
@@ -194,4 +221,7 @@ CREATE INDEX "staff_unit_index" ON "staff" USING btree ("unit_id");--> statement
 CREATE INDEX "staff_hr_admin_index" ON "staff" USING btree ("id") WHERE "staff"."role" = 'hr_admin';--> statement-breakpoint
 CREATE INDEX "staff_name_index" ON "staff" USING btree ("full_name" collate "vi-x-icu","id");--> statement-breakpoint
 CREATE INDEX "staff_search_index" ON "staff" USING gin (normalize_search_text("full_name" || ' ' || "email") gin_trgm_ops);--> statement-breakpoint
-CREATE INDEX "units_head_index" ON "units" USING btree ("head_staff_id");
+CREATE INDEX "units_head_index" ON "units" USING btree ("head_staff_id");--> statement-breakpoint
+CREATE INDEX "teaching_sessions_staff_index" ON "teaching_sessions" USING btree ("staff_id","starts_at");--> statement-breakpoint
+CREATE INDEX "teaching_sessions_semester_index" ON "teaching_sessions" USING btree ("semester_id","starts_at");--> statement-breakpoint
+CREATE INDEX "teaching_sessions_start_index" ON "teaching_sessions" USING btree ("starts_at");
