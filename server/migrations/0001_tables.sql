@@ -1,6 +1,10 @@
 CREATE TYPE "public"."attendance_status" AS ENUM('present', 'late', 'missing', 'leave', 'holiday');--> statement-breakpoint
 CREATE TYPE "public"."day_type" AS ENUM('working', 'rest', 'holiday');--> statement-breakpoint
 CREATE TYPE "public"."missing_reason" AS ENUM('no_check_in', 'no_check_out', 'early_leave');--> statement-breakpoint
+CREATE TYPE "public"."half_day_period" AS ENUM('morning', 'afternoon');--> statement-breakpoint
+CREATE TYPE "public"."leave_category" AS ENUM('leave', 'arrive_late', 'leave_early', 'official_business');--> statement-breakpoint
+CREATE TYPE "public"."request_kind" AS ENUM('leave', 'overtime', 'explanation');--> statement-breakpoint
+CREATE TYPE "public"."request_status" AS ENUM('pending', 'approved', 'rejected', 'withdrawn');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('lecturer', 'approver', 'hr_admin');--> statement-breakpoint
 CREATE TABLE "attendance_records" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
@@ -127,6 +131,46 @@ CREATE TABLE "notifications" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "leave_intervals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"request_id" uuid NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"leave_type_id" uuid NOT NULL,
+	"is_approved" boolean DEFAULT false NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"from_date" date NOT NULL,
+	"to_date" date NOT NULL,
+	"half_day_period" "half_day_period",
+	"time" time
+);
+--> statement-breakpoint
+CREATE TABLE "leave_types" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"code" text NOT NULL,
+	"names" jsonb NOT NULL,
+	"category" "leave_category" DEFAULT 'leave' NOT NULL,
+	"annual_allowance_days" double precision,
+	"requires_attachment" boolean DEFAULT false NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"sort_index" integer GENERATED ALWAYS AS IDENTITY (sequence name "leave_types_sort_index_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	CONSTRAINT "leave_types_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"kind" "request_kind" NOT NULL,
+	"payload" jsonb NOT NULL,
+	"date" date NOT NULL,
+	"attachment_file_id" uuid,
+	"status" "request_status" DEFAULT 'pending' NOT NULL,
+	"approver_id" uuid,
+	"comment" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"decided_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "staff" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"auth_uid" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -201,6 +245,12 @@ ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN
 ALTER TABLE "devices" ADD CONSTRAINT "devices_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_intervals" ADD CONSTRAINT "leave_intervals_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_intervals" ADD CONSTRAINT "leave_intervals_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_intervals" ADD CONSTRAINT "leave_intervals_leave_type_id_leave_types_id_fk" FOREIGN KEY ("leave_type_id") REFERENCES "public"."leave_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_attachment_file_id_files_id_fk" FOREIGN KEY ("attachment_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_approver_id_staff_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_head_staff_id_staff_id_fk" FOREIGN KEY ("head_staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teaching_sessions" ADD CONSTRAINT "teaching_sessions_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -217,6 +267,14 @@ CREATE INDEX "files_unreferenced_index" ON "files" USING btree ("uploaded_at") W
 CREATE INDEX "devices_staff_index" ON "devices" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "notifications_feed_index" ON "notifications" USING btree ("staff_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("staff_id") WHERE not "notifications"."read";--> statement-breakpoint
+CREATE INDEX "leave_intervals_request_index" ON "leave_intervals" USING btree ("request_id");--> statement-breakpoint
+CREATE INDEX "leave_intervals_staff_index" ON "leave_intervals" USING btree ("staff_id","to_date","from_date");--> statement-breakpoint
+CREATE INDEX "requests_staff_index" ON "requests" USING btree ("staff_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "requests_staff_date_index" ON "requests" USING btree ("staff_id","kind","date");--> statement-breakpoint
+CREATE INDEX "requests_pending_index" ON "requests" USING btree ("staff_id") WHERE "requests"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "requests_approver_index" ON "requests" USING btree ("approver_id","decided_at","id");--> statement-breakpoint
+CREATE INDEX "requests_attachment_index" ON "requests" USING btree ("attachment_file_id") WHERE "requests"."attachment_file_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "requests_pending_explanation_unique" ON "requests" USING btree ("staff_id","date") WHERE "requests"."kind" = 'explanation' and "requests"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "staff_unit_index" ON "staff" USING btree ("unit_id");--> statement-breakpoint
 CREATE INDEX "staff_hr_admin_index" ON "staff" USING btree ("id") WHERE "staff"."role" = 'hr_admin';--> statement-breakpoint
 CREATE INDEX "staff_name_index" ON "staff" USING btree ("full_name" collate "vi-x-icu","id");--> statement-breakpoint
