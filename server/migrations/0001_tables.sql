@@ -6,6 +6,8 @@ CREATE TYPE "public"."leave_category" AS ENUM('leave', 'arrive_late', 'leave_ear
 CREATE TYPE "public"."request_kind" AS ENUM('leave', 'overtime', 'explanation');--> statement-breakpoint
 CREATE TYPE "public"."request_status" AS ENUM('pending', 'approved', 'rejected', 'withdrawn');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('lecturer', 'approver', 'hr_admin');--> statement-breakpoint
+CREATE TYPE "public"."task_priority" AS ENUM('low', 'normal', 'high');--> statement-breakpoint
+CREATE TYPE "public"."task_status" AS ENUM('todo', 'in_progress', 'done', 'cancelled');--> statement-breakpoint
 CREATE TABLE "attendance_records" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"staff_id" uuid NOT NULL,
@@ -208,6 +210,44 @@ CREATE TABLE "units" (
 	CONSTRAINT "units_name_unique" UNIQUE("name")
 );
 --> statement-breakpoint
+CREATE TABLE "task_attachments" (
+	"task_id" uuid NOT NULL,
+	"file_id" uuid NOT NULL,
+	CONSTRAINT "task_attachments_task_id_file_id_pk" PRIMARY KEY("task_id","file_id")
+);
+--> statement-breakpoint
+CREATE TABLE "task_comments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "task_comments_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"task_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tasks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"assignee_staff_id" uuid,
+	"assignee_unit_id" uuid,
+	"creator_id" uuid NOT NULL,
+	"sender_unit_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"deadline" timestamp (3) with time zone NOT NULL,
+	"priority" "task_priority" DEFAULT 'normal' NOT NULL,
+	"status" "task_status" DEFAULT 'todo' NOT NULL,
+	"progress" integer DEFAULT 0 NOT NULL,
+	"progress_before_done" integer DEFAULT 0 NOT NULL,
+	"completed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"assignee_id" uuid GENERATED ALWAYS AS (coalesce(assignee_staff_id, assignee_unit_id)) STORED NOT NULL,
+	"is_open" boolean GENERATED ALWAYS AS (status in ('todo', 'in_progress')) STORED NOT NULL,
+	CONSTRAINT "tasks_single_assignee" CHECK (num_nonnulls("tasks"."assignee_staff_id", "tasks"."assignee_unit_id") = 1),
+	CONSTRAINT "tasks_progress_range" CHECK ("tasks"."progress" between 0 and 100),
+	CONSTRAINT "tasks_completion" CHECK (("tasks"."status" = 'done') = ("tasks"."completed_at" is not null))
+);
+--> statement-breakpoint
 CREATE TABLE "semesters" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -253,6 +293,13 @@ ALTER TABLE "requests" ADD CONSTRAINT "requests_attachment_file_id_files_id_fk" 
 ALTER TABLE "requests" ADD CONSTRAINT "requests_approver_id_staff_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_head_staff_id_staff_id_fk" FOREIGN KEY ("head_staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_attachments" ADD CONSTRAINT "task_attachments_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_attachments" ADD CONSTRAINT "task_attachments_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_comments" ADD CONSTRAINT "task_comments_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_comments" ADD CONSTRAINT "task_comments_author_id_staff_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_assignee_staff_id_staff_id_fk" FOREIGN KEY ("assignee_staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_assignee_unit_id_units_id_fk" FOREIGN KEY ("assignee_unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_creator_id_staff_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teaching_sessions" ADD CONSTRAINT "teaching_sessions_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teaching_sessions" ADD CONSTRAINT "teaching_sessions_semester_id_semesters_id_fk" FOREIGN KEY ("semester_id") REFERENCES "public"."semesters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "attendance_staff_date_unique" ON "attendance_records" USING btree ("staff_id","date");--> statement-breakpoint
@@ -280,6 +327,11 @@ CREATE INDEX "staff_hr_admin_index" ON "staff" USING btree ("id") WHERE "staff".
 CREATE INDEX "staff_name_index" ON "staff" USING btree ("full_name" collate "vi-x-icu","id");--> statement-breakpoint
 CREATE INDEX "staff_search_index" ON "staff" USING gin (normalize_search_text("full_name" || ' ' || "email") gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "units_head_index" ON "units" USING btree ("head_staff_id");--> statement-breakpoint
+CREATE INDEX "task_attachments_file_index" ON "task_attachments" USING btree ("file_id");--> statement-breakpoint
+CREATE INDEX "task_comments_task_index" ON "task_comments" USING btree ("task_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "tasks_list_index" ON "tasks" USING btree ("assignee_id","is_open","deadline","id");--> statement-breakpoint
+CREATE INDEX "tasks_completion_index" ON "tasks" USING btree ("assignee_id","completed_at");--> statement-breakpoint
+CREATE INDEX "tasks_sender_index" ON "tasks" USING gin ("sender_unit_ids");--> statement-breakpoint
 CREATE INDEX "teaching_sessions_staff_index" ON "teaching_sessions" USING btree ("staff_id","starts_at");--> statement-breakpoint
 CREATE INDEX "teaching_sessions_semester_index" ON "teaching_sessions" USING btree ("semester_id","starts_at");--> statement-breakpoint
 CREATE INDEX "teaching_sessions_start_index" ON "teaching_sessions" USING btree ("starts_at");
