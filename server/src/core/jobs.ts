@@ -52,3 +52,15 @@ export async function enqueueJob<Payload>(
           queue_name => ${queueName ?? null}, run_at => now() + ${delayMs} * interval '1 millisecond')`,
   );
 }
+
+/** Adds one job per payload in a single statement. */
+export async function enqueueJobs<Payload>(
+  executor: Executor,
+  job: JobDefinition<Payload>,
+  payloads: Payload[],
+): Promise<void> {
+  await executor.execute(
+    sql`select count(graphile_worker.add_job(${job.name}, payload))
+        from json_array_elements(${JSON.stringify(payloads)}::json) as payload`,
+  );
+}

@@ -16,7 +16,7 @@ import { MAX_RESET_MAILS, requirePasswordAttemptAllowed } from './throttling.ts'
 
 export const PASSWORD_PAGE_PATH = '/auth/set-password';
 
-const LINK_LIFETIMES_MS: Record<PasswordLinkPurpose, number> = {
+export const LINK_LIFETIMES_MS: Record<PasswordLinkPurpose, number> = {
   reset: HOUR_MS,
   invitation: 7 * DAY_MS,
 };
