@@ -1,0 +1,36 @@
+import { and, eq, inArray, not } from 'drizzle-orm';
+
+import type { Executor } from '../../database/client.ts';
+import { staff, units } from '../../database/schema/staff.ts';
+
+/** Includes deactivated members, whose tasks stay with the unit. */
+export async function listMemberIds(executor: Executor, unitIds: string[]): Promise<string[]> {
+  const rows = await executor
+    .select({ id: staff.id })
+    .from(staff)
+    .where(inArray(staff.unitId, unitIds));
+  return rows.map(({ id }) => id);
+}
+
+export async function listActiveMemberIds(executor: Executor, unitId: string): Promise<string[]> {
+  const rows = await executor
+    .select({ id: staff.id })
+    .from(staff)
+    .where(and(eq(staff.unitId, unitId), staff.active));
+  return rows.map(({ id }) => id);
+}
+
+export async function findUnitIdOfActiveStaff(
+  executor: Executor,
+  staffId: string,
+): Promise<string | undefined> {
+  const [row] = await executor
+    .select({ unitId: staff.unitId })
+    .from(staff)
+    .where(and(eq(staff.id, staffId), staff.active));
+  return row?.unitId;
+}
+
+export async function isActiveUnit(executor: Executor, unitId: string): Promise<boolean> {
+  return (await executor.$count(units, and(eq(units.id, unitId), not(units.archived)))) > 0;
+}

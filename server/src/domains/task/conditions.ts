@@ -1,0 +1,57 @@
+import {
+  and,
+  type AnyColumn,
+  arrayOverlaps,
+  gte,
+  lt,
+  or,
+  type Placeholder,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
+
+import { tasks } from '../../database/schema/task.ts';
+import type { DueBounds, InstantRange } from './deadlines.ts';
+import type { DueFilter } from './schemas.ts';
+
+// Lists and statistics share these, so a count always equals the length of its list.
+
+export interface ScopeIds {
+  /** Staff ids and unit ids. */
+  assigneeIds: string[];
+  /** The units whose sent tasks are included. */
+  unitIds: string[];
+}
+
+/** Null for a task that is not done. */
+export const onTimeCondition = sql<boolean | null>`${tasks.completedAt} <= ${tasks.deadline}`;
+
+export function matchSenderUnits(unitIds: string[]): SQL {
+  return unitIds.length > 0 ? arrayOverlaps(tasks.senderUnitIds, unitIds) : sql`false`;
+}
+
+export function matchScope({ assigneeIds, unitIds }: ScopeIds): SQL | undefined {
+  return or(sql`${tasks.assigneeId} = any(${sql.param(assigneeIds)})`, matchSenderUnits(unitIds));
+}
+
+export function matchRange(column: AnyColumn, { start, end }: InstantRange): SQL | undefined {
+  return and(start && gte(column, start), end && lt(column, end));
+}
+
+export function matchPeriod(period: InstantRange): SQL | undefined {
+  return or(matchRange(tasks.deadline, period), matchRange(tasks.completedAt, period));
+}
+
+export function matchOverdue(now: Date | Placeholder): SQL | undefined {
+  return and(tasks.isOpen, lt(tasks.deadline, now));
+}
+
+export function matchDueFilter(due: DueFilter, bounds: DueBounds): SQL | undefined {
+  if (due === 'overdue') return matchOverdue(bounds.now);
+  const ranges = {
+    today: { start: bounds.todayStart, end: bounds.todayEnd },
+    next_7_days: { start: bounds.todayStart, end: bounds.dueWindowEnd },
+    later: { start: bounds.dueWindowEnd },
+  };
+  return matchRange(tasks.deadline, ranges[due]);
+}
