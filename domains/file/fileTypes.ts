@@ -43,3 +43,8 @@ export function getFileCategory(mimeType: string): FileCategory {
   if (/spreadsheet|excel/.test(mimeType)) return 'spreadsheet';
   return /presentation|powerpoint/.test(mimeType) ? 'presentation' : 'text';
 }
+
+/** Returns the extension with its dot, or the empty string when `name` has no allowed one. */
+export function getAllowedExtension(name: string): string {
+  return ALLOWED_EXTENSION.exec(name)?.[0] ?? '';
+}

@@ -1,6 +1,7 @@
 CREATE TYPE "public"."attendance_status" AS ENUM('present', 'late', 'missing', 'leave', 'holiday');--> statement-breakpoint
 CREATE TYPE "public"."day_type" AS ENUM('working', 'rest', 'holiday');--> statement-breakpoint
 CREATE TYPE "public"."missing_reason" AS ENUM('no_check_in', 'no_check_out', 'early_leave');--> statement-breakpoint
+CREATE TYPE "public"."profile_change_status" AS ENUM('pending', 'verified', 'rejected', 'withdrawn');--> statement-breakpoint
 CREATE TYPE "public"."half_day_period" AS ENUM('morning', 'afternoon');--> statement-breakpoint
 CREATE TYPE "public"."leave_category" AS ENUM('leave', 'arrive_late', 'leave_early', 'official_business');--> statement-breakpoint
 CREATE TYPE "public"."request_kind" AS ENUM('leave', 'overtime', 'explanation');--> statement-breakpoint
@@ -89,6 +90,15 @@ CREATE TABLE "university" (
 	CONSTRAINT "university_single_row" CHECK ("university"."id" = 1)
 );
 --> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"file_id" uuid NOT NULL,
+	"course" text,
+	"name" text NOT NULL,
+	"uploaded_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "files" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -131,6 +141,18 @@ CREATE TABLE "notifications" (
 	"read" boolean DEFAULT false NOT NULL,
 	"is_mail_pending" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "profile_changes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "profile_changes_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"staff_id" uuid NOT NULL,
+	"fields" jsonb NOT NULL,
+	"status" "profile_change_status" DEFAULT 'pending' NOT NULL,
+	"verifier_id" uuid,
+	"comment" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"decided_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "leave_intervals" (
@@ -279,12 +301,16 @@ ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_staff_id_fk" 
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "password_tokens" ADD CONSTRAINT "password_tokens_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_staff_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profile_changes" ADD CONSTRAINT "profile_changes_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "profile_changes" ADD CONSTRAINT "profile_changes_verifier_id_staff_id_fk" FOREIGN KEY ("verifier_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_intervals" ADD CONSTRAINT "leave_intervals_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_intervals" ADD CONSTRAINT "leave_intervals_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_intervals" ADD CONSTRAINT "leave_intervals_leave_type_id_leave_types_id_fk" FOREIGN KEY ("leave_type_id") REFERENCES "public"."leave_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -310,10 +336,15 @@ CREATE INDEX "attendance_date_index" ON "attendance_records" USING btree ("date"
 CREATE INDEX "audit_entity_type_index" ON "audit_entries" USING btree ("entity_type","id");--> statement-breakpoint
 CREATE INDEX "password_tokens_staff_index" ON "password_tokens" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "sessions_staff_index" ON "sessions" USING btree ("staff_id");--> statement-breakpoint
+CREATE INDEX "documents_staff_index" ON "documents" USING btree ("staff_id","course");--> statement-breakpoint
+CREATE INDEX "documents_file_index" ON "documents" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "files_unreferenced_index" ON "files" USING btree ("uploaded_at") WHERE "files"."reference_count" = 0;--> statement-breakpoint
 CREATE INDEX "devices_staff_index" ON "devices" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "notifications_feed_index" ON "notifications" USING btree ("staff_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("staff_id") WHERE not "notifications"."read";--> statement-breakpoint
+CREATE INDEX "profile_changes_staff_index" ON "profile_changes" USING btree ("staff_id","sequence_number");--> statement-breakpoint
+CREATE UNIQUE INDEX "profile_changes_pending_unique" ON "profile_changes" USING btree ("staff_id") WHERE "profile_changes"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "profile_changes_queue_index" ON "profile_changes" USING btree ("sequence_number") WHERE "profile_changes"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "leave_intervals_request_index" ON "leave_intervals" USING btree ("request_id");--> statement-breakpoint
 CREATE INDEX "leave_intervals_staff_index" ON "leave_intervals" USING btree ("staff_id","to_date","from_date");--> statement-breakpoint
 CREATE INDEX "requests_staff_index" ON "requests" USING btree ("staff_id","created_at","id");--> statement-breakpoint

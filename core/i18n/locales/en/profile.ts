@@ -1,3 +1,70 @@
-export const profile = {};
+export const profile = {
+  title: 'Profile',
+  sections: {
+    personal: 'Personal',
+    contact: 'Contact',
+    academic: 'Degree and title',
+    employment: 'Employment',
+  },
+  fields: {
+    fullName: 'Full name',
+    dateOfBirth: 'Date of birth',
+    phone: 'Phone',
+    address: 'Address',
+    degree: 'Degree',
+    title: 'Title',
+    email: 'E-mail',
+    staffCode: 'Staff code',
+    unit: 'Unit',
+    startDate: 'Start date',
+  },
+  notSet: 'Not set',
+  valueChange: '{{field}}: from {{oldValue}} to {{newValue}}',
+  photo: {
+    title: 'Profile photo',
+    change: 'Change profile photo',
+    choose: 'Choose from library',
+    remove: 'Remove photo',
+    saved: 'Photo updated',
+    removed: 'Photo removed',
+    cameraDenied: 'Allow the camera in your phone’s settings, or choose a photo from the library.',
+  },
+  form: {
+    title: 'Edit profile',
+    notice: 'Your record changes once HR has verified what you send.',
+    submit: 'Send for verification',
+    submitted: 'Sent to HR for verification',
+    invalidPhone: 'Enter a phone number, such as 0912 345 678.',
+  },
+  change: {
+    title: 'Your changes',
+    sentAt: 'Sent {{time}}',
+    pending: 'Waiting for HR',
+    rejected: 'Rejected',
+    reason: 'Reason from HR',
+    resubmit: 'Edit and send again',
+    noVerifier: 'Nobody can verify this yet: it needs an HR administrator other than you.',
+    editBlocked: 'You can have one change waiting at a time. Withdraw this one to send another.',
+    withdraw: 'Withdraw',
+    withdrawTitle: 'Withdraw these changes?',
+    withdrawMessage: 'HR will no longer see them, and your profile stays as it is.',
+    withdrawn: 'Changes withdrawn',
+  },
+  queue: {
+    title: 'Profile changes',
+    pendingCount_one: '{{count}} to verify',
+    pendingCount_other: '{{count}} to verify',
+    verify: 'Verify',
+    approved: 'Profile of {{name}} updated',
+    rejected: 'Changes of {{name}} rejected',
+    emptyTitle: 'Nothing to verify',
+    emptyMessage: 'When someone edits their profile, the change waits for you here.',
+  },
+};
 
-export const profileErrors = {};
+export const profileErrors = {
+  profile_unchanged: 'You have not changed anything yet.',
+  profile_birth_date_not_past: 'Choose a date in the past.',
+  profile_change_pending: 'An earlier change is still waiting for HR. Withdraw it first.',
+  profile_change_locked: 'This change is no longer waiting for verification.',
+};

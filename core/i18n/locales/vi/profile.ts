@@ -1,3 +1,69 @@
-export const profile = {};
+export const profile = {
+  title: 'Hồ sơ',
+  sections: {
+    personal: 'Cá nhân',
+    contact: 'Liên hệ',
+    academic: 'Học vị và chức danh',
+    employment: 'Công tác',
+  },
+  fields: {
+    fullName: 'Họ và tên',
+    dateOfBirth: 'Ngày sinh',
+    phone: 'Điện thoại',
+    address: 'Địa chỉ',
+    degree: 'Học vị',
+    title: 'Chức danh',
+    email: 'E-mail',
+    staffCode: 'Mã cán bộ',
+    unit: 'Đơn vị',
+    startDate: 'Ngày vào làm',
+  },
+  notSet: 'Chưa có',
+  valueChange: '{{field}}: từ {{oldValue}} thành {{newValue}}',
+  photo: {
+    title: 'Ảnh đại diện',
+    change: 'Đổi ảnh đại diện',
+    choose: 'Chọn từ thư viện',
+    remove: 'Gỡ ảnh',
+    saved: 'Đã cập nhật ảnh',
+    removed: 'Đã gỡ ảnh',
+    cameraDenied: 'Hãy cho phép máy ảnh trong cài đặt điện thoại hoặc chọn ảnh từ thư viện.',
+  },
+  form: {
+    title: 'Sửa hồ sơ',
+    notice: 'Hồ sơ chỉ thay đổi sau khi phòng nhân sự xác minh.',
+    submit: 'Gửi xác minh',
+    submitted: 'Đã gửi phòng nhân sự xác minh',
+    invalidPhone: 'Hãy nhập số điện thoại, ví dụ 0912 345 678.',
+  },
+  change: {
+    title: 'Thay đổi của bạn',
+    sentAt: 'Đã gửi {{time}}',
+    pending: 'Chờ xác minh',
+    rejected: 'Bị từ chối',
+    reason: 'Lý do từ phòng nhân sự',
+    resubmit: 'Sửa và gửi lại',
+    noVerifier: 'Chưa có ai xác minh được: cần một quản trị viên nhân sự khác ngoài bạn.',
+    editBlocked: 'Mỗi lúc chỉ có một thay đổi chờ xác minh. Hãy rút lại để gửi thay đổi khác.',
+    withdraw: 'Rút lại',
+    withdrawTitle: 'Rút lại các thay đổi này?',
+    withdrawMessage: 'Phòng nhân sự sẽ không còn thấy đề nghị này, hồ sơ của bạn được giữ nguyên.',
+    withdrawn: 'Đã rút lại thay đổi',
+  },
+  queue: {
+    title: 'Thay đổi hồ sơ',
+    pendingCount: '{{count}} chờ xác minh',
+    verify: 'Xác minh',
+    approved: 'Đã cập nhật hồ sơ của {{name}}',
+    rejected: 'Đã từ chối thay đổi của {{name}}',
+    emptyTitle: 'Không có gì cần xác minh',
+    emptyMessage: 'Khi có người sửa hồ sơ, thay đổi sẽ chờ bạn tại đây.',
+  },
+};
 
-export const profileErrors = {};
+export const profileErrors = {
+  profile_unchanged: 'Bạn chưa thay đổi thông tin nào.',
+  profile_birth_date_not_past: 'Hãy chọn một ngày trong quá khứ.',
+  profile_change_pending: 'Một thay đổi trước đó vẫn đang chờ xác minh. Hãy rút lại trước.',
+  profile_change_locked: 'Thay đổi này không còn chờ xác minh.',
+};
