@@ -143,6 +143,48 @@ CREATE TABLE "notifications" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "process_instances" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"template_id" uuid NOT NULL,
+	"starter_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"group" text NOT NULL,
+	"form_schema" jsonb NOT NULL,
+	"form_data" jsonb NOT NULL,
+	"current_step" integer DEFAULT 1 NOT NULL,
+	"status" text DEFAULT 'in_progress' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"finished_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "process_steps" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"instance_id" uuid NOT NULL,
+	"order" integer NOT NULL,
+	"name" text NOT NULL,
+	"actor_role" "role" NOT NULL,
+	"unit_scoped" boolean NOT NULL,
+	"actor_unit_id" uuid,
+	"named_staff_id" uuid,
+	"state" text DEFAULT 'waiting' NOT NULL,
+	"activated_at" timestamp (3) with time zone,
+	"actor_id" uuid,
+	"comment" text,
+	"acted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "process_templates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"group" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"form_schema" jsonb NOT NULL,
+	"steps" jsonb NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"starter_key" text,
+	CONSTRAINT "process_templates_starter_key_unique" UNIQUE("starter_key")
+);
+--> statement-breakpoint
 CREATE TABLE "profile_changes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "profile_changes_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -309,6 +351,12 @@ ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN
 ALTER TABLE "devices" ADD CONSTRAINT "devices_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "process_instances" ADD CONSTRAINT "process_instances_template_id_process_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."process_templates"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "process_instances" ADD CONSTRAINT "process_instances_starter_id_staff_id_fk" FOREIGN KEY ("starter_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "process_steps" ADD CONSTRAINT "process_steps_instance_id_process_instances_id_fk" FOREIGN KEY ("instance_id") REFERENCES "public"."process_instances"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "process_steps" ADD CONSTRAINT "process_steps_actor_unit_id_units_id_fk" FOREIGN KEY ("actor_unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "process_steps" ADD CONSTRAINT "process_steps_named_staff_id_staff_id_fk" FOREIGN KEY ("named_staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "process_steps" ADD CONSTRAINT "process_steps_actor_id_staff_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profile_changes" ADD CONSTRAINT "profile_changes_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profile_changes" ADD CONSTRAINT "profile_changes_verifier_id_staff_id_fk" FOREIGN KEY ("verifier_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_intervals" ADD CONSTRAINT "leave_intervals_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -342,6 +390,13 @@ CREATE INDEX "files_unreferenced_index" ON "files" USING btree ("uploaded_at") W
 CREATE INDEX "devices_staff_index" ON "devices" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "notifications_feed_index" ON "notifications" USING btree ("staff_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("staff_id") WHERE not "notifications"."read";--> statement-breakpoint
+CREATE INDEX "process_instances_starter_index" ON "process_instances" USING btree ("starter_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "process_instances_open_index" ON "process_instances" USING btree ("starter_id") WHERE "process_instances"."status" = 'in_progress';--> statement-breakpoint
+CREATE UNIQUE INDEX "process_steps_order_unique" ON "process_steps" USING btree ("instance_id","order");--> statement-breakpoint
+CREATE UNIQUE INDEX "process_steps_active_unique" ON "process_steps" USING btree ("instance_id") WHERE "process_steps"."state" = 'active';--> statement-breakpoint
+CREATE INDEX "process_steps_actor_unit_index" ON "process_steps" USING btree ("actor_unit_id") WHERE "process_steps"."state" = 'active';--> statement-breakpoint
+CREATE INDEX "process_steps_named_staff_index" ON "process_steps" USING btree ("named_staff_id") WHERE "process_steps"."state" = 'active';--> statement-breakpoint
+CREATE INDEX "process_steps_actor_index" ON "process_steps" USING btree ("actor_id","acted_at","id");--> statement-breakpoint
 CREATE INDEX "profile_changes_staff_index" ON "profile_changes" USING btree ("staff_id","sequence_number");--> statement-breakpoint
 CREATE UNIQUE INDEX "profile_changes_pending_unique" ON "profile_changes" USING btree ("staff_id") WHERE "profile_changes"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "profile_changes_queue_index" ON "profile_changes" USING btree ("sequence_number") WHERE "profile_changes"."status" = 'pending';--> statement-breakpoint

@@ -1,1 +1,15 @@
-export const processErrorStatuses = {} as const;
+export const processErrorStatuses = {
+  process_step_not_active: 409,
+  process_not_cancellable: 409,
+  process_template_archived: 422,
+  answer_required: 422,
+  answer_invalid: 422,
+  answer_field_unknown: 422,
+  colleague_unavailable: 422,
+  colleague_is_starter: 422,
+  colleague_outside_unit: 422,
+  template_field_key_duplicate: 422,
+  template_field_options_required: 422,
+  template_step_unit_required: 422,
+  template_step_field_required: 422,
+} as const;

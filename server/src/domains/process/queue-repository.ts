@@ -1,0 +1,67 @@
+import { and, count, desc, eq, sql } from 'drizzle-orm';
+
+import type { Executor } from '../../database/client.ts';
+import { selectPerson } from '../../database/person.ts';
+import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
+import { processInstances, processSteps } from '../../database/schema/process.ts';
+import { matchPendingSteps, starter } from './eligibility-repository.ts';
+import type { DecidedStep, StepPageQuery } from './schemas.ts';
+
+const isStepInstance = eq(processInstances.id, processSteps.instanceId);
+const isInstanceStarter = eq(starter.id, processInstances.starterId);
+
+const getPendingCountQuery = definePreparedQuery((executor) =>
+  executor
+    .select({ stepCount: count() })
+    .from(processSteps)
+    .innerJoin(processInstances, isStepInstance)
+    .innerJoin(starter, isInstanceStarter)
+    .where(matchPendingSteps(sql.placeholder('staffId')))
+    .prepare('count_pending_process_steps'),
+);
+
+export async function countPendingSteps(executor: Executor, staffId: string): Promise<number> {
+  return getSingleRow(await getPendingCountQuery(executor).execute({ staffId })).stepCount;
+}
+
+export function listPendingSteps(
+  executor: Executor,
+  staffId: string,
+  { cursor, limit }: StepPageQuery,
+): Promise<{ id: string; instanceId: string; activatedAt: Date }[]> {
+  const { id, instanceId, activatedAt } = processSteps;
+  return executor
+    .select({ id, instanceId, activatedAt: sql`${activatedAt}`.mapWith(activatedAt) })
+    .from(processSteps)
+    .innerJoin(processInstances, isStepInstance)
+    .innerJoin(starter, isInstanceStarter)
+    .where(and(matchPendingSteps(staffId), cursor && sql`(${activatedAt}, ${id}) > ${cursor}`))
+    .orderBy(activatedAt, id)
+    .limit(limit + 1);
+}
+
+export function listDecidedSteps(
+  executor: Executor,
+  actorId: string,
+  { cursor, limit }: StepPageQuery,
+): Promise<DecidedStep[]> {
+  const { id, actedAt } = processSteps;
+  return executor
+    .select({
+      id,
+      actedAt: sql`${actedAt}`.mapWith(actedAt),
+      name: processSteps.name,
+      decision: sql<DecidedStep['decision']>`${processSteps.state}`,
+      comment: processSteps.comment,
+      instanceId: processSteps.instanceId,
+      processName: processInstances.name,
+      group: processInstances.group,
+      starter: selectPerson(starter),
+    })
+    .from(processSteps)
+    .innerJoin(processInstances, isStepInstance)
+    .innerJoin(starter, isInstanceStarter)
+    .where(and(eq(processSteps.actorId, actorId), cursor && sql`(${actedAt}, ${id}) < ${cursor}`))
+    .orderBy(desc(actedAt), desc(id))
+    .limit(limit + 1);
+}
