@@ -1,71 +1,34 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { createInterface } from 'node:readline';
-import { text } from 'node:stream/consumers';
-
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { dropDatabase, getDatabaseUrl } from '../../dev/databases.ts';
 import { createTestDatabase, deleteAllRows } from '../support/databases.ts';
+import { runEntryPoint, startServerProcess } from '../support/processes.ts';
 import { setUpTestServer } from '../support/server.ts';
 
 const server = setUpTestServer();
 
-function spawnEntryPoint(commandArguments, environment = {}) {
-  const child = spawn(process.execPath, ['--import', 'tsx', ...commandArguments], {
-    env: {
-      ...process.env,
-      ...server.context.config,
-      HOST: '127.0.0.1',
-      PORT: '0',
-      LOG_LEVEL: 'info',
-      ...environment,
-    },
-  });
-  onTestFinished(() => void child.kill());
-  return child;
-}
-
-async function runEntryPoint(commandArguments, environment?) {
-  const child = spawnEntryPoint(commandArguments, environment);
-  const [stdout, stderr, [exitCode]] = await Promise.all([
-    text(child.stdout),
-    text(child.stderr),
-    once(child, 'exit'),
-  ]);
-  return { stdout, stderr, exitCode };
-}
-
 describe('main', () => {
-  async function waitUntilStarted(child) {
-    for await (const line of createInterface(child.stdout)) {
-      const { msg, url } = JSON.parse(line);
-      if (msg === 'Server started') return url;
-    }
-  }
-
   test('serves /health', async () => {
-    const url = await waitUntilStarted(spawnEntryPoint(['src/main.ts']));
+    const { url } = await startServerProcess(server);
     const response = await fetch(`${url}/health`);
     expect(await response.json()).toEqual({ status: 'ok' });
   });
 
   test('exits with status 0 on SIGTERM', async () => {
-    const child = spawnEntryPoint(['src/main.ts']);
-    await waitUntilStarted(child);
+    const { child, exitPromise } = await startServerProcess(server);
     child.kill('SIGTERM');
-    expect(await once(child, 'exit')).toEqual([0, null]);
+    expect(await exitPromise).toEqual([0, null]);
   });
 
   test('refuses a short JWT_SECRET', async () => {
-    const result = await runEntryPoint(['src/main.ts'], { JWT_SECRET: 'short' });
+    const result = await runEntryPoint(server, ['src/main.ts'], { JWT_SECRET: 'short' });
     expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('JWT_SECRET') });
   });
 
   test('refuses a database that is not migrated', async () => {
     const databaseName = await createTestDatabase();
     onTestFinished(() => dropDatabase(databaseName));
-    const result = await runEntryPoint(['src/main.ts'], {
+    const result = await runEntryPoint(server, ['src/main.ts'], {
       DATABASE_URL: getDatabaseUrl(databaseName),
     });
     expect(result).toMatchObject({ exitCode: 1, stderr: expect.stringContaining('db:migrate') });
@@ -74,7 +37,9 @@ describe('main', () => {
   test('says in one sentence what to do when PostgreSQL refuses the user', async () => {
     const databaseUrl = new URL(server.context.config.DATABASE_URL);
     databaseUrl.username = 'absent_user';
-    const { stderr } = await runEntryPoint(['src/main.ts'], { DATABASE_URL: databaseUrl.href });
+    const { stderr } = await runEntryPoint(server, ['src/main.ts'], {
+      DATABASE_URL: databaseUrl.href,
+    });
     expect(stderr).toMatch(
       /^PostgreSQL at \S+ refused user "absent_user" .* set DATABASE_URL .*\n$/,
     );
@@ -83,7 +48,7 @@ describe('main', () => {
 
 describe('create-admin', () => {
   const runCreateAdmin = (timeZone) =>
-    runEntryPoint([
+    runEntryPoint(server, [
       'src/commands/create-admin.ts',
       '--email=Ha@Example.edu',
       '--name=Phạm Thu Hà',
