@@ -5,6 +5,7 @@ import { QueueSync } from '@/components/attendance/QueueSync';
 import { AccountProviders } from '@/components/navigation/AccountProviders';
 import { useStackOptions } from '@/components/navigation/useStackOptions';
 import { PushSync } from '@/components/notification/PushSync';
+import { ProfilePhotoRecovery } from '@/components/staff/ProfilePhotoRecovery';
 import { useSessionTokens } from '@/core/hooks/useSessionTokens';
 
 /** Keeps the tabs under a screen that a link opens, so that Back leads to Home. */
@@ -19,6 +20,7 @@ export default function AccountLayout(): ReactNode {
       <Stack screenOptions={screenOptions} />
       <QueueSync />
       <PushSync />
+      <ProfilePhotoRecovery />
     </AccountProviders>
   );
 }

@@ -10,6 +10,7 @@ import {
 } from 'fastify-type-provider-zod';
 
 import type { AppContext } from './core/context.ts';
+import { MINUTE_MS } from './core/dates.ts';
 import { handleError } from './core/error-handler.ts';
 import { ApiError } from './core/errors.ts';
 import { registerHealthRoute } from './core/health.ts';
@@ -38,8 +39,15 @@ import { registerTaskRoutes } from './domains/task/routes.ts';
 import { registerTeachingRoutes } from './domains/teaching/routes.ts';
 import { registerUnitRoutes } from './domains/unit/routes.ts';
 
+/** Frees the socket and temporary file of an upload whose phone has lost its signal. */
+const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
+
 export async function buildApp(context: AppContext): Promise<FastifyInstance> {
-  const app = fastify({ loggerInstance: context.logger, frameworkErrors: handleError });
+  const app = fastify({
+    loggerInstance: context.logger,
+    frameworkErrors: handleError,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+  });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);

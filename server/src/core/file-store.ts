@@ -14,11 +14,12 @@ export interface FileStore {
 
 export function createDiskFileStore(storageDirectory: string): FileStore {
   const getFilePath = (key: string): string => path.join(storageDirectory, key.slice(0, 2), key);
+  const getTemporaryPath = (key: string): string => `${getFilePath(key)}.partial`;
 
   return {
     async writeFile(key, content) {
       const filePath = getFilePath(key);
-      const temporaryPath = `${filePath}.partial`;
+      const temporaryPath = getTemporaryPath(key);
       await mkdir(path.dirname(filePath), { recursive: true });
       try {
         await pipeline(content, createWriteStream(temporaryPath, { flush: true, mode: 0o600 }));
@@ -31,6 +32,10 @@ export function createDiskFileStore(storageDirectory: string): FileStore {
       const fileHandle = await open(getFilePath(key));
       return fileHandle.createReadStream();
     },
-    deleteFile: (key) => rm(getFilePath(key), { force: true }),
+    async deleteFile(key) {
+      await rm(getFilePath(key), { force: true });
+      // Left behind by a process that was killed during the write.
+      await rm(getTemporaryPath(key), { force: true });
+    },
   };
 }
