@@ -90,6 +90,6 @@ const CATEGORY_TONES: Tone[] = ['lecturers', 'processes', 'hr', 'work', 'leave',
 /** Gives a name the same tone on every screen and device. */
 export function getCategoryTone(name: string): Tone {
   let hash = 0;
-  for (const character of name) hash = (hash * 31 + character.charCodeAt(0)) % 1009;
+  for (const character of name) hash = (hash * 31 + character.charCodeAt(0)) % 1033;
   return CATEGORY_TONES[hash % CATEGORY_TONES.length] ?? 'neutral';
 }

@@ -14,6 +14,7 @@ import { Touchable } from './Touchable';
 
 export interface ListRowProps {
   title: string;
+  titleLineCount?: number;
   subtitle?: string;
   icon?: LucideIcon;
   tone?: Tone;
@@ -29,6 +30,7 @@ export interface ListRowProps {
 
 export function ListRow({
   title,
+  titleLineCount,
   subtitle,
   icon,
   tone,
@@ -42,7 +44,9 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
       <Column fill>
-        <Text variant="rowTitle">{title}</Text>
+        <Text variant="rowTitle" numberOfLines={titleLineCount}>
+          {title}
+        </Text>
         {Boolean(subtitle) && (
           <Text variant="detail" color="secondaryText">
             {subtitle}

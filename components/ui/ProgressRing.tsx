@@ -15,6 +15,7 @@ interface ProgressRingProps extends PropsWithChildren {
   fraction: number;
   tone?: Tone;
   size?: number;
+  strokeWidth?: number;
 }
 
 /** `children`, centred in the ring, state the value in text. */
@@ -22,10 +23,10 @@ export function ProgressRing({
   fraction,
   tone = 'primary',
   size = sizes.ring,
+  strokeWidth = Math.max(size * STROKE_RATIO, sizes.bar),
   children,
 }: ProgressRingProps): ReactNode {
   const colors = useColors();
-  const strokeWidth = Math.max(size * STROKE_RATIO, sizes.bar);
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
   const circleProps = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useCallback, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '@/tokens';
 
 import { ScreenFooter, ScreenFrame, type ScreenFrameProps } from '../Screen';
+import { usePullToRefresh } from '../usePullToRefresh';
 
 /** Leaves the field's label and some of what precedes it in view. */
 const REVEAL_MARGIN = 160;
@@ -20,11 +21,20 @@ export const RevealFieldContext = createContext<((field: View) => void) | null>(
 interface FormLayoutProps extends ScreenFrameProps {
   /** When it turns false, the first field with an error scrolls into view again. */
   isSubmitting?: boolean;
+  /** Enables pull to refresh. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** A scrolling body and a footer that both stay above the keyboard. */
-export function FormLayout({ header, footer, isSubmitting, children }: FormLayoutProps): ReactNode {
+export function FormLayout({
+  header,
+  footer,
+  isSubmitting,
+  onRefresh,
+  children,
+}: FormLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const refreshProps = usePullToRefresh(onRefresh);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   const isRevealingRef = useRef(false);
@@ -56,6 +66,7 @@ export function FormLayout({ header, footer, isSubmitting, children }: FormLayou
     <ScreenFrame header={header} footer={stickyFooter}>
       <KeyboardAwareScrollView
         ref={scrollViewRef}
+        refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.container}

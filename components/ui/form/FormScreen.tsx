@@ -12,7 +12,10 @@ interface FormScreenProps<Values extends FieldValues, Output>
   extends PropsWithChildren, Omit<ScreenHeaderProps, 'variant'> {
   form: UseFormReturn<Values, unknown, Output>;
   submitLabel: string;
-  /** Navigates away on success. A thrown error is shown, and the input stays. */
+  /**
+   * Navigates away on success, or resolves with false if the user chose to keep editing.
+   * A thrown error is shown, and the input stays.
+   */
   onSubmit: (values: Output) => Promise<unknown>;
   /** A live summary above the button. */
   summary?: ReactNode;
@@ -26,10 +29,13 @@ export function FormScreen<Values extends FieldValues, Output>({
   children,
   ...header
 }: FormScreenProps<Values, Output>): ReactNode {
-  const { isDirty, isSubmitting, isSubmitSuccessful } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [lockCount, setLockCount] = useState(0);
-  const submitForm = useFormSubmit(form, onSubmit);
-  useDiscardGuard(isDirty && !isSubmitting && !isSubmitSuccessful);
+  const [isSaved, setIsSaved] = useState(false);
+  const submitForm = useFormSubmit(form, async (values) => {
+    setIsSaved((await onSubmit(values)) !== false);
+  });
+  useDiscardGuard(isDirty && !isSubmitting && !isSaved);
 
   return (
     <FormLayout

@@ -16,12 +16,15 @@ export interface TextInputProps extends Omit<NativeTextInputProps, 'style' | 'on
   icon?: LucideIcon;
   trailing?: ReactNode;
   hasError?: boolean;
+  /** A multiline input that starts one line high and grows with its text. */
+  isCompact?: boolean;
 }
 
 export function TextInput({
   icon,
   trailing,
   hasError,
+  isCompact,
   onBlur,
   ...props
 }: TextInputProps): ReactNode {
@@ -36,7 +39,7 @@ export function TextInput({
         placeholderTextColor={colors.secondaryText}
         keyboardAppearance={themeName}
         {...props}
-        style={[styles.input, props.multiline && styles.multiline]}
+        style={[styles.input, props.multiline && styles.multiline, isCompact && styles.compact]}
         onFocus={() => setIsFocused(true)}
         onBlur={(event) => {
           setIsFocused(false);
@@ -75,6 +78,7 @@ const useStyles = createThemedStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  compact: { minHeight: sizes.input, maxHeight: sizes.multilineInput },
   multiline: {
     minHeight: sizes.multilineInput,
     lineHeight: typography.input.lineHeight,
