@@ -53,7 +53,6 @@ export const process = {
     started: 'Started',
     moreAnswerCount_one: '{{count}} more answer',
     moreAnswerCount_other: '{{count}} more answers',
-    open: 'Open',
     cancel: 'Cancel process',
     cancelTitle: 'Cancel this process?',
     cancelMessage: 'It leaves the approver’s queue. You can start it again with the same answers.',
@@ -77,6 +76,7 @@ export const process = {
   },
   start: {
     submit: 'Submit',
+    noChoice: 'No answer',
     firstStep: 'Goes first to {{name}}',
     started: 'Process started',
     groupedNumber: 'Enter the number without thousands separators.',

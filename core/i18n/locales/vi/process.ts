@@ -50,7 +50,6 @@ export const process = {
     answers: 'Nội dung',
     started: 'Đã gửi',
     moreAnswerCount: 'Còn {{count}} mục',
-    open: 'Mở',
     cancel: 'Hủy quy trình',
     cancelTitle: 'Hủy quy trình này?',
     cancelMessage: 'Hồ sơ sẽ rời danh sách chờ duyệt. Bạn có thể gửi lại với nội dung cũ.',
@@ -74,6 +73,7 @@ export const process = {
   },
   start: {
     submit: 'Gửi',
+    noChoice: 'Không chọn',
     firstStep: 'Gửi trước tiên đến {{name}}',
     started: 'Đã gửi hồ sơ',
     groupedNumber: 'Hãy nhập số không có dấu phân cách hàng nghìn.',
