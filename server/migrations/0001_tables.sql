@@ -254,6 +254,7 @@ CREATE TABLE "staff" (
 	"start_date" date NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
 	"deactivation_date" date,
+	"invitation_expires_at" timestamp (3) with time zone,
 	CONSTRAINT "staff_auth_uid_unique" UNIQUE("auth_uid"),
 	CONSTRAINT "staff_code_unique" UNIQUE("staff_code"),
 	CONSTRAINT "staff_email_unique" UNIQUE("email")
@@ -382,6 +383,8 @@ CREATE INDEX "attendance_check_out_key_index" ON "attendance_records" USING btre
 CREATE INDEX "attendance_photo_index" ON "attendance_records" USING btree ("photo_file_id") WHERE "attendance_records"."photo_file_id" is not null;--> statement-breakpoint
 CREATE INDEX "attendance_date_index" ON "attendance_records" USING btree ("date");--> statement-breakpoint
 CREATE INDEX "audit_entity_type_index" ON "audit_entries" USING btree ("entity_type","id");--> statement-breakpoint
+CREATE INDEX "audit_entity_index" ON "audit_entries" USING btree ("entity_id","id");--> statement-breakpoint
+CREATE INDEX "audit_search_index" ON "audit_entries" USING gin (normalize_search_text("entity_name") gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "password_tokens_staff_index" ON "password_tokens" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "sessions_staff_index" ON "sessions" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "documents_staff_index" ON "documents" USING btree ("staff_id","course");--> statement-breakpoint
@@ -412,6 +415,7 @@ CREATE INDEX "staff_unit_index" ON "staff" USING btree ("unit_id");--> statement
 CREATE INDEX "staff_hr_admin_index" ON "staff" USING btree ("id") WHERE "staff"."role" = 'hr_admin';--> statement-breakpoint
 CREATE INDEX "staff_name_index" ON "staff" USING btree ("full_name" collate "vi-x-icu","id");--> statement-breakpoint
 CREATE INDEX "staff_search_index" ON "staff" USING gin (normalize_search_text("full_name" || ' ' || "email") gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "staff_code_search_index" ON "staff" USING gin (normalize_search_text("staff_code") gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "units_head_index" ON "units" USING btree ("head_staff_id");--> statement-breakpoint
 CREATE INDEX "task_attachments_file_index" ON "task_attachments" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "task_comments_task_index" ON "task_comments" USING btree ("task_id","sequence_number");--> statement-breakpoint

@@ -5,6 +5,12 @@ import { setUpUniversity } from '../../src/setup.ts';
 
 export const HISTORY_DAY_COUNT = 70;
 
+// prettier-ignore
+const PERIOD_TIMES = [
+  ['07:30', '08:15'], ['08:15', '09:00'], ['09:00', '09:45'], ['10:00', '10:45'], ['10:45', '11:30'],
+  ['13:00', '13:45'], ['13:45', '14:30'], ['14:30', '15:15'], ['15:30', '16:15'], ['16:15', '17:00'],
+] as const;
+
 export async function seedCalendar(
   executor: Executor,
   today: string,
@@ -13,6 +19,7 @@ export async function seedCalendar(
   await setUpUniversity(executor, {
     name: 'Hồng Hà University',
     timeZone,
+    periods: PERIOD_TIMES.map(([start, end], index) => ({ number: index + 1, start, end })),
     attendanceStartDate: addDays(today, -HISTORY_DAY_COUNT),
   });
 

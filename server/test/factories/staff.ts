@@ -57,6 +57,12 @@ export async function createStaff(database: Executor, values: Partial<NewStaffRo
   return member!;
 }
 
+export async function createUninvitedStaff(database: Executor, values: Partial<NewStaffRow> = {}) {
+  const member = await createStaff(database, values);
+  await database.delete(credentials).where(eq(credentials.staffId, member.id));
+  return member;
+}
+
 export async function createUnitHead(database: Executor, values: Partial<NewStaffRow> = {}) {
   const head = await createStaff(database, { role: 'approver', ...values });
   await database.update(units).set({ headStaffId: head.id }).where(eq(units.id, head.unitId));

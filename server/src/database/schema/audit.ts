@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { bigint, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { timestampWithZone } from '../columns.ts';
@@ -40,7 +41,14 @@ export const auditEntries = pgTable(
     changes: jsonb().$type<AuditChange[]>().notNull(),
     createdAt: timestampWithZone().notNull(),
   },
-  (table) => [index('audit_entity_type_index').on(table.entityType, table.id)],
+  (table) => [
+    index('audit_entity_type_index').on(table.entityType, table.id),
+    index('audit_entity_index').on(table.entityId, table.id),
+    index('audit_search_index').using(
+      'gin',
+      sql`normalize_search_text(${table.entityName}) gin_trgm_ops`,
+    ),
+  ],
 );
 
 export type NewAuditRow = typeof auditEntries.$inferInsert;

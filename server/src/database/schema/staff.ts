@@ -12,7 +12,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { clockTime } from '../columns.ts';
+import { clockTime, timestampWithZone } from '../columns.ts';
 import { collateAlphabetically } from '../search.ts';
 
 // `units` and `staff` reference each other, so they share a module.
@@ -62,6 +62,8 @@ export const staff = pgTable(
     active: boolean().notNull().default(true),
     /** The last day on which attendance is required. */
     deactivationDate: date(),
+    /** When the latest invitation's link stops working. */
+    invitationExpiresAt: timestampWithZone(),
   },
   (table) => [
     index('staff_unit_index').on(table.unitId),
@@ -72,6 +74,10 @@ export const staff = pgTable(
     index('staff_search_index').using(
       'gin',
       sql`normalize_search_text(${table.fullName} || ' ' || ${table.email}) gin_trgm_ops`,
+    ),
+    index('staff_code_search_index').using(
+      'gin',
+      sql`normalize_search_text(${table.staffCode}) gin_trgm_ops`,
     ),
   ],
 );

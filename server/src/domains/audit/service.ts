@@ -1,9 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { Actor } from '../../core/actor.ts';
+import { type Actor, requireHrAdmin } from '../../core/actor.ts';
+import type { AppContext } from '../../core/context.ts';
+import { buildPage, type Page } from '../../core/pagination.ts';
 import type { Executor } from '../../database/client.ts';
 import type { AuditChange, AuditValue, NewAuditRow } from '../../database/schema/audit.ts';
-import { insertAuditEntries } from './repository.ts';
+import * as repository from './repository.ts';
+import type { AuditEntry, AuditQuery } from './schemas.ts';
 
 /** Values as a reader would want them: a unit's name, not its id. */
 export type AuditSnapshot = Record<string, AuditValue>;
@@ -15,12 +18,16 @@ export interface AuditedChange extends Pick<NewAuditRow, 'entityType' | 'entityI
   newValues: AuditSnapshot | null;
 }
 
+function normalizeValue(value: AuditValue | undefined): AuditValue {
+  return value === undefined || value === '' ? null : value;
+}
+
 function listChangedFields({ oldValues, newValues }: AuditedChange): AuditChange[] {
   return Object.keys({ ...oldValues, ...newValues })
     .map((field) => ({
       field,
-      oldValue: oldValues?.[field] ?? null,
-      newValue: newValues?.[field] ?? null,
+      oldValue: normalizeValue(oldValues?.[field]),
+      newValue: normalizeValue(newValues?.[field]),
     }))
     .filter(({ oldValue, newValue }) => !isDeepStrictEqual(oldValue, newValue));
 }
@@ -46,8 +53,18 @@ export async function recordAuditEntries(
     changes: listChangedFields(change),
     createdAt: now,
   }));
-  await insertAuditEntries(
+  await repository.insertAuditEntries(
     transaction,
     rows.filter(({ changes }) => changes.length > 0),
   );
+}
+
+export async function listAuditEntries(
+  { database }: AppContext,
+  actor: Actor,
+  query: AuditQuery,
+): Promise<Page<AuditEntry>> {
+  requireHrAdmin(actor);
+  const rows = await repository.listAuditEntries(database, query);
+  return buildPage(rows, query.limit, ({ id }) => [id]);
 }

@@ -3,8 +3,10 @@ import type { AppContext } from '../../core/context.ts';
 import { addMilliseconds, DAY_MS } from '../../core/dates.ts';
 import { ApiError } from '../../core/errors.ts';
 import type { Language } from '../../core/language.ts';
+import type { Executor } from '../../database/client.ts';
+import { announceRevocation } from '../notification/push-hub.ts';
 import { clearAttempts, recordAttempt } from './attempt-repository.ts';
-import { findCredentials } from './password-repository.ts';
+import { deleteStaffPasswordTokens, findCredentials } from './password-repository.ts';
 import type { Account, Login } from './schemas.ts';
 import { deriveNextRefreshToken, generateToken, hashToken, verifyPassword } from './secrets.ts';
 import * as repository from './session-repository.ts';
@@ -66,6 +68,17 @@ export async function logOut(
 ): Promise<void> {
   const nextToken = deriveNextRefreshToken(refreshToken, config.JWT_SECRET);
   await repository.deleteSessionByTokenHash(database, [refreshToken, nextToken].map(hashToken));
+}
+
+/** Invalidates the invitation and reset links that have been mailed to `staffId`. */
+export async function revokePasswordLinks(transaction: Executor, staffId: string): Promise<void> {
+  await deleteStaffPasswordTokens(transaction, staffId);
+}
+
+/** Signs `staffId` out on every device and closes their sockets. */
+export async function revokeSessions(transaction: Executor, staffId: string): Promise<void> {
+  await repository.deleteStaffSessions(transaction, staffId);
+  await announceRevocation(transaction);
 }
 
 export async function getActor(

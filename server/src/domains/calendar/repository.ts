@@ -11,6 +11,7 @@ import {
   university,
   type UniversityRow,
 } from '../../database/schema/calendar.ts';
+import type { TimeZoneOption } from './schemas.ts';
 
 const prepareUniversityQuery = definePreparedQuery((executor) =>
   executor.select().from(university).prepare('get_university'),
@@ -31,6 +32,22 @@ export async function insertUniversityIfAbsent(
   values: NewUniversityRow,
 ): Promise<void> {
   await executor.insert(university).values(values).onConflictDoNothing();
+}
+
+export async function lockUniversity(transaction: Executor): Promise<UniversityRow> {
+  return getSingleRow(await transaction.select().from(university).for('update'));
+}
+
+/** PostgreSQL lists current names such as Asia/Ho_Chi_Minh, where Intl lists former ones. */
+export function listTimeZones(executor: Executor): Promise<TimeZoneOption[]> {
+  return executor
+    .select({
+      name: sql<string>`name`,
+      utcOffsetMinutes: sql<number>`(extract(epoch from utc_offset) / 60)::integer`,
+    })
+    .from(sql`pg_timezone_names`)
+    .where(sql`name ~ '^(UTC$|(Africa|America|Asia|Atlantic|Australia|Europe|Indian|Pacific)/)'`)
+    .orderBy(sql`name`);
 }
 
 export async function updateUniversity(

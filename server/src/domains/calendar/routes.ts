@@ -24,6 +24,17 @@ export function registerCalendarRoutes(router: Router, context: AppContext): voi
   );
 
   router.get(
+    '/time-zones',
+    {
+      schema: {
+        operationId: 'listTimeZones',
+        response: { 200: createListSchema(schemas.timeZoneOptionSchema) },
+      },
+    },
+    async ({ actor }) => ({ items: await service.listTimeZones(context, actor) }),
+  );
+
+  router.get(
     '/holidays',
     {
       schema: {

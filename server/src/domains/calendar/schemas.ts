@@ -1,18 +1,35 @@
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
 
-import { createTextSchema, dateSchema } from '../../core/schemas.ts';
+import { clockTimeSchema, createTextSchema, dateSchema } from '../../core/schemas.ts';
+
+const MAX_PERIOD_NUMBER = 30;
 
 export const timeZoneSchema = z
   .string()
   .max(64)
+  // Newer versions of Intl accept an offset such as +07:00, whose sign PostgreSQL inverts.
+  .regex(/^[A-Za-z]/, 'Expected an IANA time zone')
   .refine((timeZone) => IANAZone.isValidZone(timeZone), 'Expected an IANA time zone');
+
+export const timeZoneOptionSchema = z
+  .object({ name: z.string(), utcOffsetMinutes: z.int() })
+  .meta({ id: 'TimeZoneOption' });
+
+const periodSchema = z
+  .object({
+    number: z.int().min(1).max(MAX_PERIOD_NUMBER),
+    start: clockTimeSchema,
+    end: clockTimeSchema,
+  })
+  .meta({ id: 'TeachingPeriod' });
 
 export const universitySchema = z
   .object({
     name: createTextSchema(200).min(1),
     timeZone: timeZoneSchema,
     workingWeekdays: z.array(z.int().min(1).max(7)).min(1).max(7).describe('1 is Monday'),
+    periods: z.array(periodSchema).max(MAX_PERIOD_NUMBER),
   })
   .meta({ id: 'University' });
 
@@ -25,7 +42,11 @@ const holidayFieldsSchema = z.object({
 });
 
 export const holidaySchema = holidayFieldsSchema.extend({ id: z.uuid() }).meta({ id: 'Holiday' });
-export const newHolidaySchema = holidayFieldsSchema.partial({ isWorkingDay: true });
+export const newHolidaySchema = holidayFieldsSchema.partial({ isWorkingDay: true }).extend({
+  endDate: dateSchema
+    .optional()
+    .describe('Lists every date up to this one; the response is the first'),
+});
 export const holidayPatchSchema = holidayFieldsSchema.partial();
 
 export const holidayQuerySchema = z.object({
@@ -42,6 +63,8 @@ export const calendarDaySchema = z
   .meta({ id: 'CalendarDay' });
 
 export type University = z.infer<typeof universitySchema>;
+export type TeachingPeriod = z.infer<typeof periodSchema>;
+export type TimeZoneOption = z.infer<typeof timeZoneOptionSchema>;
 export type Holiday = z.infer<typeof holidaySchema>;
 export type NewHoliday = z.infer<typeof newHolidaySchema>;
 export type CalendarDay = z.infer<typeof calendarDaySchema>;

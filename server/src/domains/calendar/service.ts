@@ -1,15 +1,24 @@
 import { type Actor, requireHrAdmin } from '../../core/actor.ts';
 import type { AppContext } from '../../core/context.ts';
-import { type DateRange, listDates } from '../../core/dates.ts';
+import { addDays, type DateRange, listDates } from '../../core/dates.ts';
 import { ApiError, requireFound } from '../../core/errors.ts';
 import { enqueueJob } from '../../core/jobs.ts';
 import type { Executor } from '../../database/client.ts';
-import { isConstraintViolation } from '../../database/queries.ts';
+import { getSingleRow, isConstraintViolation } from '../../database/queries.ts';
 import type { NewHolidayRow, NewUniversityRow } from '../../database/schema/calendar.ts';
+import { recordAuditEntries } from '../audit/service.ts';
+import {
+  describeHolidayChange,
+  describeHolidayDeletion,
+  describeUniversityChange,
+} from './audit.ts';
 import { applyCalendarChangeJob } from './jobs.ts';
+import { requireValidPeriods } from './periods.ts';
 import * as repository from './repository.ts';
-import type { CalendarDay, Holiday, NewHoliday, University } from './schemas.ts';
+import type { CalendarDay, Holiday, NewHoliday, TimeZoneOption, University } from './schemas.ts';
 import { resolveCalendarDay } from './working-days.ts';
+
+const MAX_HOLIDAY_DAY_COUNT = 62;
 
 export type NewUniversity = Omit<NewUniversityRow, 'id'>;
 
@@ -32,13 +41,33 @@ export async function listCalendarDays(
   );
 }
 
+export function listTimeZones({ database }: AppContext, actor: Actor): Promise<TimeZoneOption[]> {
+  requireHrAdmin(actor);
+  return repository.listTimeZones(database);
+}
+
 export function updateUniversity(
-  { database }: AppContext,
+  { database, clock }: AppContext,
   actor: Actor,
   patch: Partial<University>,
 ): Promise<University> {
   requireHrAdmin(actor);
-  return repository.updateUniversity(database, patch);
+  const periods = patch.periods?.toSorted((first, second) => first.number - second.number);
+  if (periods) requireValidPeriods(periods);
+  const workingWeekdays = patch.workingWeekdays && [...new Set(patch.workingWeekdays)].sort();
+
+  return database.transaction(async (transaction) => {
+    const oldUniversity = await repository.lockUniversity(transaction);
+    const university = await repository.updateUniversity(transaction, {
+      ...patch,
+      periods,
+      workingWeekdays,
+    });
+    await recordAuditEntries(transaction, actor, clock.now(), [
+      describeUniversityChange(oldUniversity, university),
+    ]);
+    return university;
+  });
 }
 
 async function saveHoliday(transaction: Executor, values: NewHolidayRow): Promise<Holiday> {
@@ -54,30 +83,49 @@ async function saveHoliday(transaction: Executor, values: NewHolidayRow): Promis
 }
 
 export function createHoliday(
-  { database }: AppContext,
+  { database, clock }: AppContext,
   actor: Actor,
-  input: NewHoliday,
+  { date: from, endDate: to = from, ...fields }: NewHoliday,
 ): Promise<Holiday> {
   requireHrAdmin(actor);
-  return database.transaction((transaction) => saveHoliday(transaction, input));
+  if (to < from || to >= addDays(from, MAX_HOLIDAY_DAY_COUNT)) {
+    throw new ApiError(
+      'holiday_range_invalid',
+      `date ${from} to endDate ${to} must span 1 to ${MAX_HOLIDAY_DAY_COUNT} days`,
+      { field: 'endDate', maxDayCount: MAX_HOLIDAY_DAY_COUNT },
+    );
+  }
+  return database.transaction(async (transaction) => {
+    const holidays: Holiday[] = [];
+    for (const date of listDates({ from, to })) {
+      holidays.push(await saveHoliday(transaction, { ...fields, date }));
+    }
+    const changes = holidays.map((holiday) => describeHolidayChange(null, holiday));
+    await recordAuditEntries(transaction, actor, clock.now(), changes);
+    return getSingleRow(holidays);
+  });
 }
 
 export function updateHoliday(
-  { database }: AppContext,
+  { database, clock }: AppContext,
   actor: Actor,
   id: string,
-  patch: Partial<NewHoliday>,
+  patch: Partial<Omit<Holiday, 'id'>>,
 ): Promise<Holiday> {
   requireHrAdmin(actor);
   return database.transaction(async (transaction) => {
-    const holiday = requireFound(await repository.lockHoliday(transaction, id), `Holiday ${id}`);
-    await enqueueJob(transaction, applyCalendarChangeJob, { date: holiday.date });
-    return saveHoliday(transaction, { ...holiday, ...patch });
+    const oldHoliday = requireFound(await repository.lockHoliday(transaction, id), `Holiday ${id}`);
+    await enqueueJob(transaction, applyCalendarChangeJob, { date: oldHoliday.date });
+    const holiday = await saveHoliday(transaction, { ...oldHoliday, ...patch });
+    await recordAuditEntries(transaction, actor, clock.now(), [
+      describeHolidayChange(oldHoliday, holiday),
+    ]);
+    return holiday;
   });
 }
 
 export async function deleteHoliday(
-  { database }: AppContext,
+  { database, clock }: AppContext,
   actor: Actor,
   id: string,
 ): Promise<void> {
@@ -85,5 +133,6 @@ export async function deleteHoliday(
   await database.transaction(async (transaction) => {
     const holiday = requireFound(await repository.deleteHoliday(transaction, id), `Holiday ${id}`);
     await enqueueJob(transaction, applyCalendarChangeJob, { date: holiday.date });
+    await recordAuditEntries(transaction, actor, clock.now(), [describeHolidayDeletion(holiday)]);
   });
 }

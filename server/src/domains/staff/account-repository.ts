@@ -1,0 +1,61 @@
+import { and, eq, gt, inArray, type SQL, sql } from 'drizzle-orm';
+
+import type { Executor } from '../../database/client.ts';
+import { getSingleRow } from '../../database/queries.ts';
+import { credentials } from '../../database/schema/auth.ts';
+import { staff } from '../../database/schema/staff.ts';
+import type { AccountCounts, AccountStatus } from './schemas.ts';
+
+export interface InviteeFilter {
+  accountStatuses: AccountStatus[];
+  staffId?: string;
+  unitId?: string;
+}
+
+export function selectAccountStatus(now: Date): SQL<AccountStatus> {
+  return sql`case
+    when not ${staff.active} then 'deactivated'
+    when exists (select from ${credentials} where ${eq(credentials.staffId, staff.id)}) then 'password_set'
+    when ${gt(staff.invitationExpiresAt, now)} then 'invited'
+    else 'uninvited' end`;
+}
+
+export async function countAccounts(
+  executor: Executor,
+  now: Date,
+  unitId?: string,
+): Promise<AccountCounts> {
+  const countStatus = (status: AccountStatus): SQL<number> =>
+    sql`count(*) filter (where ${eq(selectAccountStatus(now), status)})`.mapWith(Number);
+  const rows = await executor
+    .select({
+      activeCount: sql`count(*)`.mapWith(Number),
+      passwordSetCount: countStatus('password_set'),
+      invitedCount: countStatus('invited'),
+      uninvitedCount: countStatus('uninvited'),
+    })
+    .from(staff)
+    .where(and(staff.active, unitId ? eq(staff.unitId, unitId) : undefined));
+  return getSingleRow(rows);
+}
+
+/** Returns the ids of the staff that `filter` matches. */
+export async function markStaffInvited(
+  transaction: Executor,
+  { accountStatuses, staffId, unitId }: InviteeFilter,
+  now: Date,
+  invitationExpiresAt: Date,
+): Promise<string[]> {
+  const rows = await transaction
+    .update(staff)
+    .set({ invitationExpiresAt })
+    .where(
+      and(
+        inArray(selectAccountStatus(now), accountStatuses),
+        staffId ? eq(staff.id, staffId) : undefined,
+        unitId ? eq(staff.unitId, unitId) : undefined,
+      ),
+    )
+    .returning({ id: staff.id });
+  return rows.map(({ id }) => id);
+}

@@ -1,0 +1,51 @@
+import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+
+import type { Executor } from '../../database/client.ts';
+import { selectOptionalPerson } from '../../database/person.ts';
+import { type NewUnitRow, staff, units } from '../../database/schema/staff.ts';
+import { collateAlphabetically } from '../../database/search.ts';
+import type { Unit } from './schemas.ts';
+
+const heads = alias(staff, 'heads');
+
+export function listUnits(executor: Executor, id?: string): Promise<Unit[]> {
+  return executor
+    .select({
+      ...getTableColumns(units),
+      head: selectOptionalPerson(heads),
+      activeStaffCount: executor.$count(staff, and(eq(staff.unitId, units.id), staff.active)),
+    })
+    .from(units)
+    .leftJoin(heads, eq(heads.id, units.headStaffId))
+    .where(id ? eq(units.id, id) : undefined)
+    .orderBy(units.archived, collateAlphabetically(units.name));
+}
+
+export async function isNameInUse(
+  executor: Executor,
+  name: string,
+  excludedId: string,
+): Promise<boolean> {
+  const condition = and(
+    sql`lower(${collateAlphabetically(units.name)}) = ${name.toLowerCase()}`,
+    ne(units.id, excludedId),
+  );
+  return (await executor.$count(units, condition)) > 0;
+}
+
+export async function insertUnit(transaction: Executor, values: NewUnitRow): Promise<void> {
+  await transaction.insert(units).values(values);
+}
+
+export async function updateUnit(
+  transaction: Executor,
+  id: string,
+  values: Partial<NewUnitRow>,
+): Promise<void> {
+  // Setting `id` keeps the statement valid when `values` is empty.
+  await transaction
+    .update(units)
+    .set({ ...values, id })
+    .where(eq(units.id, id));
+}
