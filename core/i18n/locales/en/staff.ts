@@ -1,3 +1,110 @@
-export const staff = {};
+export const staff = {
+  title: 'Staff',
+  record: 'Staff record',
+  add: 'Add staff member',
+  search: 'Name, e-mail or code',
+  activeCount_one: '{{count, number}} person',
+  activeCount_other: '{{count, number}} people',
+  account: 'Account',
+  personalDetails: 'Personal details',
+  reactivate: 'Reactivate',
+  reactivated: '{{fullName}} is active again',
+  fields: {
+    fullName: 'Full name',
+    email: 'E-mail',
+    staffCode: 'Staff code',
+    unit: 'Unit',
+    role: 'Role',
+    startDate: 'Start date',
+    title: 'Title',
+    degree: 'Degree',
+    phone: 'Phone',
+    dateOfBirth: 'Date of birth',
+    address: 'Address',
+  },
+  roles: { lecturer: 'Lecturer', approver: 'Approver', hr_admin: 'HR administrator' },
+  accountStatuses: {
+    password_set: 'Password set',
+    invited: 'Invited',
+    uninvited: 'To invite',
+    deactivated: 'Deactivated',
+  },
+  accountHints: {
+    passwordSet: 'Can sign in with their e-mail.',
+    invited: 'No password yet. The link works until {{time}}.',
+    expired: 'The last invitation expired on {{time}}.',
+    uninvited: 'Needs an invitation to choose a password.',
+    deactivated: 'Cannot sign in since {{date}}.',
+  },
+  form: {
+    newTitle: 'New staff member',
+    editTitle: 'Edit staff record',
+    emailHint: 'They sign in with this address.',
+    startDateHint: 'Attendance is required from this day.',
+    roleHints: {
+      lecturer: 'Keeps their own attendance, requests and tasks.',
+      approver: 'Decides requests of the units they head. Appoint heads under Units.',
+      hr_admin: 'Sees and changes everything in Admin.',
+    },
+    sendInvitation: 'Invite now',
+    sendInvitationHint: 'E-mails a link to choose a password.',
+    added: '{{fullName}} added',
+    addedAndInvited: '{{fullName}} added and invited',
+  },
+  invitation: {
+    send: 'Send invitation',
+    resend: 'Send again',
+    sentTo: 'Invitation on its way to {{email}}',
+    inviteCount_one: 'Invite {{count, number}} person',
+    inviteCount_other: 'Invite {{count, number}} people',
+    confirmTitle_one: 'Invite {{count, number}} person?',
+    confirmTitle_other: 'Invite {{count, number}} people?',
+    confirmUnit:
+      'Everyone in this unit with no password and no working invitation gets an e-mail. Its link lasts 7 days.',
+    confirmUniversity:
+      'Everyone at the university with no password and no working invitation gets an e-mail. Its link lasts 7 days.',
+    confirm: 'Send invitations',
+    sentCount_one: '{{count, number}} invitation on its way',
+    sentCount_other: '{{count, number}} invitations on their way',
+  },
+  deactivation: {
+    action: 'Deactivate',
+    hint: 'First see what needs handing over',
+    confirmTitle: 'Deactivate {{fullName}}?',
+    confirmMessage:
+      'They are signed out at once. Their records stay, and you can reactivate them later.',
+    done: '{{fullName}} deactivated',
+  },
+  handover: {
+    title: 'Hand-over',
+    hint: 'Tasks and classes still in their name',
+    emptyTitle: 'Nothing to hand over',
+    emptyMessage: 'They head no unit and have no open tasks or future classes.',
+    pendingItemCount_one:
+      '{{count}} pending item of theirs stays out of the approval queues while they are deactivated.',
+    pendingItemCount_other:
+      '{{count}} pending items of theirs stay out of the approval queues while they are deactivated.',
+    units: {
+      title: 'Units they head',
+      hint: 'Appoint a new head, or the unit’s requests will go to HR.',
+    },
+    courses: { title: 'Future classes', hint: 'Open a course to give its classes to a colleague.' },
+    tasks: {
+      title: 'Open tasks',
+      hint: 'Ask their unit head or each task’s creator to reassign these.',
+    },
+    sessionCount_one: '{{count}} class',
+    sessionCount_other: '{{count}} classes',
+    nextSession: 'Next {{time}}',
+    due: 'Due {{time}}',
+  },
+};
 
-export const staffErrors = {};
+export const staffErrors = {
+  staff_email_duplicate: '{{holderName}} already has this e-mail address.',
+  staff_code_duplicate: '{{holderName}} already has this staff code.',
+  staff_unit_unavailable: 'Their unit is archived. Choose another unit first.',
+  staff_heads_unit: 'They are the head of {{unitName}}. Appoint another head first.',
+  staff_not_invitable: 'They have already set a password, or have been deactivated.',
+  last_hr_admin: 'This is the only HR administrator. Give someone else the role first.',
+};

@@ -1,3 +1,70 @@
-export const unit = {};
+export const unit = {
+  title: 'Units',
+  add: 'Add unit',
+  unitCount_one: '{{count, number}} unit',
+  unitCount_other: '{{count, number}} units',
+  current: 'In use',
+  archived: 'Archived',
+  filters: { noHead: 'No head', noCampus: 'No campus point' },
+  allSet: 'All set',
+  allSetMessages: { noHead: 'Every unit has a head.', noCampus: 'Every unit has a campus point.' },
+  checkInArea: 'Check-in area',
+  workingHours: 'Working hours',
+  radius: 'Radius',
+  campusPointMissing: 'Staff of this unit cannot check in until it has a campus point.',
+  setCampusPoint: 'Set campus point',
+  fields: {
+    name: 'Name',
+    head: 'Unit head',
+    campusPoint: 'Campus point',
+    radiusM: 'Radius in metres',
+    lateThreshold: 'Late after',
+    morningEndTime: 'Morning ends',
+    afternoonStartTime: 'Afternoon starts',
+    workdayEndTime: 'Day ends',
+  },
+  head: {
+    appoint: 'Appoint',
+    change: 'Change',
+    missingHint: 'Its requests go to HR',
+    sheetTitle: 'Appoint the head',
+    thisUnit: 'This unit',
+    everyone: 'Everyone',
+    appointed: '{{fullName}} is now the head',
+  },
+  form: {
+    newTitle: 'New unit',
+    editTitle: 'Edit unit',
+    added: '{{name}} added',
+    headHint: 'Decides the unit’s requests and assigns its tasks.',
+    campusPointHint: 'Type the coordinates, or paste them or a link from a map.',
+    campusPointParsed: 'Latitude {{lat}}, longitude {{lng}}',
+    campusPointInvalid:
+      'Enter coordinates such as 21.0045, 105.8435, or a full map link. A shortened link holds none.',
+    useMyPosition: 'Use my position',
+    locationAccessMissing: 'Turn on precise location for Rostra to use your position.',
+    radiusHint: 'Staff can check in within this distance of the point.',
+    timeHints: {
+      lateThreshold: 'A check-in after this minute is late.',
+      morningEndTime: 'With an afternoon off, staff stay until this time.',
+      afternoonStartTime: 'With a morning off, staff arrive by this time.',
+      workdayEndTime: 'An earlier check-out counts as leaving early.',
+    },
+  },
+  archive: {
+    action: 'Archive unit',
+    hint: 'For a unit with no active staff left',
+    confirmTitle: 'Archive {{name}}?',
+    confirmMessage: 'It loses its head and can no longer be chosen. Its records stay.',
+    done: '{{name}} archived',
+  },
+  restore: { action: 'Restore unit', hint: 'It can be chosen again', done: '{{name}} restored' },
+};
 
-export const unitErrors = {};
+export const unitErrors = {
+  unit_name_duplicate: 'A unit with this name already exists. It may be archived.',
+  unit_head_unavailable: 'This person has been deactivated. Choose another head.',
+  unit_has_active_staff: 'This unit still has active staff. Move them to another unit first.',
+  unit_times_out_of_order: 'Choose {{earliestTime}} or later.',
+  campus_point_incomplete: 'A campus point needs both a latitude and a longitude.',
+};

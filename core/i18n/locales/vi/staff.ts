@@ -1,3 +1,105 @@
-export const staff = {};
+export const staff = {
+  title: 'Cán bộ',
+  record: 'Hồ sơ cán bộ',
+  add: 'Thêm cán bộ',
+  search: 'Tên, e-mail hoặc mã',
+  activeCount: '{{count, number}} người',
+  account: 'Tài khoản',
+  personalDetails: 'Thông tin cá nhân',
+  reactivate: 'Mở lại tài khoản',
+  reactivated: 'Đã mở lại tài khoản của {{fullName}}',
+  fields: {
+    fullName: 'Họ và tên',
+    email: 'E-mail',
+    staffCode: 'Mã cán bộ',
+    unit: 'Đơn vị',
+    role: 'Vai trò',
+    startDate: 'Ngày bắt đầu',
+    title: 'Chức danh',
+    degree: 'Học vị',
+    phone: 'Điện thoại',
+    dateOfBirth: 'Ngày sinh',
+    address: 'Địa chỉ',
+  },
+  roles: { lecturer: 'Giảng viên', approver: 'Người duyệt', hr_admin: 'Quản trị nhân sự' },
+  accountStatuses: {
+    password_set: 'Có mật khẩu',
+    invited: 'Đã mời',
+    uninvited: 'Cần mời',
+    deactivated: 'Đã khóa',
+  },
+  accountHints: {
+    passwordSet: 'Có thể đăng nhập bằng e-mail.',
+    invited: 'Chưa đặt mật khẩu. Liên kết dùng được đến {{time}}.',
+    expired: 'Lời mời trước đã hết hạn vào {{time}}.',
+    uninvited: 'Cần được mời để đặt mật khẩu.',
+    deactivated: 'Không thể đăng nhập từ {{date}}.',
+  },
+  form: {
+    newTitle: 'Cán bộ mới',
+    editTitle: 'Sửa hồ sơ cán bộ',
+    emailHint: 'Địa chỉ này dùng để đăng nhập.',
+    startDateHint: 'Bắt đầu tính chấm công từ ngày này.',
+    roleHints: {
+      lecturer: 'Tự chấm công, gửi đơn và theo dõi công việc của mình.',
+      approver: 'Duyệt đơn của đơn vị mình phụ trách. Chỉ định trưởng đơn vị trong mục Đơn vị.',
+      hr_admin: 'Xem và sửa mọi nội dung trong mục Quản trị.',
+    },
+    sendInvitation: 'Mời ngay',
+    sendInvitationHint: 'Gửi e-mail kèm liên kết đặt mật khẩu.',
+    added: 'Đã thêm {{fullName}}',
+    addedAndInvited: 'Đã thêm và mời {{fullName}}',
+  },
+  invitation: {
+    send: 'Gửi lời mời',
+    resend: 'Gửi lại',
+    sentTo: 'Đang gửi lời mời đến {{email}}',
+    inviteCount: 'Mời {{count, number}} người',
+    confirmTitle: 'Mời {{count, number}} người?',
+    confirmUnit:
+      'Mọi người trong đơn vị chưa có mật khẩu và chưa có lời mời còn hạn sẽ nhận e-mail. Liên kết có hiệu lực 7 ngày.',
+    confirmUniversity:
+      'Mọi người trong trường chưa có mật khẩu và chưa có lời mời còn hạn sẽ nhận e-mail. Liên kết có hiệu lực 7 ngày.',
+    confirm: 'Gửi lời mời',
+    sentCount: 'Đang gửi {{count, number}} lời mời',
+  },
+  deactivation: {
+    action: 'Khóa tài khoản',
+    hint: 'Xem trước những việc cần bàn giao',
+    confirmTitle: 'Khóa tài khoản của {{fullName}}?',
+    confirmMessage: 'Người này sẽ bị đăng xuất ngay. Hồ sơ vẫn được giữ và bạn có thể mở lại sau.',
+    done: 'Đã khóa tài khoản của {{fullName}}',
+  },
+  handover: {
+    title: 'Bàn giao',
+    hint: 'Công việc và buổi dạy còn đứng tên',
+    emptyTitle: 'Không có gì cần bàn giao',
+    emptyMessage: 'Người này không phụ trách đơn vị nào, không còn công việc hay buổi dạy sắp tới.',
+    pendingItemCount:
+      '{{count}} mục đang chờ của người này sẽ không hiện trong hàng chờ duyệt khi tài khoản bị khóa.',
+    units: {
+      title: 'Đơn vị phụ trách',
+      hint: 'Hãy chỉ định trưởng đơn vị mới, nếu không đơn từ sẽ chuyển về phòng nhân sự.',
+    },
+    courses: {
+      title: 'Buổi dạy sắp tới',
+      hint: 'Mở một học phần để giao các buổi dạy cho người khác.',
+    },
+    tasks: {
+      title: 'Công việc chưa xong',
+      hint: 'Hãy đề nghị trưởng đơn vị hoặc người giao việc giao lại cho người khác.',
+    },
+    sessionCount: '{{count}} buổi',
+    nextSession: 'Gần nhất {{time}}',
+    due: 'Hạn {{time}}',
+  },
+};
 
-export const staffErrors = {};
+export const staffErrors = {
+  staff_email_duplicate: '{{holderName}} đang dùng địa chỉ e-mail này.',
+  staff_code_duplicate: '{{holderName}} đang dùng mã cán bộ này.',
+  staff_unit_unavailable: 'Đơn vị này đã được lưu trữ. Hãy chọn đơn vị khác trước.',
+  staff_heads_unit: 'Người này đang phụ trách {{unitName}}. Hãy chỉ định trưởng đơn vị khác trước.',
+  staff_not_invitable: 'Người này đã đặt mật khẩu hoặc đã bị khóa tài khoản.',
+  last_hr_admin: 'Đây là quản trị nhân sự duy nhất. Hãy giao vai trò này cho người khác trước.',
+};

@@ -1,3 +1,77 @@
-export const unit = {};
+export const unit = {
+  title: 'Đơn vị',
+  add: 'Thêm đơn vị',
+  unitCount: '{{count, number}} đơn vị',
+  current: 'Đang hoạt động',
+  archived: 'Đã lưu trữ',
+  filters: { noHead: 'Chưa có trưởng đơn vị', noCampus: 'Chưa có vị trí trường' },
+  allSet: 'Đã đầy đủ',
+  allSetMessages: {
+    noHead: 'Mọi đơn vị đều đã có trưởng đơn vị.',
+    noCampus: 'Mọi đơn vị đều đã có vị trí trường.',
+  },
+  checkInArea: 'Khu vực chấm công',
+  workingHours: 'Giờ làm việc',
+  radius: 'Bán kính',
+  campusPointMissing: 'Cán bộ của đơn vị này chưa thể chấm công vì chưa có vị trí trường.',
+  setCampusPoint: 'Đặt vị trí trường',
+  fields: {
+    name: 'Tên',
+    head: 'Trưởng đơn vị',
+    campusPoint: 'Vị trí trường',
+    radiusM: 'Bán kính (mét)',
+    lateThreshold: 'Tính muộn sau',
+    morningEndTime: 'Hết buổi sáng',
+    afternoonStartTime: 'Vào buổi chiều',
+    workdayEndTime: 'Hết ngày làm',
+  },
+  head: {
+    appoint: 'Chọn',
+    change: 'Đổi',
+    missingHint: 'Phòng nhân sự duyệt thay',
+    sheetTitle: 'Chọn trưởng đơn vị',
+    thisUnit: 'Đơn vị này',
+    everyone: 'Toàn trường',
+    appointed: '{{fullName}} đã là trưởng đơn vị',
+  },
+  form: {
+    newTitle: 'Đơn vị mới',
+    editTitle: 'Sửa đơn vị',
+    added: 'Đã thêm {{name}}',
+    headHint: 'Duyệt đơn và giao việc trong đơn vị.',
+    campusPointHint: 'Nhập tọa độ, hoặc dán tọa độ hay liên kết từ bản đồ.',
+    campusPointParsed: 'Vĩ độ {{lat}}, kinh độ {{lng}}',
+    campusPointInvalid:
+      'Hãy nhập tọa độ như 21.0045, 105.8435 hoặc liên kết bản đồ đầy đủ. Liên kết rút gọn không chứa tọa độ.',
+    useMyPosition: 'Dùng vị trí của tôi',
+    locationAccessMissing: 'Hãy bật vị trí chính xác cho Rostra để dùng vị trí của bạn.',
+    radiusHint: 'Cán bộ chấm công được trong khoảng cách này.',
+    timeHints: {
+      lateThreshold: 'Chấm công vào sau phút này bị tính là muộn.',
+      morningEndTime: 'Người nghỉ buổi chiều cần làm đến giờ này.',
+      afternoonStartTime: 'Người nghỉ buổi sáng cần có mặt trước giờ này.',
+      workdayEndTime: 'Chấm công ra trước giờ này bị tính là về sớm.',
+    },
+  },
+  archive: {
+    action: 'Lưu trữ đơn vị',
+    hint: 'Khi đơn vị không còn cán bộ',
+    confirmTitle: 'Lưu trữ {{name}}?',
+    confirmMessage:
+      'Đơn vị sẽ không còn trưởng đơn vị và không thể chọn nữa. Dữ liệu vẫn được giữ.',
+    done: 'Đã lưu trữ {{name}}',
+  },
+  restore: {
+    action: 'Khôi phục đơn vị',
+    hint: 'Cho phép chọn lại đơn vị này',
+    done: 'Đã khôi phục {{name}}',
+  },
+};
 
-export const unitErrors = {};
+export const unitErrors = {
+  unit_name_duplicate: 'Đã có đơn vị mang tên này, có thể trong mục đã lưu trữ.',
+  unit_head_unavailable: 'Tài khoản của người này đã bị khóa. Hãy chọn trưởng đơn vị khác.',
+  unit_has_active_staff: 'Đơn vị vẫn còn cán bộ. Hãy chuyển họ sang đơn vị khác trước.',
+  unit_times_out_of_order: 'Hãy chọn từ {{earliestTime}} trở đi.',
+  campus_point_incomplete: 'Vị trí trường cần có cả vĩ độ và kinh độ.',
+};

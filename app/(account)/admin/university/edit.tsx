@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryForm } from '@/components/admin/QueryForm';
+import { UniversityForm } from '@/components/calendar/UniversityForm';
+import { useUniversityQuery } from '@/domains/calendar/queries';
+
+export default function EditUniversityRoute(): ReactNode {
+  const { t } = useTranslation();
+  const query = useUniversityQuery();
+  return (
+    <QueryForm title={t('calendar.university.edit')} query={query}>
+      {(university) => <UniversityForm university={university} />}
+    </QueryForm>
+  );
+}

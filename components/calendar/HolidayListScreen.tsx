@@ -1,0 +1,78 @@
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Holiday } from '@/core/api/generated';
+import { useToday } from '@/core/hooks/useNow';
+import { joinMetadata } from '@/core/i18n/format';
+import { useRelativeDate } from '@/core/i18n/useRelativeDate';
+import { matchesSearch } from '@/core/search';
+import { useHolidaysQuery } from '@/domains/calendar/queries';
+
+import { EmptyState } from '../ui/EmptyState';
+import { IconButton } from '../ui/IconButton';
+import { ListRow } from '../ui/ListRow';
+import { ListScreen } from '../ui/ListScreen';
+import { NoMatches } from '../ui/NoMatches';
+import { SearchField, useSearch } from '../ui/SearchField';
+import { HolidaySheet } from './HolidaySheet';
+
+export function HolidayListScreen(): ReactNode {
+  const { t } = useTranslation();
+  const formatRelativeDate = useRelativeDate();
+  const today = useToday();
+  const search = useSearch();
+  const [sheet, setSheet] = useState<{ holiday?: Holiday } | null>(null);
+  const query = useHolidaysQuery();
+  const holidays = query.data?.items ?? [];
+  const matches = holidays.filter(({ name }) => matchesSearch(name, search.term));
+  const addAction = { label: t('calendar.holidays.add'), onPress: () => setSheet({}) };
+
+  return (
+    <ListScreen
+      eyebrow={t('calendar.holidays.eyebrow')}
+      title={t('calendar.holidays.title')}
+      actions={<IconButton icon={Plus} {...addAction} />}
+      query={query}
+      items={[
+        ...matches.filter(({ date }) => date >= today),
+        ...matches.filter(({ date }) => date < today).reverse(),
+      ]}
+      getGroup={({ date }) => ({
+        title: t(date >= today ? 'calendar.holidays.upcoming' : 'calendar.holidays.past'),
+      })}
+      renderItem={(holiday) => (
+        <ListRow
+          icon={holiday.isWorkingDay ? Briefcase : PartyPopper}
+          tone={holiday.isWorkingDay ? 'lecturers' : 'work'}
+          title={holiday.name}
+          subtitle={joinMetadata(
+            formatRelativeDate(holiday.date),
+            t(holiday.isWorkingDay ? 'calendar.holidays.workingDay' : 'calendar.holidays.dayOff'),
+          )}
+          onPress={() => setSheet({ holiday })}
+        />
+      )}
+      controls={
+        holidays.length > 0 && <SearchField label={t('calendar.holidays.search')} search={search} />
+      }
+      empty={
+        holidays.length > 0 ? (
+          <NoMatches onClear={() => search.setText('')} />
+        ) : (
+          <EmptyState
+            icon={PartyPopper}
+            tone="work"
+            title={t('calendar.holidays.emptyTitle')}
+            message={t('calendar.holidays.emptyMessage')}
+            action={addAction}
+          />
+        )
+      }
+    >
+      {sheet && <HolidaySheet holiday={sheet.holiday} onClose={() => setSheet(null)} />}
+    </ListScreen>
+  );
+}

@@ -1,0 +1,96 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Holiday } from '@/core/api/generated';
+import { type HolidayFormOutput, holidayFormSchema } from '@/domains/calendar/forms';
+import { useDeleteHoliday, useSaveHoliday } from '@/domains/calendar/queries';
+
+import { Button } from '../ui/Button';
+import { useConfirmation } from '../ui/ConfirmDialog';
+import { ChoiceField } from '../ui/form/ChoiceField';
+import { DateField } from '../ui/form/DateField';
+import { FormSheet } from '../ui/form/FormSheet';
+import { TextField } from '../ui/form/TextField';
+import { useToast } from '../ui/Toast';
+
+interface HolidaySheetProps {
+  /** Without a holiday, the sheet adds one. */
+  holiday?: Holiday;
+  onClose: () => void;
+}
+
+export function HolidaySheet({ holiday, onClose }: HolidaySheetProps): ReactNode {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const requestConfirmation = useConfirmation();
+  const { mutateAsync: saveHoliday } = useSaveHoliday(holiday?.id);
+  const deletion = useDeleteHoliday();
+  const form = useForm({
+    resolver: zodResolver(holidayFormSchema),
+    defaultValues: { name: '', isWorkingDay: false, date: '', endDate: '', ...holiday },
+  });
+  const { control } = form;
+  const [date, isWorkingDay] = useWatch({ control, name: ['date', 'isWorkingDay'] });
+
+  async function submitHoliday(fields: HolidayFormOutput): Promise<void> {
+    await saveHoliday(fields);
+    toast.showSuccess(t('calendar.holidays.saved', { name: fields.name }));
+  }
+
+  async function deleteHoliday({ id, name }: Holiday): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('calendar.holidays.deleteTitle', { name }),
+      message: t('calendar.holidays.deleteMessage'),
+      confirmLabel: t('actions.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    // The sheet would cover the toast, so it also closes on failure.
+    await deletion.mutateAsync(id).finally(onClose);
+    toast.showSuccess(t('calendar.holidays.deleted', { name }));
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={t(holiday ? 'calendar.holidays.edit' : 'calendar.holidays.add')}
+      submitLabel={t('actions.save')}
+      onSubmit={submitHoliday}
+      onClose={onClose}
+    >
+      <TextField control={control} name="name" label={t('calendar.holidays.name')} />
+      <ChoiceField
+        control={control}
+        name="isWorkingDay"
+        label={t('calendar.holidays.kind')}
+        hint={t(isWorkingDay ? 'calendar.holidays.workingDayHint' : 'calendar.holidays.dayOffHint')}
+        choices={[
+          { value: false, label: t('calendar.holidays.dayOff'), icon: PartyPopper },
+          { value: true, label: t('calendar.holidays.workingDay'), icon: Briefcase },
+        ]}
+      />
+      <DateField control={control} name="date" label={t('calendar.holidays.date')} />
+      {holiday ? (
+        <Button
+          variant="danger"
+          size="small"
+          label={t('actions.delete')}
+          isBusy={deletion.isPending}
+          onPress={() => void deleteHoliday(holiday).catch(toast.showError)}
+        />
+      ) : (
+        <DateField
+          control={control}
+          name="endDate"
+          label={t('calendar.holidays.endDate')}
+          minimumDate={date || undefined}
+          isOptional
+        />
+      )}
+    </FormSheet>
+  );
+}

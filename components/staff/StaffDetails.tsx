@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { StaffMember } from '@/core/api/generated';
+import { joinMetadata } from '@/core/i18n/format';
+import { useFormatters } from '@/core/i18n/useFormatters';
+import { sizes } from '@/tokens';
+
+import { HistoryRow } from '../audit/HistoryRow';
+import { Avatar } from '../ui/Avatar';
+import { RowCard } from '../ui/Card';
+import { Column } from '../ui/Flex';
+import { ListRow, ValueRow } from '../ui/ListRow';
+import { SectionHeader } from '../ui/SectionHeader';
+import { Text } from '../ui/Text';
+import { AccountCard } from './AccountCard';
+
+export function StaffDetails({ member }: { member: StaffMember }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const notSet = t('admin.notSet');
+  const openHandover = (): void => router.push(`/admin/staff/${member.id}/handover`);
+
+  return (
+    <>
+      <Column align="center" gap="sm">
+        <Avatar person={member} size={sizes.largeAvatar} />
+        <Column>
+          <Text role="heading" variant="title" align="center">
+            {member.fullName}
+          </Text>
+          <Text color="secondaryText" align="center">
+            {joinMetadata(member.title, member.unitName)}
+          </Text>
+        </Column>
+      </Column>
+      <AccountCard member={member} />
+      <RowCard>
+        <ValueRow label={t('staff.fields.email')} value={member.email} />
+        <ValueRow label={t('staff.fields.staffCode')} value={member.staffCode} isMonospace />
+        <ValueRow label={t('staff.fields.role')} value={t(`staff.roles.${member.role}`)} />
+        <ValueRow
+          label={t('staff.fields.startDate')}
+          value={formatDate(member.startDate, 'withYear')}
+        />
+      </RowCard>
+      <SectionHeader title={t('staff.personalDetails')} />
+      <RowCard>
+        <ValueRow label={t('staff.fields.degree')} value={member.degree || notSet} />
+        <ValueRow label={t('staff.fields.phone')} value={member.phone || notSet} />
+        <ValueRow
+          label={t('staff.fields.dateOfBirth')}
+          value={member.dateOfBirth ? formatDate(member.dateOfBirth, 'withYear') : notSet}
+        />
+        <ValueRow label={t('staff.fields.address')} value={member.address || notSet} />
+      </RowCard>
+      <RowCard>
+        <HistoryRow entityId={member.id} />
+        {member.active ? (
+          <ListRow
+            icon={UserX}
+            tone="danger"
+            title={t('staff.deactivation.action')}
+            subtitle={t('staff.deactivation.hint')}
+            onPress={openHandover}
+          />
+        ) : (
+          <ListRow
+            icon={ArrowRightLeft}
+            title={t('staff.handover.title')}
+            subtitle={t('staff.handover.hint')}
+            onPress={openHandover}
+          />
+        )}
+      </RowCard>
+    </>
+  );
+}

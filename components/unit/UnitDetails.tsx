@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AccountCounts, AccountStatus, Unit } from '@/core/api/generated';
+import { useFormatters } from '@/core/i18n/useFormatters';
+import { getCampusPointText } from '@/domains/unit/forms';
+
+import { HistoryRow } from '../audit/HistoryRow';
+import { AccountTiles } from '../staff/AccountTiles';
+import { Button } from '../ui/Button';
+import { RowCard } from '../ui/Card';
+import { ListRow, ValueRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
+import { SectionHeader } from '../ui/SectionHeader';
+import { ArchiveUnitRow } from './ArchiveUnitRow';
+import { TIME_FIELDS } from './timeFields';
+import { UnitHeadRow } from './UnitHeadRow';
+
+interface UnitDetailsProps {
+  unit: Unit;
+  accountCounts: AccountCounts | undefined;
+  onEdit: () => void;
+}
+
+export function UnitDetails({ unit, accountCounts, onEdit }: UnitDetailsProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
+  const campusPointText = getCampusPointText(unit);
+
+  function openStaffList(accountStatus?: AccountStatus): void {
+    router.push({ pathname: '/admin/staff', params: { unitId: unit.id, accountStatus } });
+  }
+
+  return (
+    <>
+      {!unit.archived && (
+        <>
+          {!campusPointText && (
+            <Notice tone="warning" icon={MapPinOff} message={t('unit.campusPointMissing')}>
+              <Button
+                variant="contrast"
+                size="small"
+                label={t('unit.setCampusPoint')}
+                onPress={onEdit}
+              />
+            </Notice>
+          )}
+          <RowCard>
+            <UnitHeadRow unit={unit} />
+            <ListRow
+              icon={Users}
+              tone="hr"
+              title={t('staff.title')}
+              subtitle={t('staff.activeCount', { count: unit.activeStaffCount })}
+              onPress={() => openStaffList()}
+            />
+          </RowCard>
+        </>
+      )}
+      {accountCounts && accountCounts.activeCount > 0 && (
+        <AccountTiles counts={accountCounts} onPress={openStaffList} />
+      )}
+      <SectionHeader title={t('unit.checkInArea')} />
+      <RowCard>
+        <ValueRow
+          label={t('unit.fields.campusPoint')}
+          value={campusPointText || t('admin.notSet')}
+          isMonospace={campusPointText !== ''}
+        />
+        <ValueRow label={t('unit.radius')} value={formatDistance(unit.radiusM)} />
+      </RowCard>
+      <SectionHeader title={t('unit.workingHours')} />
+      <RowCard>
+        {TIME_FIELDS.map((field) => (
+          <ValueRow
+            key={field}
+            label={t(`unit.fields.${field}`)}
+            value={unit[field] ?? t('admin.notSet')}
+            isMonospace={unit[field] !== null}
+          />
+        ))}
+      </RowCard>
+      <RowCard>
+        <HistoryRow entityId={unit.id} />
+        <ArchiveUnitRow unit={unit} />
+      </RowCard>
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+
+import { numberTextSchema } from '@/core/formSchemas';
+
+const nameSchema = z.string().trim().min(1).max(200);
+
+export const holidayFormSchema = z.object({
+  name: nameSchema,
+  isWorkingDay: z.boolean(),
+  date: z.string().min(1),
+  endDate: z.string().transform((date) => date || undefined),
+});
+
+export const universityFormSchema = z.object({
+  name: nameSchema,
+  timeZone: z.string().min(1),
+  workingWeekdays: z.array(z.number()).min(1),
+});
+
+export const periodFormSchema = z.object({
+  number: numberTextSchema.pipe(z.int().min(1).max(30)),
+  start: z.string().min(1),
+  end: z.string().min(1),
+});
+
+export type HolidayFormOutput = z.output<typeof holidayFormSchema>;
+export type UniversityFormValues = z.infer<typeof universityFormSchema>;

@@ -1,0 +1,57 @@
+import { t } from 'i18next';
+import { z } from 'zod';
+
+import type { Person, Unit } from '@/core/api/generated';
+import { numberTextSchema } from '@/core/formSchemas';
+
+import { formatCampusPoint, parseCampusPoint } from './campusPoint';
+
+/** Parses the text of a `CampusPointField`. */
+export const campusPointTextSchema = z
+  .string()
+  .trim()
+  .min(1)
+  .transform((text, context) => {
+    const point = parseCampusPoint(text);
+    if (!point) context.addIssue({ code: 'custom', message: t('unit.form.campusPointInvalid') });
+    return point ?? z.NEVER;
+  });
+
+export const unitFormSchema = z
+  .object({
+    name: z.string().trim().min(1).max(200),
+    head: z.custom<Person | null>(),
+    campusPoint: campusPointTextSchema,
+    radiusM: numberTextSchema.pipe(z.int().min(10).max(50_000)),
+    lateThreshold: z.string().min(1),
+    morningEndTime: z.string().min(1),
+    afternoonStartTime: z.string().min(1),
+    workdayEndTime: z.string().transform((time) => time || null),
+  })
+  .transform(({ head, campusPoint, ...fields }) => ({
+    ...fields,
+    headStaffId: head?.id ?? null,
+    campusLat: campusPoint.lat,
+    campusLng: campusPoint.lng,
+  }));
+
+export type UnitFormValues = z.input<typeof unitFormSchema>;
+export type UnitFormOutput = z.output<typeof unitFormSchema>;
+
+/** Returns the empty string for a unit without a campus point. */
+export function getCampusPointText({ campusLat: lat, campusLng: lng }: Partial<Unit>): string {
+  return typeof lat === 'number' && typeof lng === 'number' ? formatCampusPoint({ lat, lng }) : '';
+}
+
+export function getUnitFormValues(unit: Partial<Unit>): UnitFormValues {
+  return {
+    name: unit.name ?? '',
+    head: unit.head ?? null,
+    campusPoint: getCampusPointText(unit),
+    radiusM: String(unit.radiusM ?? 200),
+    lateThreshold: unit.lateThreshold ?? '07:30',
+    morningEndTime: unit.morningEndTime ?? '11:30',
+    afternoonStartTime: unit.afternoonStartTime ?? '13:00',
+    workdayEndTime: unit.workdayEndTime ?? '',
+  };
+}
