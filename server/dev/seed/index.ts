@@ -1,5 +1,6 @@
 import type { AppContext } from '../../src/core/context.ts';
 import { getLocalDate } from '../../src/core/dates.ts';
+import { seedAdministration } from './administration.ts';
 import { seedAttendance } from './attendance.ts';
 import { seedCalendar } from './calendar.ts';
 import type { Demo } from './demo.ts';
@@ -24,6 +25,7 @@ export async function seedDemoUniversity(context: AppContext, timeZone: string):
   await seedRequests(context, demo);
   await seedTasks(context, demo);
   await seedProcesses(context, demo);
+  await seedAdministration(context, demo);
   await finalizeSeededNotifications(context, demo);
   return demo;
 }
