@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ProcessAnswer, ProcessInstance } from '@/core/api/generated';
+import type { ProcessAnswer } from '@/core/api/generated';
 import { formatAnswer } from '@/domains/process/descriptions';
 import { spacing } from '@/tokens';
 
@@ -31,11 +31,16 @@ function AnswerRow({ answer, processId }: { answer: ProcessAnswer; processId: st
   );
 }
 
-export function AnswerList({ process }: { process: ProcessInstance }): ReactNode {
+interface AnswerListProps {
+  processId: string;
+  answers: ProcessAnswer[];
+}
+
+export function AnswerList({ processId, answers }: AnswerListProps): ReactNode {
   return (
     <RowCard>
-      {process.answers.map((answer) => (
-        <AnswerRow key={answer.key} answer={answer} processId={process.id} />
+      {answers.map((answer) => (
+        <AnswerRow key={answer.key} answer={answer} processId={processId} />
       ))}
     </RowCard>
   );

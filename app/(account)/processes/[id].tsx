@@ -34,7 +34,7 @@ export default function ProcessRoute(): ReactNode {
             {process.answers.length > 0 && (
               <>
                 <SectionHeader title={t('process.detail.answers')} />
-                <AnswerList process={process} />
+                <AnswerList processId={id} answers={process.answers} />
               </>
             )}
           </>

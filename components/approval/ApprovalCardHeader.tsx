@@ -1,0 +1,72 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Person } from '@/core/api/generated';
+import { joinMetadata } from '@/core/i18n/format';
+import { useFormatters } from '@/core/i18n/useFormatters';
+import { useRelativeDate } from '@/core/i18n/useRelativeDate';
+import { useColors } from '@/core/theme';
+import { radii, spacing, type Tone } from '@/tokens';
+
+import { Avatar } from '../ui/Avatar';
+import { Column, Row } from '../ui/Flex';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface ApprovalCardHeaderProps {
+  person: Person;
+  unitName: string;
+  createdAt: string;
+  icon: LucideIcon;
+  tone: Tone;
+  title: string;
+  summary: string;
+  onPress: () => void;
+}
+
+/** Who asks and for what, as one link to the detail screen. */
+export function ApprovalCardHeader({
+  person,
+  unitName,
+  createdAt,
+  icon,
+  tone,
+  title,
+  summary,
+  onPress,
+}: ApprovalCardHeaderProps): ReactNode {
+  const { getLocalDate } = useFormatters();
+  const formatRelativeDate = useRelativeDate();
+  const { tint } = useColors().tones[tone];
+  return (
+    <Touchable onPress={onPress} style={styles.link}>
+      <Row gap="md">
+        <Avatar person={person} />
+        <Column fill>
+          <Text variant="rowTitle">{person.fullName}</Text>
+          <Text variant="detail" color="secondaryText">
+            {joinMetadata(unitName, formatRelativeDate(getLocalDate(createdAt)))}
+          </Text>
+        </Column>
+      </Row>
+      <Row gap="md" style={[styles.subject, { backgroundColor: tint }]}>
+        <Icon icon={icon} color={tone} />
+        <Column fill>
+          <Text variant="rowTitle" color={tone}>
+            {title}
+          </Text>
+          <Text variant="eyebrow">{summary}</Text>
+        </Column>
+        <Icon icon={ChevronRight} color={tone} />
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { gap: spacing.md, borderRadius: radii.input },
+  subject: { padding: spacing.md, borderRadius: radii.input },
+});
