@@ -20,3 +20,8 @@ export async function fetchRecord(api: ApiClient, date: string) {
   const records = await fetchRecords(api, date.slice(0, 7));
   return records.find((record) => record.date === date);
 }
+
+export async function fetchDay(api: ApiClient, date: string) {
+  const response = await api.get(`/attendance?month=${date.slice(0, 7)}`);
+  return response.body.days.find((day) => day.date === date);
+}

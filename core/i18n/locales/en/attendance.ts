@@ -15,6 +15,7 @@ export const attendance = {
     holiday: 'Holiday',
   },
   dayTypes: { working: 'Working day', rest: 'Rest day', holiday: 'Holiday' },
+  halfDayPeriods: { morning: 'Morning', afternoon: 'Afternoon' },
   missingReasons: {
     no_check_in: 'No check-in',
     no_check_out: 'No check-out',
@@ -87,6 +88,7 @@ export const attendance = {
   refusals: {
     check_in: 'Your check-in of {{time}} was not recorded',
     check_out: 'Your check-out of {{time}} was not recorded',
+    explainTomorrow: 'If today ends as missing, you can explain it here tomorrow.',
   },
   history: {
     previousMonth: 'Previous month',
@@ -98,6 +100,10 @@ export const attendance = {
     emptyMessage: 'Each day appears here once you check in.',
     goToToday: 'Go to check-in',
     receivedAt: 'Reached the server',
+    explain: 'Explain',
+    explainDate: 'Explain {{date, date}}',
+    explanations: { pending: 'Explanation pending', approved: 'Explained' },
+    addedWork: '{{hours, number}} h added work',
     recent: 'Last 7 days',
   },
 };

@@ -15,6 +15,7 @@ export const attendance = {
     holiday: 'Nghỉ lễ',
   },
   dayTypes: { working: 'Ngày làm việc', rest: 'Ngày nghỉ', holiday: 'Nghỉ lễ' },
+  halfDayPeriods: { morning: 'Buổi sáng', afternoon: 'Buổi chiều' },
   missingReasons: {
     no_check_in: 'Thiếu giờ vào',
     no_check_out: 'Thiếu giờ ra',
@@ -87,6 +88,7 @@ export const attendance = {
   refusals: {
     check_in: 'Lượt chấm công vào {{time}} không được ghi nhận',
     check_out: 'Lượt chấm công ra {{time}} không được ghi nhận',
+    explainTomorrow: 'Nếu hôm nay bị tính thiếu công, ngày mai bạn có thể giải trình tại đây.',
   },
   history: {
     previousMonth: 'Tháng trước',
@@ -97,6 +99,10 @@ export const attendance = {
     emptyMessage: 'Mỗi ngày sẽ hiện ở đây sau khi bạn chấm công.',
     goToToday: 'Đến trang chấm công',
     receivedAt: 'Máy chủ nhận lúc',
+    explain: 'Giải trình',
+    explainDate: 'Giải trình {{date, date}}',
+    explanations: { pending: 'Giải trình chờ duyệt', approved: 'Đã giải trình' },
+    addedWork: 'Bổ sung {{hours, number}} giờ công',
     recent: '7 ngày qua',
   },
 };

@@ -1,8 +1,14 @@
 import { createJobHandler, type JobHandler } from '../../core/jobs.ts';
 import { applyCalendarChangeJob } from '../calendar/jobs.ts';
-import { applyCalendarChange, finalizeAttendanceDays } from './recompute-service.ts';
+import { applyStartDateChangeJob } from '../staff/jobs.ts';
+import {
+  applyCalendarChange,
+  applyStartDateChange,
+  finalizeAttendanceDays,
+} from './recompute-service.ts';
 
 export const attendanceJobHandlers: JobHandler[] = [
   createJobHandler(applyCalendarChangeJob, applyCalendarChange),
+  createJobHandler(applyStartDateChangeJob, applyStartDateChange),
   { name: 'finalizeAttendanceDays', schedule: '*/15 * * * *', run: finalizeAttendanceDays },
 ];

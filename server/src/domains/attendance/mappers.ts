@@ -1,5 +1,8 @@
+import type { Language } from '../../core/language.ts';
 import type { AttendanceRow } from '../../database/schema/attendance.ts';
-import type { AttendanceRecord } from './schemas.ts';
+import type { CalendarDay } from '../calendar/schemas.ts';
+import type { ApprovedLeave } from './day-requirement.ts';
+import type { AttendanceRecord, DayLeave } from './schemas.ts';
 
 export function mapAttendanceRecord(row: AttendanceRow): AttendanceRecord {
   return {
@@ -16,4 +19,21 @@ export function mapAttendanceRecord(row: AttendanceRow): AttendanceRecord {
     inLng: row.inLng,
     photoPath: row.photoFileId ? `/attendance/${row.id}/photo` : null,
   };
+}
+
+/** Selects the leave that applies on a day. A rest day or holiday within a range uses none. */
+export function mapDayLeaves(
+  leaves: ApprovedLeave[],
+  { date, dayType }: CalendarDay,
+  language: Language,
+): DayLeave[] {
+  if (dayType !== 'working') return [];
+  return leaves
+    .filter(({ fromDate, toDate }) => fromDate <= date && date <= toDate)
+    .map(({ requestId, names, halfDayPeriod, time }) => ({
+      requestId,
+      leaveTypeName: names[language],
+      halfDayPeriod,
+      time,
+    }));
 }

@@ -1,24 +1,29 @@
 import type { AppContext } from '../../core/context.ts';
-import { addDays, getLocalDate, listDates } from '../../core/dates.ts';
+import { addDays, type DateRange, getLocalDate, listDates } from '../../core/dates.ts';
 import type { Executor } from '../../database/client.ts';
 import type { NewAttendanceRow } from '../../database/schema/attendance.ts';
 import { findUniversity, getUniversity } from '../calendar/service.ts';
 import * as repository from './repository.ts';
 import { computeStaffDayStatus, type StaffDay } from './staff-day.ts';
-import { getStaffDay, listStaffDays } from './staff-day-repository.ts';
+import { getStaffDay, listStaffDays, listStaffDaysInRange } from './staff-day-repository.ts';
 
 export async function lockStaffDay(
   transaction: Executor,
   staffId: string,
   date: string,
 ): Promise<StaffDay> {
-  await repository.lockDayRecords(transaction, date, staffId);
+  await repository.lockDayRecords(transaction, { from: date, to: date }, staffId);
   return getStaffDay(transaction, staffId, date);
 }
 
 async function lockAllStaffDays(transaction: Executor, date: string): Promise<StaffDay[]> {
-  await repository.lockDayRecords(transaction, date);
+  await repository.lockRecomputation(transaction, 'exclusive');
+  await repository.lockDayRecords(transaction, { from: date, to: date });
   return listStaffDays(transaction, date);
+}
+
+function applyCurrentDayType(day: StaffDay): StaffDay {
+  return { ...day, settings: { ...day.settings, dayType: day.calendarDay.dayType } };
 }
 
 /** Inserts, updates or deletes records until each matches the computed status of its locked day. */
@@ -46,6 +51,19 @@ async function saveComputedStatuses(
   await repository.deleteRecords(transaction, obsoleteIds);
 }
 
+/** Recomputes one person's days. Whole days of leave are written in advance. */
+export async function recomputeStaffDays(
+  transaction: Executor,
+  staffId: string,
+  range: DateRange,
+  now: Date,
+): Promise<void> {
+  await repository.lockRecomputation(transaction, 'shared');
+  await repository.lockDayRecords(transaction, range, staffId);
+  const days = await listStaffDaysInRange(transaction, staffId, range);
+  await saveComputedStatuses(transaction, days, now);
+}
+
 /** Writes every ended day that is not finalized yet, oldest first. Idempotent. */
 export async function finalizeAttendanceDays({ database, clock }: AppContext): Promise<void> {
   const university = await findUniversity(database);
@@ -58,7 +76,11 @@ export async function finalizeAttendanceDays({ database, clock }: AppContext): P
   for (const date of listDates({ from, to })) {
     await database.transaction(async (transaction) => {
       if (!(await repository.markDayFinalized(transaction, date))) return;
-      await saveComputedStatuses(transaction, await lockAllStaffDays(transaction, date), now);
+      // The working week may have changed since a day of leave was written in advance.
+      const days = (await lockAllStaffDays(transaction, date)).map((day) =>
+        day.record?.status === 'leave' ? applyCurrentDayType(day) : day,
+      );
+      await saveComputedStatuses(transaction, days, now);
     });
   }
 }
@@ -74,8 +96,18 @@ export async function applyCalendarChange(
   await database.transaction(async (transaction) => {
     const days = await lockAllStaffDays(transaction, date);
     const reclassifiedDays = days
-      .filter((day) => hasDayEnded || day.record)
-      .map((day) => ({ ...day, settings: { ...day.settings, dayType: day.calendarDay.dayType } }));
+      .filter((day) => hasDayEnded || day.record || day.leaves.length > 0)
+      .map(applyCurrentDayType);
     await saveComputedStatuses(transaction, reclassifiedDays, now);
   });
+}
+
+/** Recomputes the days between a person's old and new start dates. */
+export async function applyStartDateChange(
+  { database, clock }: AppContext,
+  { staffId, ...range }: DateRange & { staffId: string },
+): Promise<void> {
+  await database.transaction((transaction) =>
+    recomputeStaffDays(transaction, staffId, range, clock.now()),
+  );
 }

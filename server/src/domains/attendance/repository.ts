@@ -1,4 +1,4 @@
-import { and, between, eq, inArray, max, sql } from 'drizzle-orm';
+import { and, between, eq, inArray, max, or, sql } from 'drizzle-orm';
 
 import type { DateRange } from '../../core/dates.ts';
 import type { Executor } from '../../database/client.ts';
@@ -100,6 +100,20 @@ export function listRecords(
   return prepareRangeQuery(executor).execute({ staffId, ...range });
 }
 
+export async function listRecordsByStaffDate(
+  executor: Executor,
+  keys: Pick<AttendanceRow, 'staffId' | 'date'>[],
+): Promise<AttendanceRow[]> {
+  if (keys.length === 0) return [];
+  const conditions = keys.map(({ staffId, date }) =>
+    and(eq(attendanceRecords.staffId, staffId), eq(attendanceRecords.date, date)),
+  );
+  return executor
+    .select()
+    .from(attendanceRecords)
+    .where(or(...conditions));
+}
+
 export async function findRecordWithOwner(
   executor: Executor,
   id: string,
@@ -124,17 +138,33 @@ export async function lockRecord(
   return record;
 }
 
-/** Locks the records of `date`: one person's, or everyone's when `staffId` is omitted. */
+/**
+ * Row locks cannot cover records that do not exist yet. This lock keeps the recomputation of
+ * everyone's day (exclusive) from missing an approval that is being written (shared).
+ */
+export async function lockRecomputation(
+  transaction: Executor,
+  mode: 'exclusive' | 'shared',
+): Promise<void> {
+  const lockKey = sql`hashtext('attendance_recomputation')`;
+  await transaction.execute(
+    mode === 'exclusive'
+      ? sql`select pg_advisory_xact_lock(${lockKey})`
+      : sql`select pg_advisory_xact_lock_shared(${lockKey})`,
+  );
+}
+
+/** Locks the records in a range: one person's, or everyone's when `staffId` is omitted. */
 export async function lockDayRecords(
   transaction: Executor,
-  date: string,
+  { from, to }: DateRange,
   staffId?: string,
 ): Promise<void> {
   const isSelectedStaff = staffId ? eq(attendanceRecords.staffId, staffId) : undefined;
   await transaction
     .select({ id: attendanceRecords.id })
     .from(attendanceRecords)
-    .where(and(eq(attendanceRecords.date, date), isSelectedStaff))
+    .where(and(between(attendanceRecords.date, from, to), isSelectedStaff))
     .orderBy(attendanceRecords.id)
     .for('update');
 }

@@ -1,10 +1,11 @@
 import type { AppContext } from '../../core/context.ts';
 import { getMonthRange } from '../../core/dates.ts';
 import type { Router } from '../../core/routing.ts';
-import { idParamsSchema } from '../../core/schemas.ts';
+import { createListSchema, idParamsSchema } from '../../core/schemas.ts';
 import { fileReferenceSchema } from '../file/schemas.ts';
 import { sendDownload } from '../file/transfer.ts';
 import { recordCheckIn, recordCheckOut } from './check-service.ts';
+import { listExplainableDays } from './explanation-service.ts';
 import { getAttendancePeriod } from './history-service.ts';
 import { attachPhoto, openPhoto } from './photo-service.ts';
 import * as schemas from './schemas.ts';
@@ -47,6 +48,17 @@ export function registerAttendanceRoutes(router: Router, context: AppContext): v
       },
     },
     ({ actor, query }) => getAttendancePeriod(context, actor, getMonthRange(query.month)),
+  );
+
+  router.get(
+    '/attendance/explainable-days',
+    {
+      schema: {
+        operationId: 'listExplainableDays',
+        response: { 200: createListSchema(schemas.explainableDaySchema) },
+      },
+    },
+    async ({ actor }) => ({ items: await listExplainableDays(context, actor) }),
   );
 
   router.put(

@@ -12,6 +12,7 @@ import {
   attendanceStatusEnum,
   missingReasonEnum,
 } from '../../database/schema/attendance.ts';
+import { explanationIssues, halfDayPeriodEnum } from '../../database/schema/request.ts';
 import { calendarDaySchema } from '../calendar/schemas.ts';
 
 export const checkOutSchema = z.object({
@@ -52,10 +53,40 @@ const campusSchema = z
   .object({ lat: z.number(), lng: z.number(), radiusM: z.int() })
   .meta({ id: 'Campus' });
 
+export const halfDayPeriodSchema = z
+  .enum(halfDayPeriodEnum.enumValues)
+  .meta({ id: 'HalfDayPeriod' });
+export const explanationIssueSchema = z.enum(explanationIssues).meta({ id: 'ExplanationIssue' });
+
+export const explainableDaySchema = attendanceRecordSchema
+  .extend({ suggestedIssue: explanationIssueSchema })
+  .meta({ id: 'ExplainableDay' });
+
+const dayLeaveSchema = z
+  .object({
+    requestId: z.uuid(),
+    leaveTypeName: z.string(),
+    halfDayPeriod: halfDayPeriodSchema.nullable(),
+    time: clockTimeSchema.nullable(),
+  })
+  .meta({ id: 'DayLeave', description: 'Approved leave or an approved permission' });
+
+const attendanceDaySchema = calendarDaySchema
+  .extend({
+    leaves: z.array(dayLeaveSchema),
+    explanation: z
+      .object({ requestId: z.uuid(), status: z.enum(['pending', 'approved']) })
+      .nullable(),
+    addedWorkHours: z.number(),
+    canExplain: z.boolean(),
+  })
+  .meta({ id: 'AttendanceDay' });
+
 export const attendanceTodaySchema = calendarDaySchema
   .extend({
     lateThreshold: clockTimeSchema.nullable().describe('Null when the day is not required'),
     expectedEndTime: clockTimeSchema.nullable(),
+    leaves: z.array(dayLeaveSchema),
     campus: campusSchema.nullable(),
     record: attendanceRecordSchema.nullable(),
   })
@@ -64,7 +95,7 @@ export const attendanceTodaySchema = calendarDaySchema
 export const attendancePeriodSchema = z
   .object({
     items: z.array(attendanceRecordSchema),
-    days: z.array(calendarDaySchema),
+    days: z.array(attendanceDaySchema),
     counts: z.object({
       present: z.int(),
       late: z.int(),
@@ -81,3 +112,6 @@ export type Campus = z.infer<typeof campusSchema>;
 export type AttendanceRecord = z.infer<typeof attendanceRecordSchema>;
 export type AttendanceToday = z.infer<typeof attendanceTodaySchema>;
 export type AttendancePeriod = z.infer<typeof attendancePeriodSchema>;
+export type AttendanceDay = z.infer<typeof attendanceDaySchema>;
+export type DayLeave = z.infer<typeof dayLeaveSchema>;
+export type ExplainableDay = z.infer<typeof explainableDaySchema>;

@@ -1,14 +1,9 @@
 import { getLocalDate, getLocalTime } from '../../core/dates.ts';
 import type { AttendanceRow } from '../../database/schema/attendance.ts';
 import type { CalendarDay } from '../calendar/schemas.ts';
+import { type ApprovedLeave, type DaySettings, subtractLeaves } from './day-requirement.ts';
 import type { Campus } from './schemas.ts';
 import { computeAttendanceStatus, type DayRequirement, type StatusResult } from './status.ts';
-
-/** The settings that a record stores for its day. */
-export type DaySettings = Pick<
-  AttendanceRow,
-  'dayType' | 'lateThreshold' | 'morningEndTime' | 'afternoonStartTime' | 'workdayEndTime'
->;
 
 /** Everything that decides one person's attendance on one date. */
 export interface StaffDay {
@@ -23,11 +18,16 @@ export interface StaffDay {
   settings: DaySettings;
   campus: Campus | null;
   record: AttendanceRow | null;
+  leaves: ApprovedLeave[];
+  isExplained: boolean;
 }
 
-export function getDayRequirement({ isTracked, settings }: StaffDay): DayRequirement | null {
-  if (!isTracked || settings.dayType !== 'working') return null;
-  return { lateThreshold: settings.lateThreshold, expectedEndTime: settings.workdayEndTime };
+function isWorkingDay({ isTracked, settings }: StaffDay): boolean {
+  return isTracked && settings.dayType === 'working';
+}
+
+export function getDayRequirement(day: StaffDay): DayRequirement | null {
+  return isWorkingDay(day) ? subtractLeaves(day.settings, day.leaves) : null;
 }
 
 /** Computes the status at `now`. `checkIn` overrides the record's, for one not yet stored. */
@@ -36,13 +36,16 @@ export function computeStaffDayStatus(
   now: Date,
   checkIn = day.record?.checkIn,
 ): StatusResult | null {
-  if (!day.isTracked && !checkIn) return null;
+  if (!day.isTracked && !checkIn && !day.isExplained) return null;
+  const requirement = getDayRequirement(day);
   const checkOut = day.record?.checkOut;
   return computeAttendanceStatus({
     dayType: day.settings.dayType,
-    requirement: getDayRequirement(day),
+    requirement,
     checkInTime: checkIn ? getLocalTime(checkIn, day.timeZone) : null,
     checkOutTime: checkOut ? getLocalTime(checkOut, day.timeZone) : null,
     hasDayEnded: day.date < getLocalDate(now, day.timeZone),
+    isExplained: day.isExplained,
+    isOnLeave: isWorkingDay(day) && requirement === null,
   });
 }

@@ -14,6 +14,10 @@ export interface StatusInput {
   checkInTime: string | null;
   checkOutTime: string | null;
   hasDayEnded: boolean;
+  /** Whether an explanation of the day has been approved. */
+  isExplained: boolean;
+  /** Whether it is a working day that approved leave wholly covers. */
+  isOnLeave: boolean;
 }
 
 export interface StatusResult {
@@ -37,6 +41,7 @@ function findMissingReason({
 /** Applies the status rules in order of precedence. Null means that the day has no record. */
 export function computeAttendanceStatus(input: StatusInput): StatusResult | null {
   const { dayType, requirement, checkInTime } = input;
+  if (input.isExplained) return { status: 'present', missingReason: null };
   if (checkInTime !== null && requirement && checkInTime > requirement.lateThreshold) {
     return { status: 'late', missingReason: null };
   }
@@ -44,5 +49,6 @@ export function computeAttendanceStatus(input: StatusInput): StatusResult | null
   if (missingReason) return { status: 'missing', missingReason };
   if (checkInTime !== null) return { status: 'present', missingReason: null };
   if (dayType === 'holiday') return { status: 'holiday', missingReason: null };
+  if (input.isOnLeave) return { status: 'leave', missingReason: null };
   return null;
 }

@@ -1,0 +1,88 @@
+import type { Actor } from '../../core/actor.ts';
+import type { AppContext } from '../../core/context.ts';
+import { buildPage, type Page } from '../../core/pagination.ts';
+import { countPendingSteps, listDecidedSteps, listPendingSteps } from '../process/queue-service.ts';
+import type { ChronologicalPageQuery } from '../request/schemas.ts';
+import {
+  countQueuedRequests,
+  listDecidedRequests,
+  listQueuedRequests,
+} from '../request/view-service.ts';
+import type { ApprovalQueue, PastDecision, PendingApproval } from './schemas.ts';
+
+// Every source pages by the same key, so one cursor continues the merged list.
+
+type SortKey = Pick<PendingApproval, 'occurredAt' | 'id'>;
+
+function compareSortKeys(first: SortKey, second: SortKey): number {
+  return (
+    first.occurredAt.getTime() - second.occurredAt.getTime() || (first.id < second.id ? -1 : 1)
+  );
+}
+
+function getCursorKey({ occurredAt, id }: SortKey): [Date, string] {
+  return [occurredAt, id];
+}
+
+export async function countPendingApprovals(context: AppContext, actor: Actor): Promise<number> {
+  const [requestCount, stepCount] = await Promise.all([
+    countQueuedRequests(context.database, actor),
+    countPendingSteps(context, actor),
+  ]);
+  return requestCount + stepCount;
+}
+
+/** Oldest first. */
+export async function listPendingApprovals(
+  context: AppContext,
+  actor: Actor,
+  query: ChronologicalPageQuery,
+): Promise<ApprovalQueue> {
+  const [requests, steps, pendingCount] = await Promise.all([
+    listQueuedRequests(context.database, actor, query),
+    listPendingSteps(context, actor, query),
+    countPendingApprovals(context, actor),
+  ]);
+  const items = [
+    ...requests.map((request): PendingApproval => ({
+      type: 'request',
+      id: request.id,
+      occurredAt: request.createdAt,
+      request,
+    })),
+    ...steps.map((step): PendingApproval => ({
+      type: 'process_step',
+      id: step.id,
+      occurredAt: step.activatedAt,
+      step,
+    })),
+  ];
+  return { ...buildPage(items.sort(compareSortKeys), query.limit, getCursorKey), pendingCount };
+}
+
+/** Latest first. */
+export async function listPastDecisions(
+  context: AppContext,
+  actor: Actor,
+  query: ChronologicalPageQuery,
+): Promise<Page<PastDecision>> {
+  const [requests, steps] = await Promise.all([
+    listDecidedRequests(context.database, actor, query),
+    listDecidedSteps(context, actor, query),
+  ]);
+  const items = [
+    ...requests.map((request): PastDecision => ({
+      type: 'request',
+      id: request.id,
+      occurredAt: request.decidedAt ?? request.createdAt,
+      request,
+    })),
+    ...steps.map((step): PastDecision => ({
+      type: 'process_step',
+      id: step.id,
+      occurredAt: step.actedAt,
+      step,
+    })),
+  ];
+  return buildPage(items.sort(compareSortKeys).reverse(), query.limit, getCursorKey);
+}

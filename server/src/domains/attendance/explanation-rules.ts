@@ -1,0 +1,38 @@
+import { addDays, type DateRange } from '../../core/dates.ts';
+import type { AttendanceRow, AttendanceStatus } from '../../database/schema/attendance.ts';
+import type { ExplanationIssue } from '../../database/schema/request.ts';
+
+export const EXPLANATION_WINDOW_DAYS = 30;
+
+/** A pending or approved explanation. */
+export interface DayExplanation {
+  requestId: string;
+  status: 'pending' | 'approved';
+  date: string;
+  addedWorkDate: string | null;
+  addedWorkHours: number | null;
+}
+
+export function getExplanationWindow(today: string): DateRange {
+  return { from: addDays(today, -EXPLANATION_WINDOW_DAYS), to: today };
+}
+
+/** Returns the code that refuses a new explanation of `date`, or null when one is allowed. */
+export function findExplanationRefusal(
+  { date, status }: { date: string; status: AttendanceStatus | undefined },
+  explanations: DayExplanation[],
+  today: string,
+): 'explanation_too_old' | 'explanation_not_allowed' | 'explanation_already_pending' | null {
+  if (date < getExplanationWindow(today).from) return 'explanation_too_old';
+  if (status !== 'late' && status !== 'missing') return 'explanation_not_allowed';
+  const hasExplanation = explanations.some((explanation) => explanation.date === date);
+  return hasExplanation ? 'explanation_already_pending' : null;
+}
+
+export function suggestExplanationIssue({
+  status,
+  missingReason,
+}: AttendanceRow): ExplanationIssue {
+  if (status === 'late') return 'late';
+  return missingReason === 'early_leave' ? 'early_leave' : 'missing_check';
+}

@@ -1,0 +1,33 @@
+import type { Actor } from '../../core/actor.ts';
+import type { BaseRequest } from './kinds/definition.ts';
+import type { RequestViewRow } from './view-repository.ts';
+
+function listAllowedActions(
+  { staffId, status, eligibleApproverIds }: RequestViewRow,
+  actor: Actor,
+): BaseRequest['allowedActions'] {
+  const isOwn = staffId === actor.staffId;
+  if (status !== 'pending') return isOwn && status !== 'approved' ? ['copy'] : [];
+  if (isOwn) return ['withdraw'];
+  return eligibleApproverIds.includes(actor.staffId) ? ['decide'] : [];
+}
+
+function getWaitingFor({
+  status,
+  head,
+  eligibleApproverIds,
+}: RequestViewRow): BaseRequest['waitingFor'] {
+  if (status !== 'pending') return null;
+  if (eligibleApproverIds.length === 0) return 'nobody';
+  return head ? 'head' : 'hr_admin';
+}
+
+export function mapBaseRequest(row: RequestViewRow, actor: Actor): BaseRequest {
+  const waitingFor = getWaitingFor(row);
+  return {
+    ...row,
+    waitingFor,
+    approver: waitingFor === 'head' ? row.head : row.approver,
+    allowedActions: listAllowedActions(row, actor),
+  };
+}

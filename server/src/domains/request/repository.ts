@@ -1,0 +1,55 @@
+import { and, eq, inArray } from 'drizzle-orm';
+
+import type { Executor } from '../../database/client.ts';
+import { getSingleRow } from '../../database/queries.ts';
+import { type NewRequestRow, type RequestRow, requests } from '../../database/schema/request.ts';
+import { staff } from '../../database/schema/staff.ts';
+
+export type RequestOutcome = Pick<NewRequestRow, 'status' | 'approverId' | 'comment'> & {
+  decidedAt: Date;
+};
+
+/** Serializes the writes to one person's requests, so a rule check holds until the commit. */
+export async function lockRequester(transaction: Executor, staffId: string): Promise<void> {
+  await transaction
+    .select({ id: staff.id })
+    .from(staff)
+    .where(eq(staff.id, staffId))
+    .for('no key update');
+}
+
+export async function insertRequest(executor: Executor, row: NewRequestRow): Promise<RequestRow> {
+  return getSingleRow(await executor.insert(requests).values(row).returning());
+}
+
+/** Returns undefined when the request is no longer pending. */
+export async function closePendingRequest(
+  executor: Executor,
+  id: string,
+  outcome: RequestOutcome,
+): Promise<RequestRow | undefined> {
+  const [row] = await executor
+    .update(requests)
+    .set(outcome)
+    .where(and(eq(requests.id, id), eq(requests.status, 'pending')))
+    .returning();
+  return row;
+}
+
+/** Lists the pending and approved requests with the given requester, kind and date. */
+export function listActiveRequests(
+  executor: Executor,
+  { staffId, kind, date }: Pick<RequestRow, 'staffId' | 'kind' | 'date'>,
+): Promise<RequestRow[]> {
+  return executor
+    .select()
+    .from(requests)
+    .where(
+      and(
+        eq(requests.staffId, staffId),
+        eq(requests.kind, kind),
+        eq(requests.date, date),
+        inArray(requests.status, ['pending', 'approved']),
+      ),
+    );
+}

@@ -1,0 +1,105 @@
+import { z } from 'zod';
+
+import { createPageQuerySchema, createPageSchema } from '../../core/pagination.ts';
+import { personSchema } from '../../core/person.ts';
+import {
+  clockTimeSchema,
+  dateSchema,
+  idempotencyKeySchema,
+  instantInputSchema,
+  instantSchema,
+} from '../../core/schemas.ts';
+import { requestKindEnum, requestStatusEnum } from '../../database/schema/request.ts';
+import { attendanceRecordSchema, explanationIssueSchema } from '../attendance/schemas.ts';
+import { storedFileSchema } from '../file/schemas.ts';
+import { leaveDetailsSchema, leavePayloadSchema, reasonSchema } from './leave-schemas.ts';
+
+export const overtimePayloadSchema = z.object({
+  date: dateSchema,
+  start: clockTimeSchema,
+  end: clockTimeSchema,
+  description: reasonSchema.min(1),
+});
+
+export const explanationPayloadSchema = z.object({
+  date: dateSchema,
+  issue: explanationIssueSchema,
+  reason: reasonSchema.min(1),
+  addedWorkDate: dateSchema.nullable().default(null).describe('Default: `date`'),
+  addedWorkHours: z.number().nullable().default(null),
+});
+
+const leaveShape = { kind: z.literal('leave'), payload: leavePayloadSchema };
+const overtimeShape = { kind: z.literal('overtime'), payload: overtimePayloadSchema };
+const explanationShape = { kind: z.literal('explanation'), payload: explanationPayloadSchema };
+
+const submissionSchema = z.object({
+  attachmentFileId: z.uuid().nullish(),
+  idempotencyKey: idempotencyKeySchema.optional(),
+});
+
+export const newRequestSchema = z.discriminatedUnion('kind', [
+  submissionSchema.extend(leaveShape),
+  submissionSchema.extend(overtimeShape),
+  submissionSchema.extend(explanationShape),
+]);
+
+const requestStatusSchema = z.enum(requestStatusEnum.enumValues).meta({ id: 'RequestStatus' });
+
+const commonFieldsSchema = z.object({
+  id: z.uuid(),
+  staffId: z.uuid(),
+  requester: personSchema,
+  unitName: z.string(),
+  status: requestStatusSchema,
+  approverId: z.uuid().nullable().describe('Who decided it'),
+  approver: personSchema.nullable().describe('Who decided it, or the head for whom it waits'),
+  waitingFor: z.enum(['head', 'hr_admin', 'nobody']).nullable().describe('Null unless pending'),
+  comment: z.string().nullable(),
+  attachment: storedFileSchema.nullable(),
+  createdAt: instantSchema,
+  decidedAt: instantSchema.nullable().describe('When it was approved, rejected or withdrawn'),
+  allowedActions: z.array(z.enum(['decide', 'withdraw', 'copy'])),
+});
+
+export const requestSchema = z
+  .discriminatedUnion('kind', [
+    commonFieldsSchema
+      .extend({ ...leaveShape, ...leaveDetailsSchema.shape })
+      .meta({ id: 'LeaveRequest' }),
+    commonFieldsSchema
+      .extend({ ...overtimeShape, durationMinutes: z.int() })
+      .meta({ id: 'OvertimeRequest' }),
+    commonFieldsSchema
+      .extend({ ...explanationShape, record: attendanceRecordSchema.nullable() })
+      .meta({ id: 'ExplanationRequest' }),
+  ])
+  .meta({ id: 'StaffRequest' });
+
+/** Pages a list that is sorted by an instant and an id. */
+export const chronologicalPageQuerySchema = createPageQuerySchema(
+  z.tuple([instantInputSchema, z.uuid()]),
+);
+
+export const requestQuerySchema = chronologicalPageQuerySchema.extend({
+  kind: z.enum(requestKindEnum.enumValues).optional(),
+  status: requestStatusSchema.optional(),
+});
+
+export const requestPageSchema = createPageSchema(requestSchema).meta({ id: 'RequestPage' });
+
+export const requestSummarySchema = z
+  .object({
+    pendingCount: z.int(),
+    remainingAnnualDays: z.number().nullable().describe('Null when annual leave has no allowance'),
+  })
+  .meta({ id: 'RequestSummary' });
+
+export type OvertimePayload = z.infer<typeof overtimePayloadSchema>;
+export type ExplanationPayload = z.infer<typeof explanationPayloadSchema>;
+export type NewRequest = z.infer<typeof newRequestSchema>;
+export type CommonRequestFields = z.infer<typeof commonFieldsSchema>;
+export type StaffRequest = z.infer<typeof requestSchema>;
+export type ChronologicalPageQuery = z.infer<typeof chronologicalPageQuerySchema>;
+export type RequestQuery = z.infer<typeof requestQuerySchema>;
+export type RequestSummary = z.infer<typeof requestSummarySchema>;

@@ -1,0 +1,123 @@
+import type { Actor } from '../../core/actor.ts';
+import type { AppContext } from '../../core/context.ts';
+import { type Decision, requireRejectionComment } from '../../core/decision.ts';
+import { ApiError } from '../../core/errors.ts';
+import type { Executor } from '../../database/client.ts';
+import { createEntityOnce } from '../../database/idempotency.ts';
+import type { RequestRow } from '../../database/schema/request.ts';
+import { attachFile } from '../file/service.ts';
+import {
+  requestDecidedKind,
+  type RequestSubject,
+  requestSubmittedKind,
+} from '../notification/kinds/request.ts';
+import { notifyStaff, refreshStaffScreens } from '../notification/service.ts';
+import { kindHandlers } from './kinds/index.ts';
+import { closePendingRequest, lockRequester, type RequestOutcome } from './repository.ts';
+import type { NewRequest, StaffRequest } from './schemas.ts';
+import type { RequestViewRow } from './view-repository.ts';
+import { getRequest, getRequestRow } from './view-service.ts';
+
+async function getSubject(executor: Executor, request: RequestRow): Promise<RequestSubject> {
+  const { kind, date } = request;
+  const subject = await kindHandlers[kind].getSubject?.(executor, request);
+  return subject ?? { kind, from: date, to: date };
+}
+
+/** Moves a pending request to its final status. Of concurrent calls, one succeeds. */
+async function closeRequest(
+  transaction: Executor,
+  { id, staffId, eligibleApproverIds }: RequestViewRow,
+  outcome: RequestOutcome,
+): Promise<void> {
+  await lockRequester(transaction, staffId);
+  const request = await closePendingRequest(transaction, id, outcome);
+  if (!request) throw new ApiError('request_locked', `Request ${id} is no longer pending`);
+  await kindHandlers[request.kind].applyOutcome?.(transaction, request, outcome.decidedAt);
+  await refreshStaffScreens(transaction, eligibleApproverIds);
+}
+
+export async function createRequest(
+  context: AppContext,
+  actor: Actor,
+  { kind, payload, attachmentFileId = null, idempotencyKey }: NewRequest,
+): Promise<StaffRequest> {
+  const { staffId } = actor;
+  const createdAt = context.clock.now();
+  const scope = { staffId, operation: 'createRequest', idempotencyKey };
+  const requestId = await context.database.transaction((transaction) =>
+    createEntityOnce(transaction, scope, async (id) => {
+      await lockRequester(transaction, staffId);
+      if (attachmentFileId) await attachFile(transaction, actor, attachmentFileId);
+      const draft = { id, staffId, kind, payload, attachmentFileId, createdAt };
+      await kindHandlers[kind].storeRequest(transaction, actor, draft);
+
+      const request = await getRequestRow(transaction, id);
+      const subject = await getSubject(transaction, request);
+      await notifyStaff(transaction, requestSubmittedKind, [
+        {
+          senderId: staffId,
+          recipientIds: request.eligibleApproverIds,
+          refId: id,
+          parameters: { subject, requesterName: actor.fullName },
+          createdAt,
+        },
+      ]);
+    }),
+  );
+  return getRequest(context, actor, requestId);
+}
+
+export async function decideRequest(
+  context: AppContext,
+  actor: Actor,
+  id: string,
+  input: Decision,
+): Promise<StaffRequest> {
+  const { decision } = input;
+  const comment = input.comment || null;
+  const decidedAt = context.clock.now();
+  await context.database.transaction(async (transaction) => {
+    const request = await getRequestRow(transaction, id);
+    if (!request.eligibleApproverIds.includes(actor.staffId)) {
+      throw new ApiError('forbidden', `The actor is not an eligible approver of request ${id}`);
+    }
+    if (request.status === 'pending') requireRejectionComment(input);
+    await closeRequest(transaction, request, {
+      status: decision,
+      approverId: actor.staffId,
+      comment,
+      decidedAt,
+    });
+
+    const subject = await getSubject(transaction, request);
+    await notifyStaff(transaction, requestDecidedKind, [
+      {
+        senderId: actor.staffId,
+        recipientIds: [request.staffId],
+        refId: id,
+        parameters: { subject, decision, approverName: actor.fullName, comment },
+        createdAt: decidedAt,
+      },
+    ]);
+  });
+  return getRequest(context, actor, id);
+}
+
+export async function withdrawRequest(
+  context: AppContext,
+  actor: Actor,
+  id: string,
+): Promise<StaffRequest> {
+  await context.database.transaction(async (transaction) => {
+    const request = await getRequestRow(transaction, id);
+    if (request.staffId !== actor.staffId) {
+      throw new ApiError('forbidden', `Request ${id} belongs to another staff member`);
+    }
+    await closeRequest(transaction, request, {
+      status: 'withdrawn',
+      decidedAt: context.clock.now(),
+    });
+  });
+  return getRequest(context, actor, id);
+}

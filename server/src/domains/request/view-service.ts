@@ -1,0 +1,100 @@
+import { type Actor, requireOwnerOrSupervisor } from '../../core/actor.ts';
+import type { AppContext } from '../../core/context.ts';
+import { requireFound } from '../../core/errors.ts';
+import { buildPage, type Page } from '../../core/pagination.ts';
+import type { Executor } from '../../database/client.ts';
+import { getSingleRow } from '../../database/queries.ts';
+import { openFile } from '../file/service.ts';
+import type { Download } from '../file/transfer.ts';
+import { kindHandlers } from './kinds/index.ts';
+import { mapBaseRequest } from './mappers.ts';
+import type { ChronologicalPageQuery, RequestQuery, StaffRequest } from './schemas.ts';
+import * as repository from './view-repository.ts';
+
+export { countQueuedRequests } from './view-repository.ts';
+
+async function buildResponses(
+  executor: Executor,
+  actor: Actor,
+  rows: repository.RequestViewRow[],
+): Promise<StaffRequest[]> {
+  const responses: StaffRequest[] = [];
+  for (const kind of new Set(rows.map((row) => row.kind))) {
+    const requests = rows
+      .filter((row) => row.kind === kind)
+      .map((row) => mapBaseRequest(row, actor));
+    responses.push(...(await kindHandlers[kind].addDetails(executor, actor, requests)));
+  }
+  const orderedIds = rows.map(({ id }) => id);
+  return responses.sort(
+    (first, second) => orderedIds.indexOf(first.id) - orderedIds.indexOf(second.id),
+  );
+}
+
+/** Has no access check. */
+export async function getRequestRow(
+  executor: Executor,
+  id: string,
+): Promise<repository.RequestViewRow> {
+  return requireFound(await repository.findRequestView(executor, id), `Request ${id}`);
+}
+
+async function getReadableRow(
+  executor: Executor,
+  actor: Actor,
+  id: string,
+): Promise<repository.RequestViewRow> {
+  const row = await getRequestRow(executor, id);
+  if (![row.approverId, ...row.eligibleApproverIds].includes(actor.staffId)) {
+    requireOwnerOrSupervisor(actor, { id: row.staffId, unitId: row.unitId });
+  }
+  return row;
+}
+
+export async function getRequest(
+  { database }: AppContext,
+  actor: Actor,
+  id: string,
+): Promise<StaffRequest> {
+  const row = await getReadableRow(database, actor, id);
+  return getSingleRow(await buildResponses(database, actor, [row]));
+}
+
+export async function openAttachment(
+  context: AppContext,
+  actor: Actor,
+  id: string,
+): Promise<Download> {
+  const { attachmentFileId } = await getReadableRow(context.database, actor, id);
+  return openFile(context, requireFound(attachmentFileId, `The attachment of request ${id}`));
+}
+
+export async function listOwnRequests(
+  { database }: AppContext,
+  actor: Actor,
+  query: RequestQuery,
+): Promise<Page<StaffRequest>> {
+  const rows = await repository.listOwnRequests(database, actor, query);
+  const page = buildPage(rows, query.limit, ({ createdAt, id }) => [createdAt, id]);
+  return { ...page, items: await buildResponses(database, actor, page.items) };
+}
+
+/** Lists up to `limit + 1` requests that wait for the actor, oldest first. */
+export async function listQueuedRequests(
+  executor: Executor,
+  actor: Actor,
+  query: ChronologicalPageQuery,
+): Promise<StaffRequest[]> {
+  const rows = await repository.listQueuedRequests(executor, actor, query);
+  return buildResponses(executor, actor, rows);
+}
+
+/** Lists up to `limit + 1` requests that the actor decided, latest decision first. */
+export async function listDecidedRequests(
+  executor: Executor,
+  actor: Actor,
+  query: ChronologicalPageQuery,
+): Promise<StaffRequest[]> {
+  const rows = await repository.listDecidedRequests(executor, actor, query);
+  return buildResponses(executor, actor, rows);
+}
