@@ -1,4 +1,5 @@
 import { attendanceRecords } from '../server/src/database/schema/attendance.ts';
+import { finalizeAttendanceDays } from '../server/src/domains/attendance/recompute-service.ts';
 import { createStaff, createUnitHead } from '../server/test/factories/staff.ts';
 import { signIn, signOut } from './support/account.ts';
 import { expect, getButton, getVisibleText, test } from './support/fixtures.ts';
@@ -49,6 +50,27 @@ test('acceptance check 11: an offline check-in syncs with its original time', as
   await expect(page.getByRole('status')).toHaveText('Your offline attendance was sent');
   await getButton(page, 'History').click();
   await expect(getButton(page, /1 Mar · Present · 07:20 .* Recorded offline/)).toBeVisible();
+});
+
+test('an offline check-in that is too old opens a prefilled explanation', async ({
+  server,
+  openApp,
+  context,
+}) => {
+  const page = await openApp(lecturer);
+  await getButton(page, 'Check in').waitFor();
+  await context.setOffline(true);
+  await getButton(page, 'Check in').click();
+  await page.getByText('Waiting to sync').waitFor();
+
+  server.setTime('2027-03-02 06:00');
+  await finalizeAttendanceDays(server.context);
+  await context.setOffline(false);
+  await getButton(page, 'Explain').click();
+  await expect(page.getByRole('textbox', { name: 'Reason' })).toHaveValue(/^I checked in at 07:0/);
+  await getButton(page, 'Send request').click();
+  await expect(getButton(page, /1 Mar · Missing check.*Pending/)).toBeVisible();
+  await expect(page.getByText('was not recorded')).toHaveCount(0);
 });
 
 test('an offline cold start shows Home from the cache', async ({ openApp }) => {

@@ -1,11 +1,13 @@
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { AttendanceRecord, CalendarDay } from '@/core/api/generated';
+import type { AttendanceDay, AttendanceRecord } from '@/core/api/generated';
 import { getDayOfMonth } from '@/core/dates';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { useColors } from '@/core/theme';
+import { hasApprovedRequest } from '@/domains/attendance/historyDays';
 import { radii, sizes, spacing } from '@/tokens';
 
 import { Icon } from '../ui/Icon';
@@ -14,9 +16,10 @@ import { Touchable } from '../ui/Touchable';
 import { STATUS_APPEARANCES } from './statusAppearance';
 
 const MAX_FONT_SCALE = 1.4;
+const ADDED_WORK_MARKER = { icon: Plus, tone: 'primary' } as const;
 
 interface DayCellProps {
-  day: CalendarDay;
+  day: AttendanceDay;
   record: AttendanceRecord | undefined;
   isToday: boolean;
   onPress: () => void;
@@ -29,6 +32,9 @@ export function DayCell({ day, record, isToday, onPress }: DayCellProps): ReactN
   const { formatDate } = useFormatters();
   const status = record?.status ?? (day.dayType === 'holiday' ? 'holiday' : undefined);
   const appearance = status && STATUS_APPEARANCES[status];
+  // Part of a day's leave, or added work, marks a day that has no status of its own.
+  const requestMarker = day.leaves.length > 0 ? STATUS_APPEARANCES.leave : ADDED_WORK_MARKER;
+  const marker = appearance ?? (hasApprovedRequest(day) ? requestMarker : undefined);
   const description = status
     ? t(`attendance.statuses.${status}`)
     : t(`attendance.dayTypes.${day.dayType}`);
@@ -36,7 +42,7 @@ export function DayCell({ day, record, isToday, onPress }: DayCellProps): ReactN
   return (
     <Touchable
       aria-label={`${formatDate(day.date, 'long')}: ${description}`}
-      disabled={!status}
+      disabled={!marker}
       hitSlop={spacing.xxs}
       onPress={onPress}
       style={[
@@ -53,7 +59,7 @@ export function DayCell({ day, record, isToday, onPress }: DayCellProps): ReactN
         {getDayOfMonth(day.date)}
       </Text>
       <View style={styles.marker}>
-        {appearance && <Icon icon={appearance.icon} color={appearance.tone} size={spacing.md} />}
+        {marker && <Icon icon={marker.icon} color={marker.tone} size={spacing.md} />}
       </View>
     </Touchable>
   );

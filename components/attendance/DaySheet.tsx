@@ -1,18 +1,23 @@
+import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AttendancePeriod } from '@/core/api/generated';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { createThemedStyles } from '@/core/theme';
+import { describeDayLeave } from '@/domains/attendance/historyDays';
 import { radii } from '@/tokens';
 
+import { KIND_APPEARANCES } from '../request/requestAppearance';
+import { Button } from '../ui/Button';
 import { RowCard } from '../ui/Card';
 import { Row } from '../ui/Flex';
-import { ValueRow } from '../ui/ListRow';
+import { ListRow, ValueRow } from '../ui/ListRow';
 import { RemoteImage } from '../ui/RemoteImage';
 import { Sheet } from '../ui/Sheet';
 import { StatusChip } from '../ui/StatusChip';
 import { CheckTimeTiles } from './DayClock';
+import { RecordChips } from './RecordChips';
 import { STATUS_APPEARANCES } from './statusAppearance';
 
 interface DaySheetProps {
@@ -26,35 +31,48 @@ export function DaySheet({ period, date, onClose }: DaySheetProps): ReactNode {
   const styles = useStyles();
   const { formatDate, formatDateTime } = useFormatters();
   const record = period.items.find((item) => item.date === date);
-  const holidayName = period.days.find((day) => day.date === date)?.holidayName;
+  const day = period.days.find((item) => item.date === date);
+  if (!day) return null;
+  const { holidayName, leaves, explanation, addedWorkHours: hours } = day;
+
+  function openRoute(href: Href): void {
+    onClose();
+    router.push(href);
+  }
 
   return (
     <Sheet title={formatDate(date, 'long')} onClose={onClose}>
       <Row wrap>
-        {record && record.status !== 'holiday' && (
-          <StatusChip
-            label={t(`attendance.statuses.${record.status}`)}
-            {...STATUS_APPEARANCES[record.status]}
-          />
-        )}
+        {record && record.status !== 'holiday' && <RecordChips record={record} />}
         {holidayName && <StatusChip label={holidayName} {...STATUS_APPEARANCES.holiday} />}
-        {record?.missingReason && (
-          <StatusChip
-            tone="neutral"
-            label={t(`attendance.missingReasons.${record.missingReason}`)}
-          />
+        {hours > 0 && (
+          <StatusChip tone="primary" label={t('attendance.history.addedWork', { hours })} />
         )}
-        {record?.flags.map((flag) => (
-          <StatusChip key={flag} tone="neutral" label={t(`attendance.flags.${flag}`)} />
-        ))}
       </Row>
       <CheckTimeTiles checkIn={record?.checkIn ?? null} checkOut={record?.checkOut ?? null} />
-      {record?.receivedAt && (
+      {(leaves.length > 0 || explanation || record?.receivedAt) && (
         <RowCard>
-          <ValueRow
-            label={t('attendance.history.receivedAt')}
-            value={formatDateTime(record.receivedAt)}
-          />
+          {leaves.map((leave) => (
+            <ListRow
+              key={leave.requestId}
+              {...KIND_APPEARANCES.leave}
+              title={describeDayLeave(t, leave)}
+              onPress={() => openRoute(`/requests/${leave.requestId}`)}
+            />
+          ))}
+          {explanation && (
+            <ListRow
+              {...KIND_APPEARANCES.explanation}
+              title={t(`attendance.history.explanations.${explanation.status}`)}
+              onPress={() => openRoute(`/requests/${explanation.requestId}`)}
+            />
+          )}
+          {record?.receivedAt && (
+            <ValueRow
+              label={t('attendance.history.receivedAt')}
+              value={formatDateTime(record.receivedAt)}
+            />
+          )}
         </RowCard>
       )}
       {record?.photoPath && (
@@ -62,6 +80,12 @@ export function DaySheet({ period, date, onClose }: DaySheetProps): ReactNode {
           path={record.photoPath}
           accessibilityLabel={t('attendance.selfie.label')}
           style={styles.selfie}
+        />
+      )}
+      {day.canExplain && (
+        <Button
+          label={t('attendance.history.explain')}
+          onPress={() => openRoute(`/requests/explanation?date=${date}`)}
         />
       )}
     </Sheet>

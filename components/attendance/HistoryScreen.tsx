@@ -15,6 +15,9 @@ import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { MonthHistory } from './MonthHistory';
 
+/** Later months show approved leave. */
+const FUTURE_MONTH_COUNT = 12;
+
 export function HistoryScreen({ tabs }: { tabs: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
@@ -37,7 +40,7 @@ export function HistoryScreen({ tabs }: { tabs: ReactNode }): ReactNode {
         <IconButton
           icon={ChevronRight}
           label={t('attendance.history.nextMonth')}
-          isDisabled={month >= currentMonth}
+          isDisabled={month >= shiftMonth(currentMonth, FUTURE_MONTH_COUNT)}
           onPress={() => setMonth(shiftMonth(month, 1))}
         />
       </Row>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { AttendancePeriod } from '@/core/api/generated';
 import { getWeekStart } from '@/core/dates';
+import { listHistoryDays } from '@/domains/attendance/historyDays';
 
 import { RowCard } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
@@ -26,8 +27,9 @@ export function MonthHistory({
 }): ReactNode {
   const { t } = useTranslation();
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
+  const days = listHistoryDays(period);
 
-  if (period.items.length === 0) {
+  if (days.length === 0) {
     return (
       <EmptyState
         icon={CalendarCheck}
@@ -60,16 +62,11 @@ export function MonthHistory({
       />
       <SectionHeader
         title={t('attendance.history.days')}
-        caption={t('attendance.history.dayCount', { count: period.items.length })}
+        caption={t('attendance.history.dayCount', { count: days.length })}
       />
       <RowCard>
-        {[...period.items].reverse().map((record) => (
-          <RecordRow
-            key={record.id}
-            record={record}
-            holidayName={period.days.find(({ date }) => date === record.date)?.holidayName}
-            onPress={() => setSelectedDate(record.date)}
-          />
+        {days.map((day) => (
+          <RecordRow key={day.date} day={day} onPress={() => setSelectedDate(day.date)} />
         ))}
       </RowCard>
       {selectedDate && (

@@ -1,62 +1,77 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { AttendanceRecord } from '@/core/api/generated';
 import { getDayOfMonth } from '@/core/dates';
 import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
+import { describeDayLeave, type HistoryDay } from '@/domains/attendance/historyDays';
 import { sizes, spacing } from '@/tokens';
 
-import { Column } from '../ui/Flex';
+import { Button } from '../ui/Button';
+import { Column, Row } from '../ui/Flex';
 import { StatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { STATUS_APPEARANCES } from './statusAppearance';
 
-interface RecordRowProps {
-  record: AttendanceRecord;
-  holidayName: string | null | undefined;
-  onPress: () => void;
-}
-
-export function RecordRow({ record, holidayName, onPress }: RecordRowProps): ReactNode {
+export function RecordRow({ day, onPress }: { day: HistoryDay; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatters();
-  const { date, status, checkIn, checkOut, missingReason, flags } = record;
-  const statusLabel = t(`attendance.statuses.${status}`);
-  const times = [checkIn, checkOut]
-    .filter((instant) => instant !== null)
+  const { date, record, explanation, addedWorkHours: hours } = day;
+  const chip = record && {
+    label: t(`attendance.statuses.${record.status}`),
+    tone: STATUS_APPEARANCES[record.status].tone,
+  };
+  const times = [record?.checkIn, record?.checkOut]
+    .filter((instant) => typeof instant === 'string')
     .map(formatTime)
     .join(' – ');
   const notes = joinMetadata(
-    holidayName,
-    missingReason && t(`attendance.missingReasons.${missingReason}`),
-    ...flags.map((flag) => t(`attendance.flags.${flag}`)),
+    day.holidayName,
+    ...day.leaves.map((leave) => describeDayLeave(t, leave)),
+    record?.missingReason && t(`attendance.missingReasons.${record.missingReason}`),
+    ...(record?.flags ?? []).map((flag) => t(`attendance.flags.${flag}`)),
+    explanation && t(`attendance.history.explanations.${explanation.status}`),
+    hours > 0 && t('attendance.history.addedWork', { hours }),
   );
 
   return (
-    <Touchable
-      aria-label={joinMetadata(formatDate(date), statusLabel, times, notes)}
-      onPress={onPress}
-      style={styles.row}
-    >
-      <Column align="center" style={styles.date}>
-        <Text variant="tabLabel" color="secondaryText">
-          {formatDate(date, 'weekday')}
-        </Text>
-        <Text variant="section">{getDayOfMonth(date)}</Text>
-      </Column>
-      <Column fill>
-        {times !== '' && <Text variant="time">{times}</Text>}
-        {notes !== '' && (
-          <Text variant={times ? 'detail' : 'label'} color={times ? 'secondaryText' : 'text'}>
-            {notes}
+    <>
+      <Touchable
+        aria-label={joinMetadata(formatDate(date), chip?.label, times, notes)}
+        onPress={onPress}
+        style={styles.row}
+      >
+        <Column align="center" style={styles.date}>
+          <Text variant="tabLabel" color="secondaryText">
+            {formatDate(date, 'weekday')}
           </Text>
-        )}
-      </Column>
-      <StatusChip label={statusLabel} tone={STATUS_APPEARANCES[status].tone} />
-    </Touchable>
+          <Text variant="section">{getDayOfMonth(date)}</Text>
+        </Column>
+        <Column fill>
+          {times !== '' && <Text variant="time">{times}</Text>}
+          {notes !== '' && (
+            <Text variant={times ? 'detail' : 'label'} color={times ? 'secondaryText' : 'text'}>
+              {notes}
+            </Text>
+          )}
+        </Column>
+        {chip && <StatusChip {...chip} />}
+      </Touchable>
+      {day.canExplain && (
+        <Row style={styles.actions}>
+          <Button
+            variant="secondary"
+            size="small"
+            label={t('attendance.history.explain')}
+            accessibilityLabel={t('attendance.history.explainDate', { date })}
+            onPress={() => router.push(`/requests/explanation?date=${date}`)}
+          />
+        </Row>
+      )}
+    </>
   );
 }
 
@@ -69,4 +84,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   date: { minWidth: sizes.iconTile },
+  actions: {
+    marginTop: -spacing.sm,
+    paddingLeft: spacing.lg + sizes.iconTile + spacing.md,
+    paddingBottom: spacing.md,
+  },
 });

@@ -163,6 +163,13 @@ describe('offline', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a check-in that is too old defers the explanation until its day has ended', async () => {
+    await queueCheckIn();
+    device.api.setReply(CHECK_IN_ROUTE, buildErrorReply(422, 'check_in_too_old'));
+    act(() => device.setOnline(true));
+    expect(await screen.findByText(/you can explain it here tomorrow/)).toBeOnTheScreen();
+  });
+
   test("a cold start the next day offers Check in despite yesterday's cached record", async () => {
     replyCheckedIn();
     await renderApp(device);

@@ -34,6 +34,8 @@ export function useDaySummary(day: DayState): DaySummary {
   function getChip(): StatusChipProps {
     if (day.hasPendingCheck)
       return { label: t('attendance.today.queued'), tone: 'warning', icon: CloudUpload };
+    if (record?.status === 'leave' && day.leaves[0])
+      return { label: day.leaves[0].leaveTypeName, ...STATUS_APPEARANCES.leave };
     if (record)
       return {
         label: t(`attendance.statuses.${record.status}`),

@@ -28,6 +28,7 @@ export function deriveDayState(
         holidayName: null,
         lateThreshold: null,
         expectedEndTime: null,
+        leaves: [],
         record: null,
       }
     : attendance;
@@ -62,7 +63,7 @@ export interface DayProgress {
   fraction: number;
 }
 
-function parseMinutes(clockTime: string): number {
+export function parseMinutes(clockTime: string): number {
   return Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3));
 }
 

@@ -8,10 +8,11 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import type { AttendancePeriod, AttendanceRecord } from '@/core/api/generated';
+import type { AttendancePeriod, AttendanceRecord, ExplainableDay } from '@/core/api/generated';
 import {
   getAttendanceMonthOptions,
   getHomeOptions,
+  listExplainableDaysOptions,
 } from '@/core/api/generated/@tanstack/react-query.gen';
 import { useRuntime, useServices } from '@/core/runtime';
 
@@ -31,6 +32,10 @@ export interface CheckResult {
 
 export function useAttendanceMonthQuery(month: string): UseQueryResult<AttendancePeriod> {
   return useQuery(getAttendanceMonthOptions({ query: { month } }));
+}
+
+export function useExplainableDaysQuery(): UseQueryResult<{ items: ExplainableDay[] }> {
+  return useQuery({ ...listExplainableDaysOptions(), refetchOnMount: 'always' });
 }
 
 function useAttendanceQueue(): AttendanceQueue {

@@ -1,0 +1,69 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BalanceCard } from '@/components/request/BalanceCard';
+import { NewRequestSheet } from '@/components/request/NewRequestSheet';
+import { RequestFilterSheet } from '@/components/request/RequestFilterSheet';
+import { RequestRow } from '@/components/request/RequestRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListScreen } from '@/components/ui/ListScreen';
+import { NoMatches } from '@/components/ui/NoMatches';
+import { listPageItems } from '@/core/api/paging';
+import { useFormatters } from '@/core/i18n/useFormatters';
+import {
+  type RequestFilters,
+  useLeaveBalancesQuery,
+  useRequestsQuery,
+} from '@/domains/request/queries';
+
+export default function RequestsRoute(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, getLocalDate } = useFormatters();
+  const [filters, setFilters] = useState<RequestFilters>({});
+  const [isCreating, setIsCreating] = useState(false);
+  const query = useRequestsQuery(filters);
+  const balancesQuery = useLeaveBalancesQuery();
+  const requests = listPageItems(query.data);
+  const isFiltered = Object.values(filters).some(Boolean);
+  const hasRequests = isFiltered || requests.length > 0;
+  const createAction = {
+    label: t('request.create'),
+    icon: Plus,
+    onPress: () => setIsCreating(true),
+  };
+
+  return (
+    <ListScreen
+      title={t('request.title')}
+      actions={
+        <>
+          {hasRequests && <RequestFilterSheet filters={filters} onChange={setFilters} />}
+          {(hasRequests || !query.data) && <IconButton {...createAction} />}
+        </>
+      }
+      query={{ ...query, refetch: () => Promise.all([query.refetch(), balancesQuery.refetch()]) }}
+      items={requests}
+      getGroup={({ createdAt }) => ({ title: formatDate(getLocalDate(createdAt), 'month') })}
+      renderItem={(request) => <RequestRow request={request} />}
+      summary={requests.length > 0 && <BalanceCard balances={balancesQuery.data?.items ?? []} />}
+      empty={
+        isFiltered ? (
+          <NoMatches onClear={() => setFilters({})} />
+        ) : (
+          <EmptyState
+            icon={FileText}
+            tone="hr"
+            title={t('request.emptyTitle')}
+            message={t('request.emptyMessage')}
+            action={createAction}
+          />
+        )
+      }
+    >
+      {isCreating && <NewRequestSheet onClose={() => setIsCreating(false)} />}
+    </ListScreen>
+  );
+}

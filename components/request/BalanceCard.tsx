@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { LeaveBalance } from '@/core/api/generated';
+import { joinMetadata } from '@/core/i18n/format';
+import { useFormatters } from '@/core/i18n/useFormatters';
+import { describeBalance } from '@/domains/request/describeRequest';
+import { sizes, spacing } from '@/tokens';
+
+import { RowCard } from '../ui/Card';
+import { Column, Row } from '../ui/Flex';
+import { ValueRow } from '../ui/ListRow';
+import { ProgressRing } from '../ui/ProgressRing';
+import { Text } from '../ui/Text';
+import { LegendItem } from './LegendItem';
+
+function BalanceRing({ balance }: { balance: LeaveBalance }): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { allowanceDays, usedDays, pendingDays } = balance;
+  const remainingDays = balance.remainingDays ?? 0;
+  return (
+    <Row gap="page" style={styles.ringRow}>
+      <ProgressRing
+        tone="leave"
+        size={sizes.largeAvatar}
+        fraction={allowanceDays ? Math.max(0, remainingDays) / allowanceDays : 0}
+      >
+        <Text
+          variant="title"
+          color={remainingDays < 0 ? 'danger' : 'text'}
+          maxFontSizeMultiplier={1}
+        >
+          {formatNumber(remainingDays)}
+        </Text>
+        <Text variant="tabLabel" color="secondaryText">
+          {t('request.balance.ofAllowance', { days: allowanceDays })}
+        </Text>
+      </ProgressRing>
+      <Column fill gap="xs">
+        <Text variant="rowTitle">{joinMetadata(balance.leaveTypeName, String(balance.year))}</Text>
+        <LegendItem tone="neutral" label={t('request.balance.used')} dayCount={usedDays} />
+        <LegendItem tone="warning" label={t('request.balance.pending')} dayCount={pendingDays} />
+        <LegendItem tone="leave" label={t('request.balance.remaining')} dayCount={remainingDays} />
+      </Column>
+    </Row>
+  );
+}
+
+/** A ring for the first type with an allowance, and a line for each other type. */
+export function BalanceCard({ balances }: { balances: LeaveBalance[] }): ReactNode {
+  const { t } = useTranslation();
+  if (balances.length === 0) return null;
+  const mainBalance = balances.find(({ allowanceDays }) => allowanceDays !== null);
+  return (
+    <RowCard>
+      {mainBalance && <BalanceRing balance={mainBalance} />}
+      {balances
+        .filter((balance) => balance !== mainBalance)
+        .map((balance) => (
+          <ValueRow
+            key={balance.leaveType}
+            label={balance.leaveTypeName}
+            value={describeBalance(t, balance)}
+          />
+        ))}
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({ ringRow: { padding: spacing.lg } });

@@ -1,0 +1,104 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { LeaveType } from '@/core/api/generated';
+import {
+  leaveTypeFormSchema,
+  type LeaveTypeValues,
+  useSaveLeaveType,
+} from '@/domains/request/leaveTypes';
+
+import { ChoiceField } from '../ui/form/ChoiceField';
+import { FormScreen } from '../ui/form/FormScreen';
+import { SwitchField } from '../ui/form/SwitchField';
+import { TextField } from '../ui/form/TextField';
+import { navigateBack } from '../ui/navigateBack';
+import { Notice } from '../ui/Notice';
+import { useToast } from '../ui/Toast';
+
+/** Creates a leave type, or edits `leaveType`. */
+export function LeaveTypeForm({ leaveType }: { leaveType?: LeaveType }): ReactNode {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { mutateAsync: saveLeaveType } = useSaveLeaveType(leaveType?.id);
+  const form = useForm({
+    resolver: zodResolver(leaveTypeFormSchema),
+    defaultValues: {
+      name: '',
+      code: '',
+      category: 'leave' as const,
+      requiresAttachment: false,
+      archived: false,
+      ...leaveType,
+      annualAllowanceDays: String(leaveType?.annualAllowanceDays ?? ''),
+    },
+  });
+  const { control } = form;
+  const category = useWatch({ control, name: 'category' });
+
+  async function submitValues(values: LeaveTypeValues): Promise<void> {
+    await saveLeaveType(values);
+    toast.showSuccess(t('request.leaveTypes.saved'));
+    navigateBack();
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(leaveType ? 'request.leaveTypes.edit' : 'request.leaveTypes.create')}
+      submitLabel={t('actions.save')}
+      onSubmit={submitValues}
+    >
+      <TextField control={control} name="name" label={t('request.leaveTypes.name')} />
+      {!leaveType && (
+        <>
+          <TextField
+            control={control}
+            name="code"
+            label={t('request.leaveTypes.code')}
+            hint={t('request.leaveTypes.codeHint')}
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          <ChoiceField
+            control={control}
+            name="category"
+            label={t('request.leaveTypes.category')}
+            choices={[
+              { value: 'leave', label: t('request.leave.groups.leave') },
+              { value: 'official_business', label: t('request.leave.groups.permission') },
+            ]}
+          />
+        </>
+      )}
+      {category === 'leave' ? (
+        <TextField
+          control={control}
+          name="annualAllowanceDays"
+          label={t('request.leaveTypes.allowance')}
+          hint={t('request.leaveTypes.allowanceHint')}
+          inputMode="decimal"
+          isOptional
+        />
+      ) : (
+        <Notice message={t('request.leave.permissionHint')} />
+      )}
+      <SwitchField
+        control={control}
+        name="requiresAttachment"
+        label={t('request.leaveTypes.requiresAttachment')}
+        hint={t('request.leaveTypes.requiresAttachmentHint')}
+      />
+      {leaveType && (
+        <SwitchField
+          control={control}
+          name="archived"
+          label={t('request.leaveTypes.archived')}
+          hint={t('request.leaveTypes.archivedHint')}
+        />
+      )}
+    </FormScreen>
+  );
+}

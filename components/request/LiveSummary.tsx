@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+
+import { type ContentColor, Text } from '../ui/Text';
+
+/** The line above a form's button. */
+export function LiveSummary({ text, color }: { text: string; color?: ContentColor }): ReactNode {
+  return (
+    <Text variant="label" align="center" aria-live="polite" color={color}>
+      {text}
+    </Text>
+  );
+}

@@ -1,0 +1,49 @@
+import UserX from 'lucide-react-native/icons/user-x';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { StaffRequest } from '@/core/api/generated';
+
+import { Timeline, type TimelineEntry } from '../ui/Timeline';
+import { REQUEST_STATUS_APPEARANCES } from './requestAppearance';
+
+const OUTCOME_KEYS = {
+  pending: 'waiting',
+  approved: 'decided',
+  rejected: 'decided',
+  withdrawn: 'withdrew',
+} as const;
+
+export function RequestTimeline({ request }: { request: StaffRequest }): ReactNode {
+  const { t } = useTranslation();
+  const { requester, status } = request;
+  const person = status === 'withdrawn' ? requester : request.approver;
+  const submission: TimelineEntry = {
+    icon: Users,
+    person: requester,
+    title: requester.fullName,
+    subtitle: t('request.timeline.submitted'),
+    occurredAt: request.createdAt,
+  };
+  const outcome: TimelineEntry =
+    request.waitingFor === 'nobody'
+      ? {
+          icon: UserX,
+          title: t('request.timeline.nobody'),
+          subtitle: t('request.timeline.nobodyHint'),
+        }
+      : {
+          icon: Users,
+          person,
+          title: person?.fullName ?? t('request.timeline.hr'),
+          subtitle: t(`request.timeline.${OUTCOME_KEYS[status]}`),
+          chip: {
+            label: t(`request.statuses.${status}`),
+            tone: REQUEST_STATUS_APPEARANCES[status].tone,
+          },
+          occurredAt: request.decidedAt,
+          comment: request.comment,
+        };
+  return <Timeline entries={[submission, outcome]} />;
+}

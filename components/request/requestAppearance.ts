@@ -1,0 +1,47 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import LogIn from 'lucide-react-native/icons/log-in';
+import LogOut from 'lucide-react-native/icons/log-out';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
+import Timer from 'lucide-react-native/icons/timer';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+
+import type { LeaveCategory, RequestStatus, StaffRequest } from '@/core/api/generated';
+import type { Tone } from '@/tokens';
+
+interface Appearance {
+  icon: LucideIcon;
+  tone: Tone;
+}
+
+export const REQUEST_KINDS = ['leave', 'overtime', 'explanation'] as const;
+
+export const KIND_APPEARANCES: Record<StaffRequest['kind'], Appearance> = {
+  leave: { icon: TreePalm, tone: 'leave' },
+  overtime: { icon: Timer, tone: 'work' },
+  explanation: { icon: MessageSquareText, tone: 'pink' },
+};
+
+export const LEAVE_APPEARANCES: Record<LeaveCategory, Appearance> = {
+  leave: KIND_APPEARANCES.leave,
+  arrive_late: { icon: LogIn, tone: 'lecturers' },
+  leave_early: { icon: LogOut, tone: 'lecturers' },
+  official_business: { icon: Briefcase, tone: 'lecturers' },
+};
+
+export const REQUEST_STATUS_APPEARANCES: Record<RequestStatus, Appearance> = {
+  pending: { icon: Clock, tone: 'warning' },
+  approved: { icon: Check, tone: 'success' },
+  rejected: { icon: X, tone: 'danger' },
+  withdrawn: { icon: Undo2, tone: 'neutral' },
+};
+
+export function getRequestAppearance(request: StaffRequest): Appearance {
+  return request.kind === 'leave'
+    ? LEAVE_APPEARANCES[request.leaveCategory]
+    : KIND_APPEARANCES[request.kind];
+}

@@ -1,0 +1,146 @@
+import type { TFunction } from 'i18next';
+
+import type {
+  BalanceProjection,
+  ExplanationRequest,
+  LeaveBalance,
+  LeaveRequest,
+  OvertimeRequest,
+  StaffRequest,
+} from '@/core/api/generated';
+import { joinMetadata } from '@/core/i18n/format';
+import type { Formatters } from '@/core/i18n/useFormatters';
+
+import { isTimedCategory } from './leaveTypes';
+
+export interface RequestDescription {
+  title: string;
+  /** One line for a row or a card. */
+  summary: string;
+  /** The requester's own words. */
+  note: string;
+  /** The rows of the detail screen. */
+  fields: { label: string; value: string; isMonospace?: boolean }[];
+}
+
+export function describeDuration(t: TFunction, durationMinutes: number): string {
+  const hours = Math.floor(durationMinutes / 60);
+  const minutes = durationMinutes % 60;
+  return [
+    hours > 0 && t('request.hours', { hours }),
+    minutes > 0 && t('request.minutes', { minutes }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+export function describeBalance(
+  t: TFunction,
+  { allowanceDays, remainingDays, usedDays, pendingDays }: LeaveBalance,
+): string {
+  return joinMetadata(
+    remainingDays === null
+      ? t('request.balance.usedDays', { days: usedDays })
+      : t('request.balance.available', { days: remainingDays, allowanceDays }),
+    pendingDays > 0 && t('request.balance.pendingDays', { days: pendingDays }),
+  );
+}
+
+export function describeProjection(
+  t: TFunction,
+  { exceededDays, projectedDays }: BalanceProjection,
+): string {
+  return exceededDays > 0
+    ? t('request.balance.exceeded', { days: exceededDays })
+    : t('request.balance.projected', { days: projectedDays });
+}
+
+function describeLeave(
+  t: TFunction,
+  formatters: Formatters,
+  request: LeaveRequest,
+): RequestDescription {
+  const { leaveTypeName: title, leaveCategory, workingDayCount: count } = request;
+  const { from, to, halfDayPeriod, time, reason: note } = request.payload;
+  const submissionYear = formatters.getLocalDate(request.createdAt).slice(0, 4);
+  const needsYear = [from, to].some((date) => !date.startsWith(submissionYear));
+  const formatDate = (date: string): string =>
+    formatters.formatDate(date, needsYear ? 'withYear' : 'long');
+  const dateFields =
+    from === to
+      ? [{ label: t('request.fields.date'), value: formatDate(from) }]
+      : [
+          { label: t('request.leave.from'), value: formatDate(from) },
+          { label: t('request.leave.to'), value: formatDate(to) },
+        ];
+  const dates = needsYear
+    ? dateFields.map(({ value }) => value).join(' – ')
+    : formatters.formatDateRange(from, to);
+
+  if (time !== null && isTimedCategory(leaveCategory)) {
+    const timeField = {
+      label: t(`request.leave.times.${leaveCategory}`),
+      value: time,
+      isMonospace: true,
+    };
+    return { title, note, summary: joinMetadata(dates, time), fields: [...dateFields, timeField] };
+  }
+  const dayPart = halfDayPeriod && t(`attendance.halfDayPeriods.${halfDayPeriod}`);
+  const duration = joinMetadata(dayPart, t('request.leave.workingDayCount', { count }));
+  return {
+    title,
+    note,
+    summary: joinMetadata(dates, dayPart ?? t('request.dayCount', { count })),
+    fields: [...dateFields, { label: t('request.fields.duration'), value: duration }],
+  };
+}
+
+function describeOvertime(
+  t: TFunction,
+  { formatDate }: Formatters,
+  { payload, durationMinutes }: OvertimeRequest,
+): RequestDescription {
+  const times = `${payload.start}–${payload.end}`;
+  return {
+    title: t('request.kinds.overtime'),
+    summary: joinMetadata(formatDate(payload.date), times),
+    note: payload.description,
+    fields: [
+      { label: t('request.fields.date'), value: formatDate(payload.date, 'long') },
+      { label: t('request.overtime.time'), value: times, isMonospace: true },
+      { label: t('request.fields.duration'), value: describeDuration(t, durationMinutes) },
+    ],
+  };
+}
+
+function describeExplanation(
+  t: TFunction,
+  { formatDate }: Formatters,
+  { payload }: ExplanationRequest,
+): RequestDescription {
+  const issue = t(`request.explanation.issues.${payload.issue}`);
+  return {
+    title: t('request.kinds.explanation'),
+    summary: joinMetadata(formatDate(payload.date), issue),
+    note: payload.reason,
+    fields: [
+      { label: t('request.fields.date'), value: formatDate(payload.date, 'long') },
+      { label: t('request.explanation.issue'), value: issue },
+    ],
+  };
+}
+
+export function describeRequest(
+  t: TFunction,
+  formatters: Formatters,
+  request: StaffRequest,
+): RequestDescription {
+  switch (request.kind) {
+    case 'leave':
+      return describeLeave(t, formatters, request);
+    case 'overtime':
+      return describeOvertime(t, formatters, request);
+    case 'explanation':
+      return describeExplanation(t, formatters, request);
+  }
+}
