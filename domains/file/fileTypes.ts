@@ -14,6 +14,8 @@ export const ALLOWED_MIME_TYPES = [
   'application/vnd.ms-excel',
   'application/vnd.ms-excel.sheet.macroenabled.12',
   'application/vnd.ms-powerpoint',
+  'application/vnd.ms-powerpoint.presentation.macroenabled.12',
+  'application/vnd.ms-word.document.macroenabled.12',
   `${OOXML}.wordprocessingml.document`,
   `${OOXML}.spreadsheetml.sheet`,
   `${OOXML}.presentationml.presentation`,
@@ -24,7 +26,7 @@ export const ALLOWED_MIME_TYPES = [
 ];
 
 const ALLOWED_EXTENSION =
-  /\.(pdf|docx?|xls[xm]?|pptx?|ppsx|od[tsp]|rtf|jpe?g|jfif|png|gif|webp|hei[cf]|avif|bmp|tiff?)$/i;
+  /\.(pdf|doc[xm]?|xls[xm]?|ppt[xm]?|ppsx|od[tsp]|rtf|jpe?g|jfif|png|gif|webp|hei[cf]|avif|bmp|tiff?)$/i;
 const ANY_EXTENSION = /\.[a-z][a-z0-9]{1,4}$/i;
 
 /** Saves an upload that would be refused. The server decides by content, also for a bare name. */

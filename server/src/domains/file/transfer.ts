@@ -31,11 +31,15 @@ function createFileTooLargeError(): ApiError {
 }
 
 async function saveUpload(request: FastifyRequest, temporaryPath: string): Promise<Upload> {
+  // The parser would wait forever for the events of a request that has already closed.
+  if (request.raw.destroyed) throw new ApiError('invalid_input', 'The client closed the request');
   let displayName: unknown;
   let savedFile: { fileName: string; sizeBytes: number } | undefined;
   for await (const part of request.parts({ limits: MULTIPART_LIMITS })) {
     if (part.type === 'file') {
       const output = createWriteStream(temporaryPath);
+      // Otherwise the parser discards the excess and ends the part only when the client does.
+      part.file.once('limit', () => output.destroy(createFileTooLargeError()));
       await pipeline(part.file, output);
       if (part.file.truncated) throw createFileTooLargeError();
       savedFile = { fileName: part.filename, sizeBytes: output.bytesWritten };
@@ -80,6 +84,8 @@ export async function receiveUpload<Result>(
     );
     return await consumeUpload(upload);
   } finally {
+    // Discards the rest of a refused body, for a client that reads the response only after sending.
+    request.raw.unpipe().resume();
     await rm(temporaryDirectory, { recursive: true, force: true });
   }
 }
