@@ -36,6 +36,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
+  server.app.server.closeAllConnections();
   vi.unstubAllEnvs();
   await rm(temporaryDirectory, { recursive: true });
 });

@@ -53,3 +53,11 @@ test.each([
 ])('%s is refused', async (_description, content) => {
   expect((await api.uploadFile(content, 'report.doc')).body.code).toBe('file_type_not_allowed');
 });
+
+test.each([
+  ['Marks.XLSX', { mimeType: `${OOXML}.spreadsheetml.sheet` }],
+  ['Marks.pdf', { code: 'file_type_not_allowed' }],
+])('a password-protected Office file named %s gets %j', async (name, expectedBody) => {
+  const response = await api.uploadFile(buildCompoundFile('EncryptedPackage'), name);
+  expect(response.body).toMatchObject(expectedBody);
+});

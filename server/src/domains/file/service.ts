@@ -19,7 +19,7 @@ export async function storeUpload(
   actor: Actor,
   { temporaryPath, name, sizeBytes }: Upload,
 ): Promise<StoredFile> {
-  const mimeType = await detectAllowedMimeType(temporaryPath);
+  const mimeType = await detectAllowedMimeType(temporaryPath, name);
   if (!mimeType) {
     throw new ApiError('file_type_not_allowed', 'file content is not a PDF, Office file or image');
   }
