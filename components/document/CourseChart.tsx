@@ -13,8 +13,9 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const BAR_WIDTH = 74;
-const BAR_BASE_HEIGHT = 72;
-const BAR_HEIGHT_RANGE = 56;
+/** Fits a three-line name, so that a long one does not make its bar taller. */
+const BAR_BASE_HEIGHT = 100;
+const BAR_HEIGHT_RANGE = 36;
 
 interface CourseChartProps {
   courses: DocumentCourse[];

@@ -53,12 +53,17 @@ export function DocumentsScreen({ shouldOpenPicker }: { shouldOpenPicker: boolea
     if (shouldOpenPicker) openRequestedPicker();
   }, [shouldOpenPicker]);
 
+  function clearFilters(): void {
+    search.setText('');
+    setSelectedCourse(undefined);
+  }
+
   function getGroup({ course }: Document): ListGroup {
     const count = courses.find((summary) => summary.course === course)?.documentCount;
     return {
       title: course ?? t('document.general'),
       color: getCourseTone(course),
-      caption: count ? t('document.fileCount', { count }) : undefined,
+      caption: count && !search.term ? t('document.fileCount', { count }) : undefined,
     };
   }
 
@@ -103,12 +108,7 @@ export function DocumentsScreen({ shouldOpenPicker }: { shouldOpenPicker: boolea
       }
       empty={
         search.term ? (
-          <NoMatches
-            onClear={() => {
-              search.setText('');
-              setSelectedCourse(undefined);
-            }}
-          />
+          <NoMatches onClear={clearFilters} />
         ) : (
           <EmptyState
             icon={FolderOpen}
@@ -131,7 +131,11 @@ export function DocumentsScreen({ shouldOpenPicker }: { shouldOpenPicker: boolea
           title={t('document.uploadTitle')}
           submitLabel={t('document.upload')}
           initialMetadata={{ name: pickedFile.name, course: courseFilter?.course ?? null }}
-          onSubmit={({ name, course }) => upload.uploadDocument({ ...pickedFile, name }, course)}
+          onSubmit={({ name, course }) => {
+            // A filter could hide the new document.
+            clearFilters();
+            upload.uploadDocument({ ...pickedFile, name }, course);
+          }}
           onClose={() => setPickedFile(null)}
         />
       )}

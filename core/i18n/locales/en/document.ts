@@ -7,7 +7,7 @@ export const document = {
   filterHint: 'Tap a course to see only its files',
   clearFilterHint: 'Tap it again to see all files',
   emptyTitle: 'No documents yet',
-  emptyMessage: 'Keep PDF, Office and image files of up to 20 MB here. Only you can see them.',
+  emptyMessage: 'Keep PDF, Office and image files of up to 20\u00A0MB here. Only you can see them.',
   emptyCourseMessage: 'What you upload here shows on every class of this course.',
   upload: 'Upload',
   uploadTitle: 'Upload a document',

@@ -6,7 +6,7 @@ export const document = {
   filterHint: 'Chạm vào một học phần để lọc',
   clearFilterHint: 'Chạm lần nữa để xem tất cả',
   emptyTitle: 'Chưa có tài liệu',
-  emptyMessage: 'Lưu tệp PDF, Office và hình ảnh tối đa 20 MB tại đây. Chỉ bạn mới xem được.',
+  emptyMessage: 'Lưu tệp PDF, Office và hình ảnh tối đa 20\u00A0MB tại đây. Chỉ bạn mới xem được.',
   emptyCourseMessage: 'Tệp tải lên ở đây sẽ hiện trong mọi buổi dạy của học phần này.',
   upload: 'Tải lên',
   uploadTitle: 'Tải tài liệu lên',
