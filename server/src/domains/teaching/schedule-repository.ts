@@ -1,8 +1,113 @@
-import { eq } from 'drizzle-orm';
+import { and, count, eq, gte, lt, not, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/client.ts';
-import { teachingSessions } from '../../database/schema/teaching.ts';
+import { definePreparedQuery } from '../../database/queries.ts';
+import { staff } from '../../database/schema/staff.ts';
+import {
+  semesters,
+  type TeachingSessionRow,
+  teachingSessions,
+} from '../../database/schema/teaching.ts';
 import { collateAlphabetically } from '../../database/search.ts';
+import type { CourseLoad, TeachingSession, TimetableEntry } from './schedule-schemas.ts';
+import {
+  entryColumns,
+  sessionColumns,
+  sessionStatus,
+  type StatusParameters,
+} from './session-columns.ts';
+
+/** `weekEnd` is exclusive. */
+export type StaffWeek = { staffId: string; weekStart: Date; weekEnd: Date };
+
+export type SessionDetailRow = TeachingSessionRow &
+  TimetableEntry & { unitId: string; semesterName: string };
+
+const isOfStaff = eq(teachingSessions.staffId, sql.placeholder('staffId'));
+const isPlanned = and(isOfStaff, not(teachingSessions.cancelled));
+const isInWeek = and(
+  gte(teachingSessions.startsAt, sql.placeholder('weekStart')),
+  lt(teachingSessions.startsAt, sql.placeholder('weekEnd')),
+);
+
+const prepareWeekQuery = definePreparedQuery((executor) =>
+  executor
+    .select(sessionColumns)
+    .from(teachingSessions)
+    .where(and(isOfStaff, isInWeek))
+    .orderBy(teachingSessions.startsAt, teachingSessions.endsAt, teachingSessions.id)
+    .prepare('list_week_sessions'),
+);
+
+export function listWeekSessions(
+  executor: Executor,
+  parameters: StaffWeek & StatusParameters,
+): Promise<TeachingSession[]> {
+  return prepareWeekQuery(executor).execute(parameters);
+}
+
+const prepareWeekAndNextQuery = definePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(teachingSessions)
+    .where(and(isPlanned, isInWeek))
+    .unionAll(
+      executor
+        .select()
+        .from(teachingSessions)
+        .where(and(isPlanned, gte(teachingSessions.startsAt, sql.placeholder('weekEnd'))))
+        .orderBy(teachingSessions.startsAt)
+        .limit(1),
+    )
+    .orderBy(sql`starts_at`)
+    .prepare('list_week_and_next_sessions'),
+);
+
+/** The week's uncancelled sessions in order, followed by the first one after the week. */
+export function listWeekAndNextSessions(
+  executor: Executor,
+  week: StaffWeek,
+): Promise<TeachingSessionRow[]> {
+  return prepareWeekAndNextQuery(executor).execute(week);
+}
+
+export async function findSessionDetail(
+  executor: Executor,
+  id: string,
+  parameters: StatusParameters,
+): Promise<SessionDetailRow | undefined> {
+  const [row] = await executor
+    .select({ ...entryColumns, unitId: staff.unitId, semesterName: semesters.name })
+    .from(teachingSessions)
+    .innerJoin(staff, eq(staff.id, teachingSessions.staffId))
+    .innerJoin(semesters, eq(semesters.id, teachingSessions.semesterId))
+    .where(eq(teachingSessions.id, id))
+    .execute(parameters);
+  return row;
+}
+
+export function listCourseLoads(
+  executor: Executor,
+  parameters: StatusParameters & { staffId: string; semesterId: string },
+): Promise<CourseLoad[]> {
+  const hours = sql`extract(epoch from ${teachingSessions.endsAt} - ${teachingSessions.startsAt}) / 3600`;
+  return executor
+    .select({
+      course: teachingSessions.course,
+      plannedHours: sql`sum(${hours})`.mapWith(Number),
+      doneHours: sql`coalesce(sum(${hours}) filter (where ${sessionColumns.held}), 0)`.mapWith(
+        Number,
+      ),
+      sessionCount: count(),
+      heldCount: sql`count(*) filter (where ${sessionColumns.held})`.mapWith(Number),
+      upcomingCount: sql`count(*) filter (where ${sessionStatus} = 'scheduled')`.mapWith(Number),
+    })
+    .from(teachingSessions)
+    .where(and(isPlanned, eq(teachingSessions.semesterId, parameters.semesterId)))
+    .groupBy(teachingSessions.course)
+    .orderBy(collateAlphabetically(teachingSessions.course))
+    .execute(parameters);
+}
 
 /** Every course on a staff member's timetable, in any semester. */
 export async function listCourses(executor: Executor, staffId: string): Promise<string[]> {

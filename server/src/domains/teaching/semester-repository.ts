@@ -1,11 +1,25 @@
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, max, min } from 'drizzle-orm';
 
 import type { Executor } from '../../database/client.ts';
-import { type SemesterRow, semesters } from '../../database/schema/teaching.ts';
+import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
+import {
+  type NewSemesterRow,
+  type SemesterRow,
+  semesters,
+  teachingSessions,
+} from '../../database/schema/teaching.ts';
+
+const prepareSemestersQuery = definePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(semesters)
+    .orderBy(desc(semesters.start), semesters.name)
+    .prepare('list_semesters'),
+);
 
 /** Sorted by start date, latest first. */
 export function listSemesters(executor: Executor): Promise<SemesterRow[]> {
-  return executor.select().from(semesters).orderBy(desc(semesters.start), semesters.name);
+  return prepareSemestersQuery(executor).execute();
 }
 
 export async function findSemester(
@@ -27,4 +41,35 @@ export async function lockSemester(
     .where(eq(semesters.id, id))
     .for('no key update');
   return semester;
+}
+
+export async function upsertSemester(
+  executor: Executor,
+  values: NewSemesterRow,
+): Promise<SemesterRow> {
+  return getSingleRow(
+    await executor
+      .insert(semesters)
+      .values(values)
+      .onConflictDoUpdate({ target: semesters.id, set: values })
+      .returning(),
+  );
+}
+
+export async function deleteSemester(executor: Executor, id: string): Promise<void> {
+  await executor.delete(semesters).where(eq(semesters.id, id));
+}
+
+/** The starts of a semester's first and last sessions; undefined when it has none. */
+export async function findSessionSpan(
+  executor: Executor,
+  semesterId: string,
+): Promise<{ first: Date; last: Date } | undefined> {
+  const { first, last } = getSingleRow(
+    await executor
+      .select({ first: min(teachingSessions.startsAt), last: max(teachingSessions.startsAt) })
+      .from(teachingSessions)
+      .where(eq(teachingSessions.semesterId, semesterId)),
+  );
+  return first && last ? { first, last } : undefined;
 }

@@ -1,0 +1,142 @@
+import { and, eq, gt, gte, inArray, lt, not, notInArray, or, type SQL, sql } from 'drizzle-orm';
+
+import { addDays, addMilliseconds, DAY_MS, getInstant } from '../../core/dates.ts';
+import type { Executor } from '../../database/client.ts';
+import { staff, type StaffRow } from '../../database/schema/staff.ts';
+import { type TeachingSessionRow, teachingSessions } from '../../database/schema/teaching.ts';
+import { matchSearchWords } from '../../database/search.ts';
+import type { TimetableEntry } from './schedule-schemas.ts';
+import { entryColumns, type StatusParameters } from './session-columns.ts';
+import type { TimetableQuery } from './timetable-schemas.ts';
+
+const { course, sectionCode, room, startsAt, endsAt } = teachingSessions;
+
+const MAX_CLASH_COUNT = 1000;
+
+function selectEntries(
+  executor: Executor,
+  condition: SQL | undefined,
+  limit: number,
+  parameters: StatusParameters,
+): Promise<TimetableEntry[]> {
+  return executor
+    .select(entryColumns)
+    .from(teachingSessions)
+    .innerJoin(staff, eq(staff.id, teachingSessions.staffId))
+    .where(condition)
+    .orderBy(startsAt, teachingSessions.id)
+    .limit(limit)
+    .execute(parameters);
+}
+
+export function listEntries(
+  executor: Executor,
+  { semesterId, staffId, from, to, search, cursor, limit }: TimetableQuery,
+  parameters: StatusParameters,
+): Promise<TimetableEntry[]> {
+  const condition = and(
+    semesterId ? eq(teachingSessions.semesterId, semesterId) : undefined,
+    staffId ? eq(teachingSessions.staffId, staffId) : undefined,
+    from ? gte(startsAt, getInstant(from, '00:00', parameters.timeZone)) : undefined,
+    to ? lt(startsAt, getInstant(addDays(to, 1), '00:00', parameters.timeZone)) : undefined,
+    matchSearchWords(
+      sql`concat_ws(' ', ${course}, ${sectionCode}, ${room}, ${staff.fullName})`,
+      search,
+    ),
+    cursor && sql`(${startsAt}, ${teachingSessions.id}) > ${cursor}`,
+  );
+  return selectEntries(executor, condition, limit + 1, parameters);
+}
+
+function matchClash(candidate: TeachingSessionRow): SQL | undefined {
+  // Lecturers who co-teach one section share its room.
+  const isCoTaught = sql`(${course} = ${candidate.course} and ${sectionCode} = ${candidate.sectionCode}) is true`;
+  const isRoomTaken = sql`(lower(${room}) = lower(${candidate.room}) and not ${isCoTaught})`;
+  return and(
+    gt(startsAt, addMilliseconds(candidate.startsAt, -DAY_MS)),
+    lt(startsAt, candidate.endsAt),
+    gt(endsAt, candidate.startsAt),
+    or(eq(teachingSessions.staffId, candidate.staffId), candidate.room ? isRoomTaken : undefined),
+  );
+}
+
+/** The other sessions that need the lecturer or the room of one of `candidates` at the same time. */
+export async function listClashes(
+  executor: Executor,
+  candidates: TeachingSessionRow[],
+  parameters: StatusParameters,
+): Promise<TimetableEntry[]> {
+  const clashConditions = candidates.filter(({ cancelled }) => !cancelled).map(matchClash);
+  if (clashConditions.length === 0) return [];
+  const candidateIds = candidates.map(({ id }) => id);
+  const condition = and(
+    or(...clashConditions),
+    not(teachingSessions.cancelled),
+    notInArray(teachingSessions.id, candidateIds),
+  );
+  return selectEntries(executor, condition, MAX_CLASH_COUNT, parameters);
+}
+
+export async function findSession(
+  executor: Executor,
+  id: string,
+): Promise<TeachingSessionRow | undefined> {
+  const [session] = await executor
+    .select()
+    .from(teachingSessions)
+    .where(eq(teachingSessions.id, id));
+  return session;
+}
+
+/** The later sessions of the same series and lecturer. */
+export async function listFollowingSessions(
+  executor: Executor,
+  session: TeachingSessionRow,
+): Promise<TeachingSessionRow[]> {
+  if (session.seriesId === null) return [];
+  return executor
+    .select()
+    .from(teachingSessions)
+    .where(
+      and(
+        eq(teachingSessions.staffId, session.staffId),
+        gt(startsAt, session.startsAt),
+        eq(teachingSessions.seriesId, session.seriesId),
+      ),
+    )
+    .orderBy(startsAt);
+}
+
+export async function findLecturer(
+  executor: Executor,
+  staffId: string,
+): Promise<Pick<StaffRow, 'fullName' | 'active'> | undefined> {
+  const [lecturer] = await executor
+    .select({ fullName: staff.fullName, active: staff.active })
+    .from(staff)
+    .where(eq(staff.id, staffId));
+  return lecturer;
+}
+
+export async function insertSessions(
+  executor: Executor,
+  sessions: TeachingSessionRow[],
+): Promise<void> {
+  await executor.insert(teachingSessions).values(sessions);
+}
+
+export async function updateSession(
+  executor: Executor,
+  id: string,
+  values: Partial<TeachingSessionRow>,
+): Promise<void> {
+  await executor.update(teachingSessions).set(values).where(eq(teachingSessions.id, id));
+}
+
+export async function deleteSessions(
+  executor: Executor,
+  sessions: TeachingSessionRow[],
+): Promise<void> {
+  const ids = sessions.map(({ id }) => id);
+  await executor.delete(teachingSessions).where(inArray(teachingSessions.id, ids));
+}
