@@ -1,1 +1,18 @@
-export const overview = {};
+export const overview = {
+  title: 'Semester overview',
+  hoursDone: 'hours done',
+  hoursPlanned: 'of {{hours}} planned',
+  classCounts: { held: 'Classes held', notHeld: 'Not held', upcoming: 'To come' },
+  courses: 'Hours by course',
+  courseHours: '{{done}} of {{planned}}\u00A0h',
+  courseClasses_one: '{{heldCount}} of {{count}} class',
+  courseClasses_other: '{{heldCount}} of {{count}} classes',
+  noClassesTitle: 'No classes in this semester',
+  tasks: 'Tasks',
+  taskCounts: { open: 'Open', done: 'Done', overdue: 'Overdue' },
+  onTimeRate: '{{percent}}% on time',
+  leave: 'Leave',
+  leaveDays_one: '{{count, number}} day used',
+  leaveDays_other: '{{count, number}} days used',
+  leaveHint: 'Approved leave in this semester',
+};

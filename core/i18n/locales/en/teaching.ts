@@ -110,8 +110,6 @@ export const teaching = {
     start: 'First day',
     startHint: 'Week 1 is the week of this day.',
     end: 'Last day',
-    weekCount_one: '{{count}} week',
-    weekCount_other: '{{count}} weeks',
     phases: { upcoming: 'Upcoming', current: 'In progress', ended: 'Ended' },
     emptyTitle: 'No semesters yet',
     emptyMessage: 'Every class belongs to a semester, so add one first.',

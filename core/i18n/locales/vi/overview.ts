@@ -1,1 +1,16 @@
-export const overview = {};
+export const overview = {
+  title: 'Tổng quan học kỳ',
+  hoursDone: 'giờ đã dạy',
+  hoursPlanned: 'trên {{hours}} giờ kế hoạch',
+  classCounts: { held: 'Buổi đã dạy', notHeld: 'Không dạy', upcoming: 'Sắp tới' },
+  courses: 'Số giờ theo học phần',
+  courseHours: '{{done}}/{{planned}}\u00A0giờ',
+  courseClasses: '{{heldCount}}/{{count}} buổi',
+  noClassesTitle: 'Học kỳ này không có buổi dạy',
+  tasks: 'Công việc',
+  taskCounts: { open: 'Chưa xong', done: 'Đã xong', overdue: 'Quá hạn' },
+  onTimeRate: '{{percent}}% đúng hạn',
+  leave: 'Nghỉ phép',
+  leaveDays: 'Đã nghỉ {{count, number}} ngày',
+  leaveHint: 'Ngày nghỉ đã duyệt trong học kỳ này',
+};

@@ -105,7 +105,6 @@ export const teaching = {
     start: 'Ngày bắt đầu',
     startHint: 'Tuần 1 là tuần có ngày này.',
     end: 'Ngày kết thúc',
-    weekCount: '{{count}} tuần',
     phases: { upcoming: 'Sắp tới', current: 'Đang diễn ra', ended: 'Đã kết thúc' },
     emptyTitle: 'Chưa có học kỳ nào',
     emptyMessage: 'Mỗi buổi dạy thuộc một học kỳ, vì vậy hãy thêm học kỳ trước.',

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { NoSemesters } from '@/components/teaching/NoSemesters';
+import { SemesterRow } from '@/components/teaching/SemesterRow';
+import { Button } from '@/components/ui/Button';
+import { ListScreen } from '@/components/ui/ListScreen';
+import { NoMatches } from '@/components/ui/NoMatches';
+import { SearchField, useSearch } from '@/components/ui/SearchField';
+import { matchesSearch } from '@/core/search';
+import { useSemestersQuery } from '@/domains/teaching/semesters';
+
+export default function SemestersRoute(): ReactNode {
+  const { t } = useTranslation();
+  const search = useSearch();
+  const query = useSemestersQuery();
+  const semesters = query.data?.items ?? [];
+  const hasSemesters = semesters.length > 0;
+
+  return (
+    <ListScreen
+      title={t('teaching.semesters.title')}
+      controls={
+        hasSemesters && <SearchField label={t('teaching.semesters.search')} search={search} />
+      }
+      query={query}
+      items={semesters.filter(({ name }) => matchesSearch(name, search.term))}
+      renderItem={(semester) => (
+        <SemesterRow
+          semester={semester}
+          onPress={() => router.push(`/admin/semesters/${semester.id}`)}
+        />
+      )}
+      empty={hasSemesters ? <NoMatches onClear={() => search.setText('')} /> : <NoSemesters />}
+      footer={
+        hasSemesters && (
+          <Button
+            icon={Plus}
+            label={t('teaching.semesters.add')}
+            onPress={() => router.push('/admin/semesters/new')}
+          />
+        )
+      }
+    />
+  );
+}

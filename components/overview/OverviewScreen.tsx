@@ -1,0 +1,97 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TaskCounts } from '@/core/api/generated';
+import { useFormatters } from '@/core/i18n/useFormatters';
+import { useSemesterOverviewQuery } from '@/domains/overview/queries';
+
+import type { SemesterOptions } from '../teaching/SemesterLoader';
+import { SemesterPicker } from '../teaching/SemesterPicker';
+import { RowCard } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { QueryState } from '../ui/QueryState';
+import { Screen } from '../ui/Screen';
+import { SectionHeader } from '../ui/SectionHeader';
+import { StatTile, StatTileRow } from '../ui/StatTile';
+import { TeachingHours } from './TeachingHours';
+
+function TaskSection({
+  tasks: { statusCounts, overdueCount, onTimeRate },
+}: {
+  tasks: TaskCounts;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader
+        title={t('overview.tasks')}
+        caption={
+          onTimeRate === null
+            ? undefined
+            : t('overview.onTimeRate', { percent: Math.round(onTimeRate * 100) })
+        }
+      />
+      <StatTileRow>
+        <StatTile
+          tone="work"
+          label={t('overview.taskCounts.open')}
+          value={statusCounts.todo + statusCounts.in_progress}
+        />
+        <StatTile tone="danger" label={t('overview.taskCounts.overdue')} value={overdueCount} />
+        <StatTile tone="success" label={t('overview.taskCounts.done')} value={statusCounts.done} />
+      </StatTileRow>
+    </>
+  );
+}
+
+export function OverviewScreen({ semesters, defaultSemester }: SemesterOptions): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateRange } = useFormatters();
+  const [semesterId, setSemesterId] = useState<string>();
+  const semester = semesters.find(({ id }) => id === semesterId) ?? defaultSemester;
+  const query = useSemesterOverviewQuery(semester.id);
+
+  return (
+    <Screen
+      eyebrow={formatDateRange(semester.start, semester.end)}
+      title={t('overview.title')}
+      onRefresh={query.refetch}
+    >
+      <SemesterPicker
+        semesters={semesters}
+        value={semester}
+        onChange={({ id }) => setSemesterId(id)}
+      />
+      <QueryState query={query} skeleton={['ring', 'tiles', 'rows']}>
+        {(overview) => (
+          <>
+            {overview.courses.length > 0 ? (
+              <TeachingHours overview={overview} />
+            ) : (
+              <RowCard>
+                <ListRow
+                  icon={CalendarDays}
+                  tone="lecturers"
+                  title={t('overview.noClassesTitle')}
+                  subtitle={t('teaching.schedule.emptyMessage')}
+                />
+              </RowCard>
+            )}
+            <TaskSection tasks={overview.tasks} />
+            <SectionHeader title={t('overview.leave')} />
+            <RowCard>
+              <ListRow
+                icon={TreePalm}
+                tone="leave"
+                title={t('overview.leaveDays', { count: overview.leaveDaysUsed })}
+                subtitle={t('overview.leaveHint')}
+              />
+            </RowCard>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

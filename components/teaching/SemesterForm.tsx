@@ -1,0 +1,88 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { Semester } from '@/core/api/generated';
+import {
+  semesterFormSchema,
+  type SemesterFormValues,
+  useDeleteSemester,
+  useSaveSemester,
+} from '@/domains/teaching/semesters';
+
+import { useConfirmation } from '../ui/ConfirmDialog';
+import { DateField } from '../ui/form/DateField';
+import { FormScreen } from '../ui/form/FormScreen';
+import { TextField } from '../ui/form/TextField';
+import { IconButton } from '../ui/IconButton';
+import { navigateBack } from '../ui/navigateBack';
+import { useToast } from '../ui/Toast';
+
+/** Creates a semester when `semester` is undefined. */
+export function SemesterForm({ semester }: { semester?: Semester }): ReactNode {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const requestConfirmation = useConfirmation();
+  const { mutateAsync: saveSemester } = useSaveSemester(semester?.id);
+  const { mutate: deleteSemester, isPending: isDeleting } = useDeleteSemester();
+  const form = useForm<SemesterFormValues>({
+    resolver: zodResolver(semesterFormSchema),
+    defaultValues: semester ?? { name: '', start: '', end: '' },
+  });
+
+  function leaveForm(message: string): void {
+    toast.showSuccess(message);
+    navigateBack();
+  }
+
+  async function submitSemester(values: SemesterFormValues): Promise<void> {
+    await saveSemester(values);
+    leaveForm(t('teaching.semesters.saved'));
+  }
+
+  async function confirmDeletion({ id, name }: Semester): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('teaching.semesters.deleteTitle', { name }),
+      message: t('teaching.semesters.deleteMessage'),
+      confirmLabel: t('actions.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    // Unsaved edits would otherwise raise the discard question after the deletion.
+    form.reset(undefined, { keepValues: true });
+    deleteSemester(id, {
+      onSuccess: () => leaveForm(t('teaching.semesters.deleted')),
+      onError: toast.showError,
+    });
+  }
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(semester ? 'teaching.semesters.editTitle' : 'teaching.semesters.newTitle')}
+      submitLabel={t(semester ? 'actions.save' : 'teaching.semesters.add')}
+      onSubmit={submitSemester}
+      actions={
+        semester && (
+          <IconButton
+            icon={Trash}
+            label={t('teaching.semesters.delete')}
+            isDisabled={isDeleting}
+            onPress={() => void confirmDeletion(semester)}
+          />
+        )
+      }
+    >
+      <TextField control={form.control} name="name" label={t('teaching.semesters.name')} />
+      <DateField
+        control={form.control}
+        name="start"
+        label={t('teaching.semesters.start')}
+        hint={t('teaching.semesters.startHint')}
+      />
+      <DateField control={form.control} name="end" label={t('teaching.semesters.end')} />
+    </FormScreen>
+  );
+}

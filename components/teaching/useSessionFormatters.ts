@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import type { TeachingSession, TeachingSessionBrief } from '@/core/api/generated';
+import { joinMetadata } from '@/core/i18n/format';
+import { useFormatters } from '@/core/i18n/useFormatters';
+import {
+  getDurationMinutes,
+  type Interval,
+  MINUTES_PER_HOUR,
+} from '@/domains/teaching/scheduleLayout';
+
+interface SessionFormatters {
+  formatDuration: (minuteCount: number) => string;
+  formatTimeRange: (interval: Interval) => string;
+  formatRoom: (session: TeachingSessionBrief) => string;
+  /** The number and total duration of the sessions that are not cancelled. */
+  formatLoad: (sessions: TeachingSession[]) => string;
+}
+
+export function useSessionFormatters(): SessionFormatters {
+  const { t } = useTranslation();
+  const { formatTime, formatNumber } = useFormatters();
+  return {
+    formatDuration: (minuteCount) => {
+      const hours = Math.floor(minuteCount / MINUTES_PER_HOUR);
+      const minutes = minuteCount % MINUTES_PER_HOUR;
+      if (hours === 0) return t('teaching.minutes', { minutes });
+      const hoursText = t('teaching.hours', { hours });
+      return minutes === 0 ? hoursText : `${hoursText} ${t('teaching.minutes', { minutes })}`;
+    },
+    formatTimeRange: ({ startsAt, endsAt }) => `${formatTime(startsAt)}–${formatTime(endsAt)}`,
+    formatRoom: ({ room }) => room || t('teaching.noRoom'),
+    formatLoad: (sessions) => {
+      const planned = sessions.filter(({ status }) => status !== 'cancelled');
+      const minuteCount = planned.reduce((sum, session) => sum + getDurationMinutes(session), 0);
+      return joinMetadata(
+        t('teaching.classCount', { count: planned.length }),
+        minuteCount > 0 &&
+          t('teaching.hours', { hours: formatNumber(minuteCount / MINUTES_PER_HOUR) }),
+      );
+    },
+  };
+}
