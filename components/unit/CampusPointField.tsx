@@ -44,7 +44,7 @@ export function CampusPointField<Values extends FieldValues, Output>(
         icon={MapPin}
         hint={
           point
-            ? t('unit.form.campusPointParsed', { ...point })
+            ? t('unit.form.campusPointParsed', { latitude: point.lat, longitude: point.lng })
             : (props.hint ?? t('unit.form.campusPointHint'))
         }
         autoCapitalize="none"

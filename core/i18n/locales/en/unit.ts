@@ -38,7 +38,7 @@ export const unit = {
     added: '{{name}} added',
     headHint: 'Decides the unit’s requests and assigns its tasks.',
     campusPointHint: 'Type the coordinates, or paste them or a link from a map.',
-    campusPointParsed: 'Latitude {{lat}}, longitude {{lng}}',
+    campusPointParsed: 'Latitude {{latitude}}, longitude {{longitude}}',
     campusPointInvalid:
       'Enter coordinates such as 21.0045, 105.8435, or a full map link. A shortened link holds none.',
     useMyPosition: 'Use my position',

@@ -40,7 +40,7 @@ export const unit = {
     added: 'Đã thêm {{name}}',
     headHint: 'Duyệt đơn và giao việc trong đơn vị.',
     campusPointHint: 'Nhập tọa độ, hoặc dán tọa độ hay liên kết từ bản đồ.',
-    campusPointParsed: 'Vĩ độ {{lat}}, kinh độ {{lng}}',
+    campusPointParsed: 'Vĩ độ {{latitude}}, kinh độ {{longitude}}',
     campusPointInvalid:
       'Hãy nhập tọa độ như 21.0045, 105.8435 hoặc liên kết bản đồ đầy đủ. Liên kết rút gọn không chứa tọa độ.',
     useMyPosition: 'Dùng vị trí của tôi',
