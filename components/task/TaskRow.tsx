@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Task } from '@/core/api/generated';
+import { useFormatters } from '@/core/i18n/useFormatters';
+import { sizes, spacing } from '@/tokens';
+
+import { Column, Row } from '../ui/Flex';
+import { Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { ProgressRing } from '../ui/ProgressRing';
+import { Text } from '../ui/Text';
+import { PRIORITY_APPEARANCES, STATUS_APPEARANCES, URGENCY_TONES } from './appearance';
+
+function DeadlineColumn({ task: { deadline, urgency, status } }: { task: Task }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate, formatTime, getLocalDate } = useFormatters();
+  const date = formatDate(getLocalDate(deadline), 'short');
+  const [label, detail] = {
+    overdue: [t('task.urgencies.overdue'), date],
+    today: [t('dates.today'), formatTime(deadline)],
+    next_7_days: [date, formatTime(deadline)],
+    later: [date, formatTime(deadline)],
+    closed: [t(`task.statuses.${status}`), date],
+  }[urgency];
+  const tone = urgency === 'closed' ? STATUS_APPEARANCES[status].tone : URGENCY_TONES[urgency];
+  return (
+    <Column align="flex-end" gap="xxs">
+      <Text variant="chip" color={tone}>
+        {label}
+      </Text>
+      <Text variant={detail === date ? 'caption' : 'time'} color="secondaryText">
+        {detail}
+      </Text>
+    </Column>
+  );
+}
+
+export function TaskRow({ task }: { task: Task }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      leading={
+        <ProgressRing
+          size={sizes.touchTarget}
+          strokeWidth={spacing.xs}
+          fraction={task.progress / 100}
+          tone={STATUS_APPEARANCES[task.status].tone}
+        >
+          {task.status === 'done' ? (
+            <Icon icon={STATUS_APPEARANCES.done.icon} color="success" />
+          ) : (
+            <Text variant="tabLabel" maxFontSizeMultiplier={1}>{`${task.progress}%`}</Text>
+          )}
+        </ProgressRing>
+      }
+      title={task.title}
+      titleLineCount={3}
+      subtitle={task.assigneeName}
+      trailing={<DeadlineColumn task={task} />}
+      onPress={() => router.push(`/tasks/${task.id}`)}
+    >
+      {task.priority === 'high' && (
+        <Row gap="xs">
+          <Icon icon={PRIORITY_APPEARANCES.high.icon} color="danger" size={spacing.md} />
+          <Text variant="caption" color="danger">
+            {t('task.priorityLabels.high')}
+          </Text>
+        </Row>
+      )}
+    </ListRow>
+  );
+}
