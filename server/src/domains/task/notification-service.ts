@@ -107,9 +107,9 @@ export async function notifyUpdate(
   } else if (fields.length > 0) {
     const deadline = task.deadline.toISOString();
     await notifyParticipants(write, task, kinds.taskEditedKind, { fields, deadline });
+  } else if (progress !== previous.progress && status === 'in_progress' && previous.isOpen) {
+    await notifyParticipants(write, task, kinds.taskProgressChangedKind, { progress });
   } else if (status !== previous.status) {
     await notifyParticipants(write, task, kinds.taskStatusChangedKind, { status });
-  } else if (progress !== previous.progress) {
-    await notifyParticipants(write, task, kinds.taskProgressChangedKind, { progress });
   }
 }
