@@ -1,0 +1,107 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Semester } from '@/core/api/generated';
+import { useFormatters } from '@/core/i18n/useFormatters';
+import { useSemestersQuery } from '@/domains/teaching/semesters';
+
+import { RowCard } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { ListRow } from '../ui/ListRow';
+import { QueryState } from '../ui/QueryState';
+import { Screen } from '../ui/Screen';
+import { SectionHeader } from '../ui/SectionHeader';
+import { ImportFlow } from './ImportFlow';
+import { TimetableChanges } from './TimetableChanges';
+
+function SemesterRow({
+  semester,
+  onPress,
+}: {
+  semester: Semester;
+  onPress?: () => void;
+}): ReactNode {
+  const { formatDate } = useFormatters();
+  return (
+    <ListRow
+      icon={CalendarRange}
+      tone="lecturers"
+      title={semester.name}
+      subtitle={`${formatDate(semester.start, 'short')} – ${formatDate(semester.end, 'withYear')}`}
+      onPress={onPress}
+    />
+  );
+}
+
+interface SemesterChoiceProps {
+  semesters: Semester[];
+  onSelect: (semesterId: string) => void;
+}
+
+function SemesterChoice({ semesters, onSelect }: SemesterChoiceProps): ReactNode {
+  const { t } = useTranslation();
+  if (semesters.length === 0) {
+    return (
+      <EmptyState
+        icon={CalendarRange}
+        title={t('spreadsheetImport.semester.emptyTitle')}
+        message={t('spreadsheetImport.semester.emptyMessage')}
+        action={{
+          label: t('spreadsheetImport.semester.add'),
+          onPress: () => router.push('/admin/semesters/new'),
+        }}
+      />
+    );
+  }
+  return (
+    <>
+      <SectionHeader title={t('spreadsheetImport.semester.question')} />
+      <RowCard>
+        {semesters.map((semester) => (
+          <SemesterRow
+            key={semester.id}
+            semester={semester}
+            onPress={() => onSelect(semester.id)}
+          />
+        ))}
+      </RowCard>
+    </>
+  );
+}
+
+/** Week numbers fit any semester, so none is preselected among several. */
+export function TimetableImportScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useSemestersQuery();
+  const routeParameters = useLocalSearchParams<{ semesterId?: string }>();
+  const [semesterId, setSemesterId] = useState(routeParameters.semesterId);
+  const semesters = query.data?.items ?? [];
+  const semester = semesters.find(({ id }) => id === semesterId || semesters.length === 1);
+
+  if (!semester) {
+    return (
+      <Screen title={t('spreadsheetImport.timetable.title')} onRefresh={query.refetch}>
+        <QueryState query={query}>
+          {({ items }) => <SemesterChoice semesters={items} onSelect={setSemesterId} />}
+        </QueryState>
+      </Screen>
+    );
+  }
+  return (
+    <ImportFlow
+      kind="timetable"
+      eyebrow={semester.name}
+      parameters={{ semesterId: semester.id }}
+      renderChanges={({ report }) => <TimetableChanges report={report} />}
+    >
+      <RowCard>
+        <SemesterRow
+          semester={semester}
+          onPress={semesters.length > 1 ? () => setSemesterId(undefined) : undefined}
+        />
+      </RowCard>
+    </ImportFlow>
+  );
+}

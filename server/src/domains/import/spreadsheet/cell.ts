@@ -1,0 +1,68 @@
+import type { z } from 'zod';
+
+import { CellError } from '../issue-log.ts';
+import type { CellLocation } from '../schemas.ts';
+import type { SheetRow } from './sheet.ts';
+import { convertToText, type RawValue } from './text.ts';
+
+const PLACEHOLDER_PATTERN = /^(null|#?n\/a|\*+|[-–—]+)$/i;
+const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+\d+$/i;
+
+/** Longer than any valid value. It bounds the input of the parsers' regular expressions. */
+const MAX_VALUE_LENGTH = 1000;
+
+export interface Cell extends CellLocation {
+  rawValue: RawValue;
+  /** The cell holds a mark such as `NULL` or `*`. Its `value` is then empty. */
+  isPlaceholder: boolean;
+}
+
+function getColumnLetter(columnIndex: number): string {
+  const prefix = columnIndex < 26 ? '' : getColumnLetter(Math.floor(columnIndex / 26) - 1);
+  return prefix + String.fromCharCode('A'.charCodeAt(0) + (columnIndex % 26));
+}
+
+export function locateCell(sheet: string, row: SheetRow, columnIndex: number, header = ''): Cell {
+  const rawValue = row.values[columnIndex] ?? null;
+  const text = convertToText(rawValue).slice(0, MAX_VALUE_LENGTH);
+  const isPlaceholder = PLACEHOLDER_PATTERN.test(text);
+  return {
+    sheet,
+    row: row.number,
+    column: getColumnLetter(columnIndex),
+    header,
+    value: isPlaceholder ? '' : text,
+    rawValue,
+    isPlaceholder,
+  };
+}
+
+export function requireValue(cell: Cell): Cell {
+  if (cell.value === '') throw new CellError('value_required', cell);
+  return cell;
+}
+
+/** The second parameter is the schema of the same field in the API, whose length limit applies. */
+export function parseText(cell: Cell, { maxLength }: z.ZodString): string {
+  if (cell.rawValue instanceof Date) throw new CellError('converted_to_date', cell);
+  if (SCIENTIFIC_NOTATION_PATTERN.test(cell.value)) {
+    throw new CellError('converted_to_number', cell);
+  }
+  if (maxLength !== null && cell.value.length > maxLength) {
+    throw new CellError('value_too_long', cell, { limit: maxLength });
+  }
+  return cell.value;
+}
+
+/** Some exports write every number with decimals: `2.0` is 2. */
+export function getIntegerText({ value }: Cell): string {
+  return value.replace(/^(\d+)\.0+$/, '$1');
+}
+
+export function parsePositiveInteger(cell: Cell, limit: number): number {
+  const text = getIntegerText(requireValue(cell));
+  if (!/^\d+$/.test(text) || Number(text) < 1 || Number(text) > limit) {
+    throw new CellError('invalid_number', cell, { limit });
+  }
+  return Number(text);
+}

@@ -1,0 +1,101 @@
+import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+
+import type { Executor } from '../../database/client.ts';
+import { splitIntoBatches } from '../../database/queries.ts';
+import { type TeachingSessionRow, teachingSessions } from '../../database/schema/teaching.ts';
+
+const classColumns = {
+  staffId: teachingSessions.staffId,
+  course: teachingSessions.course,
+  sectionCode: teachingSessions.sectionCode,
+};
+
+const sessionColumns = {
+  ...classColumns,
+  room: teachingSessions.room,
+  startsAt: teachingSessions.startsAt,
+  endsAt: teachingSessions.endsAt,
+  seriesId: teachingSessions.seriesId,
+};
+
+/** What one lecturer teaches to one section. */
+export type TaughtClass = Pick<TeachingSessionRow, keyof typeof classColumns>;
+export type ImportedSession = Pick<TeachingSessionRow, keyof typeof sessionColumns>;
+export type UpdatedSession = ImportedSession & { id: string };
+export type StoredSession = UpdatedSession & { isReplaceable: boolean };
+
+/** The only sessions that a revised timetable may change or remove. */
+function matchReplaceableSessions(now: Date): SQL<boolean> {
+  return sql`(${teachingSessions.isImported} and ${teachingSessions.startsAt} > ${now})`;
+}
+
+export function listImportedClasses(
+  executor: Executor,
+  semesterId: string,
+): Promise<TaughtClass[]> {
+  return executor
+    .selectDistinct(classColumns)
+    .from(teachingSessions)
+    .where(and(eq(teachingSessions.semesterId, semesterId), eq(teachingSessions.isImported, true)));
+}
+
+export function listStoredSessions(
+  executor: Executor,
+  semesterId: string,
+  staffIds: string[],
+  now: Date,
+): Promise<StoredSession[]> {
+  return executor
+    .select({
+      ...sessionColumns,
+      id: teachingSessions.id,
+      isReplaceable: matchReplaceableSessions(now),
+    })
+    .from(teachingSessions)
+    .where(
+      and(eq(teachingSessions.semesterId, semesterId), inArray(teachingSessions.staffId, staffIds)),
+    );
+}
+
+/** A batch is one JSON parameter, which is many times faster to build than a parameter per value. */
+function buildRecordSet(sessions: ImportedSession[]): SQL {
+  return sql`json_to_recordset(${JSON.stringify(sessions)}) as imported (
+    id uuid, "staffId" uuid, course text, "sectionCode" text, room text,
+    "startsAt" timestamptz, "endsAt" timestamptz, "seriesId" uuid)`;
+}
+
+export async function insertImportedSessions(
+  executor: Executor,
+  semesterId: string,
+  sessions: ImportedSession[],
+): Promise<void> {
+  for (const batch of splitIntoBatches(sessions)) {
+    await executor.execute(sql`
+      insert into ${teachingSessions} (semester_id, is_imported, staff_id, course, section_code,
+        room, starts_at, ends_at, series_id)
+      select ${semesterId}, true, "staffId", course, "sectionCode", room, "startsAt", "endsAt",
+        "seriesId"
+      from ${buildRecordSet(batch)}`);
+  }
+}
+
+export async function updateImportedSessions(
+  executor: Executor,
+  sessions: UpdatedSession[],
+): Promise<void> {
+  for (const batch of splitIntoBatches(sessions)) {
+    await executor.execute(sql`
+      update ${teachingSessions} set course = imported.course,
+        section_code = imported."sectionCode", room = imported.room,
+        starts_at = imported."startsAt", ends_at = imported."endsAt",
+        series_id = imported."seriesId"
+      from ${buildRecordSet(batch)}
+      where ${teachingSessions.id} = imported.id`);
+  }
+}
+
+export async function deleteImportedSessions(executor: Executor, ids: string[]): Promise<void> {
+  for (const batch of splitIntoBatches(ids)) {
+    await executor.delete(teachingSessions).where(inArray(teachingSessions.id, batch));
+  }
+}
