@@ -1,11 +1,12 @@
-import { type Href, router } from 'expo-router';
+import type { Href } from 'expo-router';
 
+import { openRoute } from '@/core/openRoute';
 import type { NotificationLink } from '@/core/services';
 
 import { useMarkNotificationRead } from './queries';
 
 function getLinkedRoute({ refType, refId }: NotificationLink): Href {
-  const routes = {
+  const routes: Record<NotificationLink['refType'], Href> = {
     request: `/requests/${refId}`,
     task: `/tasks/${refId}`,
     process: `/processes/${refId}`,
@@ -13,9 +14,9 @@ function getLinkedRoute({ refType, refId }: NotificationLink): Href {
     profile_change: '/admin/profile-changes',
     teaching_session: `/sessions/${refId}`,
     semester: '/schedule',
-  } as Record<NotificationLink['refType'], string>;
+  };
   // A server that is newer than the app can send an unknown refType.
-  return (routes[refType] ?? '/notifications') as Href;
+  return routes[refType] ?? '/notifications';
 }
 
 /** Returns the function that marks a notification read and opens its item. */
@@ -23,6 +24,6 @@ export function useOpenNotification(): (link: NotificationLink) => void {
   const { mutate: markRead } = useMarkNotificationRead();
   return (link) => {
     markRead(link.id);
-    router.navigate(getLinkedRoute(link));
+    openRoute(getLinkedRoute(link));
   };
 }

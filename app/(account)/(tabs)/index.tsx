@@ -6,6 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { AttendanceHeroCard } from '@/components/attendance/AttendanceHeroCard';
 import { RecentAttendance } from '@/components/attendance/RecentAttendance';
 import { RefusedCheckNotices } from '@/components/attendance/RefusedCheckNotices';
+import { GroupTiles } from '@/components/home/GroupTiles';
+import { PendingCounts } from '@/components/home/PendingCounts';
+import { DueTasks } from '@/components/task/DueTasks';
+import { NextClassCard } from '@/components/teaching/NextClassCard';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
@@ -42,6 +46,10 @@ export default function HomeRoute(): ReactNode {
           <>
             <RefusedCheckNotices />
             {day && <AttendanceHeroCard day={day} />}
+            <PendingCounts home={home} />
+            <NextClassCard summary={home.teaching} />
+            <GroupTiles />
+            <DueTasks summary={home.tasks} />
             <RecentAttendance period={home.recentAttendance} />
           </>
         )}

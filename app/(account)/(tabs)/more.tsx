@@ -1,9 +1,12 @@
 import { router } from 'expo-router';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Bell from 'lucide-react-native/icons/bell';
 import Settings from 'lucide-react-native/icons/settings';
-import type { ReactNode } from 'react';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GroupRows } from '@/components/home/GroupRows';
+import { GROUP_NAMES } from '@/components/home/groups';
 import { Avatar } from '@/components/ui/Avatar';
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -11,31 +14,60 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { joinMetadata } from '@/core/i18n/format';
 import { useAccount } from '@/domains/auth/account';
+import { useHomeQuery } from '@/domains/home/queries';
 import { sizes } from '@/tokens';
 
 export default function MoreRoute(): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
+  const { data: home, refetch } = useHomeQuery();
+  const unreadCount = home?.unreadNotificationCount ?? 0;
+
   return (
-    <Screen variant="tab" eyebrow={account.universityName} title={t('home.tabs.more')}>
+    <Screen
+      variant="tab"
+      eyebrow={account.universityName}
+      title={t('home.tabs.more')}
+      onRefresh={refetch}
+    >
       <RowCard>
         <ListRow
           leading={<Avatar person={account} size={sizes.button} />}
           title={account.fullName}
           subtitle={joinMetadata(account.title, account.unitName)}
+          onPress={() => router.push('/profile')}
         />
       </RowCard>
-      <SectionHeader title={t('home.groups.hr')} />
-      <RowCard>
-        <ListRow
-          icon={CalendarCheck}
-          tone="hr"
-          title={t('attendance.title')}
-          onPress={() => router.push('/attendance')}
-        />
-      </RowCard>
+      {account.role === 'hr_admin' && (
+        <RowCard>
+          <ListRow
+            icon={ShieldCheck}
+            tone="primary"
+            title={t('admin.title')}
+            subtitle={t('home.hints.admin')}
+            badgeCount={home?.pendingProfileChangeCount}
+            onPress={() => router.push('/admin')}
+          />
+        </RowCard>
+      )}
+      {GROUP_NAMES.map((name) => (
+        <Fragment key={name}>
+          <SectionHeader title={t(`home.groups.${name}`)} />
+          <GroupRows name={name} />
+        </Fragment>
+      ))}
       <SectionHeader title={t('home.appSection')} />
       <RowCard>
+        <ListRow
+          icon={Bell}
+          title={t('notification.title')}
+          subtitle={
+            unreadCount > 0
+              ? t('notification.unreadCount', { count: unreadCount })
+              : t('notification.allRead')
+          }
+          onPress={() => router.push('/notifications')}
+        />
         <ListRow
           icon={Settings}
           title={t('settings.title')}

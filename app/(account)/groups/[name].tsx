@@ -1,0 +1,30 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RecentAttendance } from '@/components/attendance/RecentAttendance';
+import { GroupRows } from '@/components/home/GroupRows';
+import { GROUP_NAMES } from '@/components/home/groups';
+import { useHomeFigures } from '@/components/home/useHomeFigures';
+import { DueTasks } from '@/components/task/DueTasks';
+import { NextClassCard } from '@/components/teaching/NextClassCard';
+import { Screen } from '@/components/ui/Screen';
+import { useHomeQuery } from '@/domains/home/queries';
+
+export default function GroupRoute(): ReactNode {
+  const { t } = useTranslation();
+  const parameters = useLocalSearchParams();
+  const { data: home, refetch } = useHomeQuery();
+  const figures = useHomeFigures();
+  const name = GROUP_NAMES.find((groupName) => groupName === parameters.name);
+  if (!name) return <Redirect href="/more" />;
+
+  return (
+    <Screen eyebrow={figures[name]} title={t(`home.groups.${name}`)} onRefresh={refetch}>
+      {home && name === 'lecturers' && <NextClassCard summary={home.teaching} />}
+      <GroupRows name={name} />
+      {home && name === 'hr' && <RecentAttendance period={home.recentAttendance} />}
+      {home && name === 'work' && <DueTasks summary={home.tasks} />}
+    </Screen>
+  );
+}
