@@ -15,7 +15,7 @@ import { AnswerList } from './AnswerList';
 import { GROUP_APPEARANCES } from './appearance';
 import { StepDecisionButtons } from './StepDecisionButtons';
 
-const VISIBLE_ANSWER_COUNT = 5;
+const VISIBLE_ANSWER_COUNT = 8;
 
 export function ProcessApprovalCard({ process }: { process: ProcessInstance }): ReactNode {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { IconTile } from '../ui/IconTile';
 import { StatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
 import { GROUP_APPEARANCES, STATUS_TONES } from './appearance';
-import { StepProgress } from './StepProgress';
+import { StepBar } from './StepBar';
 
 interface ProcessCardProps {
   process: ProcessInstance;
@@ -25,11 +25,8 @@ export function ProcessCard({ process, onPress }: ProcessCardProps): ReactNode {
     <Card onPress={onPress}>
       <Row gap="md">
         <IconTile {...GROUP_APPEARANCES[group]} />
-        <Column fill gap="xxs">
-          <Row wrap gap="xs" justify="space-between">
-            <Text variant="rowTitle">{name}</Text>
-            <StatusChip label={t(`process.statuses.${status}`)} tone={STATUS_TONES[status]} />
-          </Row>
+        <Column fill>
+          <Text variant="rowTitle">{name}</Text>
           {subject !== undefined && (
             <Text variant="detail" color="secondaryText" numberOfLines={2}>
               {subject}
@@ -37,7 +34,13 @@ export function ProcessCard({ process, onPress }: ProcessCardProps): ReactNode {
           )}
         </Column>
       </Row>
-      <StepProgress steps={steps} caption={describeProgress(process)} />
+      <StepBar steps={steps} />
+      <Row>
+        <Text variant="eyebrow" color="secondaryText" fill>
+          {describeProgress(process)}
+        </Text>
+        <StatusChip label={t(`process.statuses.${status}`)} tone={STATUS_TONES[status]} />
+      </Row>
     </Card>
   );
 }

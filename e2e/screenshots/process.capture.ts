@@ -29,7 +29,7 @@ test('lecturer', async ({ openApp, text, captureScreen }) => {
 test('head', async ({ openApp, text, captureScreen }) => {
   const page = await openApp(accounts.head, '/approvals');
   await getButton(page, text.decision.approve).first().waitFor();
-  await captureScreen(page, 'process-approvals', { height: 2600 });
+  await captureScreen(page, 'process-approvals', { height: 1700 });
 });
 
 test('new account', async ({ openApp, text, captureScreen }) => {
