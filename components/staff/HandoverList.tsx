@@ -41,6 +41,7 @@ function HandoverSection({ section, itemCount, children }: HandoverSectionProps)
 }
 
 export function HandoverList({
+  member,
   handover,
 }: {
   member: StaffMember;
@@ -53,6 +54,13 @@ export function HandoverList({
     (total, { sessionCount }) => total + sessionCount,
     0,
   );
+
+  function openTimetable(): void {
+    router.push({
+      pathname: '/admin/timetable',
+      params: { staffId: member.id, staffName: member.fullName },
+    });
+  }
 
   return (
     <>
@@ -89,6 +97,7 @@ export function HandoverList({
               t('staff.handover.sessionCount', { count: sessionCount }),
               t('staff.handover.nextSession', { time: formatDateTime(nextStartsAt) }),
             )}
+            onPress={openTimetable}
           />
         ))}
       </HandoverSection>

@@ -1,0 +1,108 @@
+import { createHrAdmin, createStaff, createUnitHead } from '../server/test/factories/staff.ts';
+import { createTask } from '../server/test/factories/task.ts';
+import { expect, getButton, getVisibleText, test } from './support/fixtures.ts';
+
+let hrAdmin;
+
+test.beforeEach(async ({ server }) => {
+  hrAdmin = await createHrAdmin(server.database);
+});
+
+function fillField(page, name: string, text: string) {
+  return page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+async function pickDate(page, label: string, date: string) {
+  await getButton(page, new RegExp(`^${label}: `)).click();
+  await page.locator('input[type=date]').fill(date);
+  await getButton(page, 'Done').click();
+}
+
+test('a unit head has no access to Admin', async ({ server, openApp }) => {
+  const page = await openApp(await createUnitHead(server.database), '/admin/staff');
+  await expect(getVisibleText(page, 'You do not have access to this.')).toBeVisible();
+});
+
+test('a new staff member is invited and found without accents', async ({ server, openApp }) => {
+  const page = await openApp(hrAdmin, '/admin/staff');
+  await getButton(page, 'Add staff member').click();
+  await fillField(page, 'Full name', 'Nguyễn Văn Đức');
+  await fillField(page, 'E-mail', 'gv001@example.edu');
+  await fillField(page, 'Staff code', 'GV001');
+  await getButton(page, /^Unit: /).click();
+  await getButton(page.getByRole('dialog'), /^Unit \d/).click();
+  await getButton(page, 'Add staff member').click();
+  await expect.poll(() => server.sentMails).toMatchObject([{ to: 'gv001@example.edu' }]);
+  await getButton(page, 'Back').click();
+  await page.getByRole('searchbox').fill('nguyen duc');
+  await expect(getVisibleText(page, hrAdmin.fullName)).toBeHidden();
+  await expect(getButton(page, /^Nguyễn Văn Đức.*Invited/)).toBeVisible();
+});
+
+test('deactivation shows the hand-over and signs the person out', async ({ server, openApp }) => {
+  const head = await createUnitHead(server.database);
+  const task = await createTask(server.database, { creatorId: head.id });
+  const headPage = await openApp(head);
+  await getButton(headPage, 'Check in').waitFor();
+  const page = await openApp(hrAdmin, `/admin/staff/${head.id}`);
+  await getButton(page, /^Deactivate/).click();
+  await expect(getVisibleText(page, 'Units they head')).toBeVisible();
+  await expect(getVisibleText(page, task.title)).toBeVisible();
+  await getButton(page, 'Deactivate').click();
+  await getButton(page.getByRole('alertdialog'), 'Deactivate').click();
+  await expect(getButton(page, 'Reactivate')).toBeVisible();
+  await headPage.reload();
+  await expect(getButton(headPage, 'Sign in')).toBeVisible();
+});
+
+test('a changed role shows in the history with both values', async ({ server, openApp }) => {
+  const lecturer = await createStaff(server.database);
+  const page = await openApp(hrAdmin, `/admin/staff/${lecturer.id}`);
+  await getButton(page, 'Edit').click();
+  await page.getByRole('radio', { name: 'HR administrator' }).click();
+  await getButton(page, 'Save').click();
+  await getButton(page, /^Change history/).click();
+  await expect(getVisibleText(page, 'Role: Lecturer → HR administrator')).toBeVisible();
+});
+
+test('a new unit takes its campus point from a pasted map link', async ({ openApp }) => {
+  const page = await openApp(hrAdmin, '/admin/units/new');
+  await fillField(page, 'Name', 'Khoa Toán');
+  await fillField(page, 'Campus point', 'https://www.google.com/maps/@10.7626,106.6822,17z');
+  await getButton(page, 'Add unit').click();
+  await expect(getVisibleText(page, '10.7626, 106.6822')).toBeVisible();
+});
+
+test('one day of a holiday range can be deleted', async ({ openApp }) => {
+  const page = await openApp(hrAdmin, '/admin/holidays');
+  await getButton(page, 'Add a day').first().click();
+  await fillField(page, 'Name', 'Spring break');
+  await pickDate(page, 'Date', '2027-04-28');
+  await pickDate(page, 'Until', '2027-04-30');
+  await getButton(page, 'Save').click();
+  await getButton(page, /^Spring break.*29 Apr/).click();
+  await getButton(page, 'Delete').click();
+  await getButton(page.getByRole('alertdialog'), 'Delete').click();
+  await expect(getButton(page, /^Spring break/)).toHaveText([/28 Apr/, /30 Apr/]);
+});
+
+test('a new period continues from the previous one', async ({ openApp }) => {
+  const page = await openApp(hrAdmin, '/admin/university');
+  for (const expectedName of [/^Period 1.*07:30–08:15/, /^Period 2.*08:15–09:00/]) {
+    await getButton(page, 'Add period').click();
+    await getButton(page, 'Save').click();
+    await expect(getButton(page, expectedName)).toBeVisible();
+  }
+});
+
+test('the time zone and working days are edited in one form', async ({ openApp }) => {
+  const page = await openApp(hrAdmin, '/admin/university');
+  await getButton(page, 'Edit').click();
+  await page.getByRole('checkbox', { name: 'Sat' }).click();
+  await getButton(page, /^Time zone: /).click();
+  await page.getByRole('searchbox').fill('tokyo');
+  await getButton(page, /^Asia \/ Tokyo/).click();
+  await getButton(page, 'Save').click();
+  await expect(getVisibleText(page, 'Mon, Tue, Wed, Thu, Fri, Sat')).toBeVisible();
+  await expect(getVisibleText(page, 'Asia / Tokyo')).toBeVisible();
+});
