@@ -2,16 +2,18 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
 import { TIME_ZONE } from '../server/test/support/time.ts';
+import { chooseCsvFile } from './import-files.ts';
 import { setPasswordFromLink, signIn } from './support/account.ts';
 import { expect, getButton, test } from './support/fixtures.ts';
 
 const ADMIN_EMAIL = 'ha@example.edu';
 const LECTURER_EMAIL = 'anh@example.edu';
 const CHOSEN_PASSWORD = 'a chosen password';
-const STAFF_CSV = `Staff code,Full name,E-mail,Unit
-GV001,Trần Thị Ánh,${LECTURER_EMAIL},Khoa Toán
-GV002,Nguyễn Văn Đức,duc@example.edu,Khoa Vật lý
-`;
+const STAFF_CSV_LINES = [
+  'Staff code,Full name,E-mail,Unit',
+  `GV001,Trần Thị Ánh,${LECTURER_EMAIL},Khoa Toán`,
+  'GV002,Nguyễn Văn Đức,duc@example.edu,Khoa Vật lý',
+];
 
 test.use({ seed: 'empty' });
 
@@ -58,14 +60,7 @@ test('create-admin, an import and an invitation lead to a first check-in', async
     await adminPage.getByRole('tab', { name: 'More' }).click();
     await getButton(adminPage, /^Admin/).click();
     await getButton(adminPage, /^Add your staff/).click();
-    const fileChooserPromise = adminPage.waitForEvent('filechooser');
-    await getButton(adminPage, 'Choose file').click();
-    const fileChooser = await fileChooserPromise;
-    await fileChooser.setFiles({
-      name: 'staff.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(STAFF_CSV),
-    });
+    await chooseCsvFile(adminPage, 'Choose file', 'staff.csv', STAFF_CSV_LINES);
     for (const name of ['Set campus point', 'Use my position'])
       await getButton(adminPage, name).click();
     await adminPage.getByText(/^Latitude/).waitFor();

@@ -9,13 +9,12 @@ import type { Holiday } from '@/core/api/generated';
 import { type HolidayFormOutput, holidayFormSchema } from '@/domains/calendar/forms';
 import { useDeleteHoliday, useSaveHoliday } from '@/domains/calendar/queries';
 
-import { Button } from '../ui/Button';
-import { useConfirmation } from '../ui/ConfirmDialog';
 import { ChoiceField } from '../ui/form/ChoiceField';
 import { DateField } from '../ui/form/DateField';
 import { FormSheet } from '../ui/form/FormSheet';
 import { TextField } from '../ui/form/TextField';
 import { useToast } from '../ui/Toast';
+import { SheetDeleteButton } from './SheetDeleteButton';
 
 interface HolidaySheetProps {
   /** Without a holiday, the sheet adds one. */
@@ -26,7 +25,6 @@ interface HolidaySheetProps {
 export function HolidaySheet({ holiday, onClose }: HolidaySheetProps): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
-  const requestConfirmation = useConfirmation();
   const { mutateAsync: saveHoliday } = useSaveHoliday(holiday?.id);
   const deletion = useDeleteHoliday();
   const form = useForm({
@@ -39,19 +37,6 @@ export function HolidaySheet({ holiday, onClose }: HolidaySheetProps): ReactNode
   async function submitHoliday(fields: HolidayFormOutput): Promise<void> {
     await saveHoliday(fields);
     toast.showSuccess(t('calendar.holidays.saved', { name: fields.name }));
-  }
-
-  async function deleteHoliday({ id, name }: Holiday): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('calendar.holidays.deleteTitle', { name }),
-      message: t('calendar.holidays.deleteMessage'),
-      confirmLabel: t('actions.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    // The sheet would cover the toast, so it also closes on failure.
-    await deletion.mutateAsync(id).finally(onClose);
-    toast.showSuccess(t('calendar.holidays.deleted', { name }));
   }
 
   return (
@@ -75,12 +60,13 @@ export function HolidaySheet({ holiday, onClose }: HolidaySheetProps): ReactNode
       />
       <DateField control={control} name="date" label={t('calendar.holidays.date')} />
       {holiday ? (
-        <Button
-          variant="danger"
-          size="small"
-          label={t('actions.delete')}
+        <SheetDeleteButton
+          confirmationTitle={t('calendar.holidays.deleteTitle', { name: holiday.name })}
+          confirmationMessage={t('calendar.holidays.deleteMessage')}
+          successMessage={t('calendar.holidays.deleted', { name: holiday.name })}
           isBusy={deletion.isPending}
-          onPress={() => void deleteHoliday(holiday).catch(toast.showError)}
+          onDelete={() => deletion.mutateAsync(holiday.id)}
+          onClose={onClose}
         />
       ) : (
         <DateField

@@ -8,12 +8,12 @@ import { periodFormSchema } from '@/domains/calendar/forms';
 import { suggestNextPeriod } from '@/domains/calendar/periods';
 import { useUpdateUniversity } from '@/domains/calendar/queries';
 
-import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
 import { DateField } from '../ui/form/DateField';
 import { FormSheet } from '../ui/form/FormSheet';
 import { TextField } from '../ui/form/TextField';
 import { useToast } from '../ui/Toast';
+import { SheetDeleteButton } from './SheetDeleteButton';
 
 interface PeriodSheetProps {
   periods: TeachingPeriod[];
@@ -37,11 +37,6 @@ export function PeriodSheet({ periods, period, onClose }: PeriodSheetProps): Rea
   async function savePeriod(savedPeriod: TeachingPeriod): Promise<void> {
     await update.mutateAsync({ periods: [...otherPeriods, savedPeriod] });
     toast.showSuccess(t('calendar.periods.saved', { number: savedPeriod.number }));
-  }
-
-  async function deletePeriod(): Promise<void> {
-    await deletion.mutateAsync({ periods: otherPeriods }).finally(onClose);
-    toast.showSuccess(t('calendar.periods.deleted', { number: initialPeriod.number }));
   }
 
   return (
@@ -73,12 +68,13 @@ export function PeriodSheet({ periods, period, onClose }: PeriodSheetProps): Rea
         ))}
       </Row>
       {period && (
-        <Button
-          variant="danger"
-          size="small"
-          label={t('actions.delete')}
+        <SheetDeleteButton
+          confirmationTitle={t('calendar.periods.deleteTitle', { number: period.number })}
+          confirmationMessage={t('calendar.periods.deleteMessage')}
+          successMessage={t('calendar.periods.deleted', { number: period.number })}
           isBusy={deletion.isPending}
-          onPress={() => void deletePeriod().catch(toast.showError)}
+          onDelete={() => deletion.mutateAsync({ periods: otherPeriods })}
+          onClose={onClose}
         />
       )}
     </FormSheet>

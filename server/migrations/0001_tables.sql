@@ -382,8 +382,9 @@ CREATE UNIQUE INDEX "attendance_check_in_key_unique" ON "attendance_records" USI
 CREATE INDEX "attendance_check_out_key_index" ON "attendance_records" USING btree ("check_out_key") WHERE "attendance_records"."check_out_key" is not null;--> statement-breakpoint
 CREATE INDEX "attendance_photo_index" ON "attendance_records" USING btree ("photo_file_id") WHERE "attendance_records"."photo_file_id" is not null;--> statement-breakpoint
 CREATE INDEX "attendance_date_index" ON "attendance_records" USING btree ("date");--> statement-breakpoint
-CREATE INDEX "audit_entity_type_index" ON "audit_entries" USING btree ("entity_type","id");--> statement-breakpoint
-CREATE INDEX "audit_entity_index" ON "audit_entries" USING btree ("entity_id","id");--> statement-breakpoint
+CREATE INDEX "audit_time_index" ON "audit_entries" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "audit_entity_type_index" ON "audit_entries" USING btree ("entity_type","created_at","id");--> statement-breakpoint
+CREATE INDEX "audit_entity_index" ON "audit_entries" USING btree ("entity_id");--> statement-breakpoint
 CREATE INDEX "audit_search_index" ON "audit_entries" USING gin (normalize_search_text("entity_name") gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "password_tokens_staff_index" ON "password_tokens" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "sessions_staff_index" ON "sessions" USING btree ("staff_id");--> statement-breakpoint

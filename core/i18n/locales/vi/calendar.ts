@@ -42,6 +42,8 @@ export const calendar = {
     start: 'Bắt đầu',
     end: 'Kết thúc',
     saved: 'Đã lưu tiết {{number}}',
+    deleteTitle: 'Xóa tiết {{number}}?',
+    deleteMessage: 'Các buổi dạy đã có trong thời khóa biểu vẫn giữ nguyên giờ.',
     deleted: 'Đã xóa tiết {{number}}',
     emptyTitle: 'Chưa có tiết học',
     emptyMessage: 'Hãy thêm nếu tệp thời khóa biểu ghi số tiết thay vì giờ học.',

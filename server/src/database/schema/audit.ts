@@ -42,8 +42,9 @@ export const auditEntries = pgTable(
     createdAt: timestampWithZone().notNull(),
   },
   (table) => [
-    index('audit_entity_type_index').on(table.entityType, table.id),
-    index('audit_entity_index').on(table.entityId, table.id),
+    index('audit_time_index').on(table.createdAt, table.id),
+    index('audit_entity_type_index').on(table.entityType, table.createdAt, table.id),
+    index('audit_entity_index').on(table.entityId),
     index('audit_search_index').using(
       'gin',
       sql`normalize_search_text(${table.entityName}) gin_trgm_ops`,

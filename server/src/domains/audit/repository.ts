@@ -1,4 +1,4 @@
-import { and, desc, eq, lt } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/client.ts';
 import { selectPerson } from '../../database/person.ts';
@@ -34,9 +34,9 @@ export function listAuditEntries(
         entityType && eq(auditEntries.entityType, entityType),
         entityId ? eq(auditEntries.entityId, entityId) : undefined,
         matchSearchWords(auditEntries.entityName, search),
-        cursor && lt(auditEntries.id, cursor[0]),
+        cursor && sql`(${auditEntries.createdAt}, ${auditEntries.id}) < ${cursor}`,
       ),
     )
-    .orderBy(desc(auditEntries.id))
+    .orderBy(desc(auditEntries.createdAt), desc(auditEntries.id))
     .limit(limit + 1);
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createPageQuerySchema } from '../../core/pagination.ts';
 import { personSchema } from '../../core/person.ts';
-import { instantSchema, searchSchema } from '../../core/schemas.ts';
+import { instantInputSchema, instantSchema, searchSchema } from '../../core/schemas.ts';
 import { auditActions, auditEntityTypes } from '../../database/schema/audit.ts';
 
 const entityTypeSchema = z.enum(auditEntityTypes).meta({ id: 'AuditEntityType' });
@@ -34,7 +34,9 @@ export const auditEntrySchema = z
   })
   .meta({ id: 'AuditEntry' });
 
-export const auditQuerySchema = createPageQuerySchema(z.tuple([z.int()])).extend({
+export const auditQuerySchema = createPageQuerySchema(
+  z.tuple([instantInputSchema, z.int()]),
+).extend({
   search: searchSchema.optional().describe('Words of entityName'),
   entityType: entityTypeSchema.optional(),
   entityId: z.uuid().optional(),

@@ -66,5 +66,5 @@ export async function listAuditEntries(
 ): Promise<Page<AuditEntry>> {
   requireHrAdmin(actor);
   const rows = await repository.listAuditEntries(database, query);
-  return buildPage(rows, query.limit, ({ id }) => [id]);
+  return buildPage(rows, query.limit, ({ createdAt, id }) => [createdAt, id]);
 }

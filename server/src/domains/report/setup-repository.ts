@@ -58,7 +58,7 @@ export async function findLastChangeTime(executor: Executor): Promise<Date | nul
   const [entry] = await executor
     .select({ createdAt: auditEntries.createdAt })
     .from(auditEntries)
-    .orderBy(desc(auditEntries.id))
+    .orderBy(desc(auditEntries.createdAt))
     .limit(1);
   return entry?.createdAt ?? null;
 }
