@@ -51,7 +51,7 @@ export function SemesterForm({ semester }: { semester?: Semester }): ReactNode {
     });
     if (!isConfirmed) return;
     // Unsaved edits would otherwise raise the discard question after the deletion.
-    form.reset(undefined, { keepValues: true });
+    form.reset(form.getValues());
     deleteSemester(id, {
       onSuccess: () => leaveForm(t('teaching.semesters.deleted')),
       onError: toast.showError,

@@ -2,12 +2,14 @@ import { beforeEach, expect, test } from 'vitest';
 
 import { auditEntries } from '../../src/database/schema/audit.ts';
 import { createAttendanceRecord } from '../factories/attendance.ts';
-import { createLeave } from '../factories/request.ts';
+import { buildExplanationBody, buildLeaveBody, createLeave } from '../factories/request.ts';
 import { createUnitHead } from '../factories/staff.ts';
 import { setUpTestServer } from '../support/server.ts';
+import { parseCampusTime } from '../support/time.ts';
 import { setUpTeaching } from './setup.ts';
 
 const DATE = '2027-03-02';
+const CHECK_IN = parseCampusTime(`${DATE} 06:30`);
 const server = setUpTestServer();
 const teaching = setUpTeaching(server);
 let sessionUrl: string;
@@ -26,13 +28,14 @@ const createRecord = (values) =>
     status: 'missing',
     ...values,
   });
-const createDayOfLeave = (values) =>
-  createLeave(server.database, teaching.lecturer, {
-    from: DATE,
-    to: DATE,
-    status: 'approved',
-    ...values,
+
+async function createApprovedRequest(body) {
+  const { body: request } = await teaching.lecturerApi.post('/requests', body);
+  const response = await teaching.hrApi.post(`/requests/${request.id}/decision`, {
+    decision: 'approved',
   });
+  expect(response.status).toBe(200);
+}
 
 test.each([
   ['08:44', false],
@@ -48,18 +51,21 @@ test('a cancelled session was not held', async () => {
 });
 
 test('a session during approved leave was not held', async () => {
-  await createDayOfLeave({});
+  await createApprovedRequest(buildLeaveBody({ from: DATE }));
   const { body } = await teaching.lecturerApi.get('/schedule');
   expect(body.items).toMatchObject([{ held: false, status: 'on_leave' }]);
 });
 
 test('pending leave does not affect held', async () => {
-  await createDayOfLeave({ status: 'pending' });
+  await createLeave(server.database, teaching.lecturer, { from: DATE });
   expect((await getSession()).held).toBe(true);
 });
 
 test('an afternoon off does not affect a morning session', async () => {
-  await createDayOfLeave({ halfDay: true, halfDayPeriod: 'afternoon' });
+  await createRecord({ status: 'present', checkIn: CHECK_IN });
+  await createApprovedRequest(
+    buildLeaveBody({ from: DATE, halfDay: true, halfDayPeriod: 'afternoon' }),
+  );
   expect((await getSession()).held).toBe(true);
 });
 
@@ -70,16 +76,12 @@ test('a session on an unexplained day with no check-in was not held', async () =
 
 test('an approved explanation makes the session held', async () => {
   await createRecord({ missingReason: 'no_check_in' });
-  const { body: request } = await teaching.lecturerApi.post('/requests', {
-    kind: 'explanation',
-    payload: { date: DATE, issue: 'missing_check', reason: 'The phone was out of battery' },
-  });
-  await teaching.hrApi.post(`/requests/${request.id}/decision`, { decision: 'approved' });
+  await createApprovedRequest(buildExplanationBody({ date: DATE }));
   expect((await getSession()).held).toBe(true);
 });
 
 test('a missing check-out does not affect held', async () => {
-  await createRecord({ missingReason: 'no_check_out', checkIn: new Date(`${DATE}T06:30+07:00`) });
+  await createRecord({ missingReason: 'no_check_out', checkIn: CHECK_IN });
   expect((await getSession()).held).toBe(true);
 });
 
