@@ -9,7 +9,8 @@ import { fontAssets } from './tokens/fontAssets';
 
 void SplashScreen.preventAutoHideAsync();
 
-const routes = require.context('./app');
+/** One element for the app's lifetime: rendering ExpoRoot again remounts every screen. */
+const routerElement = <ExpoRoot context={require.context('./app')} />;
 
 interface AppRootProps {
   /** The result of `startRuntime(services)`. */
@@ -21,11 +22,7 @@ function StartedApp({ runtimePromise }: AppRootProps): ReactNode {
   useEffect(() => {
     SplashScreen.hide();
   }, []);
-  return (
-    <AppProviders runtime={runtime}>
-      <ExpoRoot context={routes} />
-    </AppProviders>
-  );
+  return <AppProviders runtime={runtime}>{routerElement}</AppProviders>;
 }
 
 export function AppRoot({ runtimePromise }: AppRootProps): ReactNode {

@@ -24,7 +24,7 @@ export const CREATE_ACTIONS = [
     ...KIND_APPEARANCES.explanation,
     href: '/requests/explanation',
   },
-  { labelKey: 'home.create.task', icon: ListPlus, tone: 'work', href: '/tasks/new' },
+  { labelKey: 'home.create.task', icon: ListPlus, tone: 'hr', href: '/tasks/new' },
   {
     labelKey: 'home.create.process',
     icon: Workflow,
