@@ -37,7 +37,9 @@ test('Previous month requests February', async () => {
 });
 
 test('Retry loads a month whose first request failed', async () => {
-  await renderHistory(jest.fn(() => buildAttendancePeriod()).mockImplementationOnce(throwTimeout));
+  const { api } = await renderHistory(throwTimeout);
+  await screen.findByText('Could not load this');
+  api.setReply('GET /attendance', buildAttendancePeriod());
   await pressControl('Retry');
   expect(await screen.findByText('No attendance this month')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { and, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, inArray, lte, ne, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { Executor } from '../../database/client.ts';
@@ -54,6 +54,11 @@ export async function listColleagueAbsences(
   if (requestIds.length === 0) return [];
   const requested = alias(leaveIntervals, 'requested');
   const requester = alias(staff, 'requester');
+  // Implied by the overlap, but served by the B-tree index, which is cheaper to probe per colleague.
+  const sharesDate = and(
+    gte(leaveIntervals.toDate, requested.fromDate),
+    lte(leaveIntervals.fromDate, requested.toDate),
+  );
   return executor
     .select({
       requestId: requested.requestId,
@@ -69,7 +74,10 @@ export async function listColleagueAbsences(
       staff,
       and(eq(staff.unitId, requester.unitId), ne(staff.id, requester.id), eq(staff.active, true)),
     )
-    .innerJoin(leaveIntervals, and(eq(leaveIntervals.staffId, staff.id), matchOverlap(requested)))
+    .innerJoin(
+      leaveIntervals,
+      and(eq(leaveIntervals.staffId, staff.id), sharesDate, matchOverlap(requested)),
+    )
     .where(inArray(requested.requestId, requestIds))
     .orderBy(leaveIntervals.startsAt, leaveIntervals.id);
 }

@@ -54,7 +54,7 @@ const eligibleApproverIds = sql<string[]>`case
 
 const isInQueue = sql`${requests.status} = 'pending' and ${actorId} = any(${eligibleApproverIds})`;
 /** Selects the same rows for anyone but HR, and reads only their units instead of every unit. */
-const isInUnitQueue = sql`${isInQueue} and ${staff.unitId} = any(${sql.placeholder('headedUnitIds')}::uuid[])`;
+const isInUnitQueue = sql`${isInQueue} and ${units.headStaffId} = ${actorId}`;
 
 function defineViewQuery(
   name: string,
@@ -134,12 +134,12 @@ function matchOptionalFilter(column: SQLWrapper, name: string): SQL {
 
 /** Asks for one row more than `limit`, as `buildPage` expects. */
 function buildPageParameters(
-  { staffId, headedUnitIds }: Actor,
+  { staffId }: Actor,
   { cursor, limit }: ChronologicalPageQuery,
 ): Record<string, unknown> {
   // Without a cursor the instant is infinite and decides the comparison, so any id serves.
   const [cursorInstant, cursorId] = cursor ?? [null, staffId];
-  return { actorId: staffId, headedUnitIds, cursorInstant, cursorId, limit: limit + 1 };
+  return { actorId: staffId, cursorInstant, cursorId, limit: limit + 1 };
 }
 
 const prepareSingleQuery = defineViewQuery('find_request', eq(requests.id, sql.placeholder('id')));
@@ -214,6 +214,6 @@ export async function countQueuedRequests(
 ): Promise<number> {
   if (role !== 'hr_admin' && headedUnitIds.length === 0) return 0;
   const prepareQuery = role === 'hr_admin' ? prepareHrCount : prepareUnitCount;
-  const rows = await prepareQuery(executor).execute({ actorId: staffId, headedUnitIds });
+  const rows = await prepareQuery(executor).execute({ actorId: staffId });
   return getSingleRow(rows).rowCount;
 }
