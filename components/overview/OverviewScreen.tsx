@@ -3,7 +3,6 @@ import TreePalm from 'lucide-react-native/icons/tree-palm';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TaskCounts } from '@/core/api/generated';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { useSemesterOverviewQuery } from '@/domains/overview/queries';
 
@@ -14,37 +13,8 @@ import { ListRow } from '../ui/ListRow';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import { SectionHeader } from '../ui/SectionHeader';
-import { StatTile, StatTileRow } from '../ui/StatTile';
+import { SemesterTasks } from './SemesterTasks';
 import { TeachingHours } from './TeachingHours';
-
-function TaskSection({
-  tasks: { statusCounts, overdueCount, onTimeRate },
-}: {
-  tasks: TaskCounts;
-}): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      <SectionHeader
-        title={t('overview.tasks')}
-        caption={
-          onTimeRate === null
-            ? undefined
-            : t('overview.onTimeRate', { percent: Math.round(onTimeRate * 100) })
-        }
-      />
-      <StatTileRow>
-        <StatTile
-          tone="work"
-          label={t('overview.taskCounts.open')}
-          value={statusCounts.todo + statusCounts.in_progress}
-        />
-        <StatTile tone="danger" label={t('overview.taskCounts.overdue')} value={overdueCount} />
-        <StatTile tone="success" label={t('overview.taskCounts.done')} value={statusCounts.done} />
-      </StatTileRow>
-    </>
-  );
-}
 
 export function OverviewScreen({ semesters, defaultSemester }: SemesterOptions): ReactNode {
   const { t } = useTranslation();
@@ -79,7 +49,7 @@ export function OverviewScreen({ semesters, defaultSemester }: SemesterOptions):
                 />
               </RowCard>
             )}
-            <TaskSection tasks={overview.tasks} />
+            <SemesterTasks semester={semester} tasks={overview.tasks} />
             <SectionHeader title={t('overview.leave')} />
             <RowCard>
               <ListRow

@@ -35,12 +35,9 @@ export function SessionSummary({ session }: { session: TeachingSessionDetail }):
           </Text>
         </Row>
         <Column>
-          <Row wrap justify="space-between">
-            <Text variant="largeTime" color={color}>
-              {formatTimeRange(session)}
-            </Text>
-            {!isCurrent && <SessionStatusChip status={session.status} />}
-          </Row>
+          <Text variant="largeTime" color={color}>
+            {formatTimeRange(session)}
+          </Text>
           <Text variant="eyebrow" color={isCurrent ? 'onFillSecondary' : 'secondaryText'}>
             {joinMetadata(
               formatDate(getLocalDate(session.startsAt), 'long'),
@@ -48,7 +45,13 @@ export function SessionSummary({ session }: { session: TeachingSessionDetail }):
             )}
           </Text>
         </Column>
-        {isCurrent && <SessionProgress session={session} />}
+        {isCurrent ? (
+          <SessionProgress session={session} />
+        ) : (
+          <Row>
+            <SessionStatusChip status={session.status} />
+          </Row>
+        )}
       </Card>
       <RowCard>
         {!isOwn && (

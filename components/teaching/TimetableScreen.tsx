@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -17,6 +18,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { FilterSheet } from '../ui/FilterSheet';
 import { ChoiceField } from '../ui/form/ChoiceField';
 import { DateField } from '../ui/form/DateField';
+import { IconButton } from '../ui/IconButton';
 import { ListScreen } from '../ui/ListScreen';
 import { NoMatches } from '../ui/NoMatches';
 import { SearchField, useSearch } from '../ui/SearchField';
@@ -72,18 +74,30 @@ export function TimetableScreen({ staffId, staffName }: TimetableScreenProps): R
       title={t('teaching.timetable.title')}
       actions={
         !hasNoSemester && (
-          <FilterSheet activeFilterCount={activeFilterCount} onClear={clearFilters}>
-            <ChoiceField
-              control={control}
-              name="semesterId"
-              label={t('teaching.fields.semester')}
-              choices={[
-                { value: '', label: t('teaching.timetable.upcoming') },
-                ...(semesters ?? []).map(({ id, name }) => ({ value: id, label: name })),
-              ]}
+          <>
+            <IconButton
+              icon={FileUp}
+              label={t('teaching.timetable.import')}
+              onPress={() => router.push('/admin/import/timetable')}
             />
-            <DateField control={control} name="date" label={t('teaching.fields.date')} isOptional />
-          </FilterSheet>
+            <FilterSheet activeFilterCount={activeFilterCount} onClear={clearFilters}>
+              <ChoiceField
+                control={control}
+                name="semesterId"
+                label={t('teaching.fields.semester')}
+                choices={[
+                  { value: '', label: t('teaching.timetable.upcoming') },
+                  ...(semesters ?? []).map(({ id, name }) => ({ value: id, label: name })),
+                ]}
+              />
+              <DateField
+                control={control}
+                name="date"
+                label={t('teaching.fields.date')}
+                isOptional
+              />
+            </FilterSheet>
+          </>
         )
       }
       controls={

@@ -60,7 +60,8 @@ test('timetable and semesters', async ({ openApp, text, captureScreen }) => {
   await getButton(page, timetable.add).click();
   await page.getByRole('switch', { name: timetable.repeatWeekly }).click();
   await getButton(page, timetable.add).click();
-  await captureScreen(page, 'timetable-new', { height: 1080 });
+  await page.getByText(text.validation.required).first().waitFor();
+  await captureScreen(page, 'timetable-new', { height: 1320 });
   await getButton(page, text.actions.close).click();
   await getButton(page, text.form.discard).click();
 

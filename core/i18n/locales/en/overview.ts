@@ -9,7 +9,7 @@ export const overview = {
   courseClasses_other: '{{heldCount}} of {{count}} classes',
   noClassesTitle: 'No classes in this semester',
   tasks: 'Tasks',
-  taskCounts: { open: 'Open', done: 'Done', overdue: 'Overdue' },
+  overdueTasks: 'Overdue',
   onTimeRate: '{{percent}}% on time',
   leave: 'Leave',
   leaveDays_one: '{{count, number}} day used',

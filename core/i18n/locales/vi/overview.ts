@@ -8,7 +8,7 @@ export const overview = {
   courseClasses: '{{heldCount}}/{{count}} buổi',
   noClassesTitle: 'Học kỳ này không có buổi dạy',
   tasks: 'Công việc',
-  taskCounts: { open: 'Chưa xong', done: 'Đã xong', overdue: 'Quá hạn' },
+  overdueTasks: 'Quá hạn',
   onTimeRate: '{{percent}}% đúng hạn',
   leave: 'Nghỉ phép',
   leaveDays: 'Đã nghỉ {{count, number}} ngày',

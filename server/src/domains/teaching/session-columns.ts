@@ -25,7 +25,8 @@ const overlappingLeave = new QueryBuilder()
   );
 
 // An approved explanation or an HR correction changes the status, so the day no longer matches.
-const unexplainedAbsence = new QueryBuilder()
+// Used as a scalar subquery: PostgreSQL can answer an EXISTS by hashing the whole table.
+const unexplainedAbsenceId = new QueryBuilder()
   .select({ id: attendanceRecords.id })
   .from(attendanceRecords)
   .where(
@@ -47,7 +48,7 @@ export const sessionStatus = sql<SessionStatus>`case
   when ${heldOverride} then 'held'
   when not ${heldOverride} then 'marked_not_held'
   when ${exists(overlappingLeave)} then 'on_leave'
-  when ${exists(unexplainedAbsence)} then 'no_check_in'
+  when ${unexplainedAbsenceId} is not null then 'no_check_in'
   else 'held'
 end`;
 
