@@ -2,9 +2,11 @@ import type { Actor } from '../../src/core/actor.ts';
 import type { AppContext } from '../../src/core/context.ts';
 import { addDays } from '../../src/core/dates.ts';
 import type { TaskPriority } from '../../src/database/schema/task.ts';
+import { addAttachment } from '../../src/domains/task/attachment-service.ts';
 import { createComment } from '../../src/domains/task/comment-service.ts';
 import { createTask, updateTask } from '../../src/domains/task/write-service.ts';
 import { createActor, createPastContext, type Demo } from './demo.ts';
+import { buildPdf, uploadSampleFile } from './sample-files.ts';
 
 type StaffKey = keyof Demo['staff'];
 type GetActor = (key: StaffKey) => Promise<Actor>;
@@ -24,6 +26,7 @@ interface TaskSeed {
   priority?: TaskPriority;
   progress?: number;
   isCancelled?: boolean;
+  attachment?: { title: string; lines: string[] };
   comments?: [author: StaffKey, dayOffset: number, clockTime: string, body: string][];
 }
 
@@ -32,6 +35,7 @@ const TASK_SEEDS: TaskSeed[] = [
   {
     title: 'Draft the Calculus II exam', staff: 'lecturer', dueOffset: 2, priority: 'high', progress: 60,
     description: 'Two versions of 90 minutes each, with a marking scheme. Cover chapters 1 to 5 and follow the faculty template.',
+    attachment: { title: 'Exam template', lines: ['Part A: five short questions, 4 marks', 'Part B: three problems, 6 marks'] },
     comments: [
       ['lecturer', -3, '15:20', 'Version A is ready. Should series convergence be included?'],
       ['head', -1, '09:05', 'Yes, one question. Keep it to the ratio and root tests.'],
@@ -62,7 +66,7 @@ const TASK_SEEDS: TaskSeed[] = [
     description: 'Criteria 3 to 5: syllabuses, sample exams and graduate surveys from the last three years.',
     comments: [['colleague1', -2, '10:40', 'Criterion 3 is complete. The graduate surveys are still missing.']],
   },
-  { title: 'Repair the projector in A2-301', staff: 'facilitiesHead', unit: 'facilities', dueOffset: 3 },
+  { title: 'Repair the seminar room projector', staff: 'facilitiesHead', unit: 'facilities', dueOffset: 3 },
   { title: 'Prepare the contract renewals', creator: 'hr', staff: 'hr', dueOffset: 4, progress: 40 },
 ];
 
@@ -78,7 +82,8 @@ async function seedTask(
   const assignee = await getActor(seed.staff);
   const createdOffset = seed.createdOffset ?? Math.min(dueOffset, 0) - 7;
 
-  const { id } = await createTask(getContext(createdOffset, '08:40'), creator, {
+  const creationContext = getContext(createdOffset, '08:40');
+  const { id } = await createTask(creationContext, creator, {
     title,
     description,
     priority,
@@ -86,6 +91,12 @@ async function seedTask(
     assigneeUnitId: seed.unit && demo.units[seed.unit].id,
     deadline: { date: addDays(demo.today, dueOffset), time: '17:00' },
   });
+  if (seed.attachment) {
+    const content = buildPdf(seed.attachment.title, seed.attachment.lines);
+    const fileName = `${seed.attachment.title}.pdf`;
+    const file = await uploadSampleFile(creationContext, creator, fileName, content);
+    await addAttachment(creationContext, creator, id, file.id);
+  }
   const updateContext = getContext(createdOffset + 3, '14:15');
   if (progress) await updateTask(updateContext, assignee, id, { progress });
   if (seed.isCancelled) await updateTask(updateContext, creator, id, { status: 'cancelled' });

@@ -27,7 +27,7 @@ export const task = {
   list: {
     search: 'Search tasks',
     openCount: '{{total, number}} open',
-    eyebrows: { mine: 'Yours', unit: 'Your unit' },
+    eyebrows: { mine: 'For you', unit: 'Your unit' },
     removeFilter: 'Remove filter: {{name}}',
     stripTitle: 'Next 14 days',
     dueCount_one: '{{count, number}} task due',
