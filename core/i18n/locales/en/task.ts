@@ -4,7 +4,7 @@ export const task = {
   scopes: { mine: 'Mine', unit: 'Unit' },
   statuses: { todo: 'To do', in_progress: 'In progress', done: 'Done', cancelled: 'Cancelled' },
   priorities: { low: 'Low', normal: 'Normal', high: 'High' },
-  priorityLabels: { low: 'Low priority', normal: 'Normal priority', high: 'High priority' },
+  priorityLabels: { low: 'Low priority', high: 'High priority' },
   urgencies: {
     overdue: 'Overdue',
     today: 'Today',

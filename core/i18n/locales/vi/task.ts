@@ -4,7 +4,7 @@ export const task = {
   scopes: { mine: 'Của tôi', unit: 'Đơn vị' },
   statuses: { todo: 'Cần làm', in_progress: 'Đang làm', done: 'Hoàn thành', cancelled: 'Đã hủy' },
   priorities: { low: 'Thấp', normal: 'Bình thường', high: 'Cao' },
-  priorityLabels: { low: 'Ưu tiên thấp', normal: 'Ưu tiên bình thường', high: 'Ưu tiên cao' },
+  priorityLabels: { low: 'Ưu tiên thấp', high: 'Ưu tiên cao' },
   urgencies: {
     overdue: 'Quá hạn',
     today: 'Hôm nay',
