@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useToday } from '@/core/hooks/useNow';
 import { useFormatters } from '@/core/i18n/useFormatters';
+import { useTaskStatisticsQuery } from '@/domains/task/queries';
 import {
   getLast30Days,
   getWeek,
   PERIOD_KINDS,
   type StatisticsParameters,
 } from '@/domains/task/statistics';
-import { useTaskStatisticsQuery } from '@/domains/task/queries';
 import { useSemestersQuery } from '@/domains/teaching/semesters';
 
 import { ChoiceChips } from '../ui/ChoiceChips';
