@@ -1,16 +1,11 @@
 import { z } from 'zod';
 
 import { decisionSchema } from '../../core/decision.ts';
-import { createPageQuerySchema } from '../../core/pagination.ts';
 import { personSchema } from '../../core/person.ts';
-import {
-  idempotencyKeySchema,
-  idParamsSchema,
-  instantInputSchema,
-  instantSchema,
-} from '../../core/schemas.ts';
+import { idempotencyKeySchema, idParamsSchema, instantSchema } from '../../core/schemas.ts';
 import { formFieldTypes, processStatuses, stepStates } from '../../database/schema/process.ts';
 import { storedFileSchema } from '../file/schemas.ts';
+import { chronologicalPageQuerySchema } from '../request/schemas.ts';
 import {
   actorRoleSchema,
   fieldKeySchema,
@@ -28,9 +23,9 @@ export const newProcessSchema = z.object({
   idempotencyKey: idempotencyKeySchema.optional(),
 });
 
-export const processQuerySchema = createPageQuerySchema(
-  z.tuple([instantInputSchema, z.uuid()]),
-).extend({ status: processStatusSchema.optional() });
+export const processQuerySchema = chronologicalPageQuerySchema.extend({
+  status: processStatusSchema.optional(),
+});
 
 export const stepParamsSchema = idParamsSchema.extend({ n: z.coerce.number().int().min(1) });
 export const fileParamsSchema = idParamsSchema.extend({ fileId: z.uuid() });

@@ -6,7 +6,7 @@ import { createTextSchema, idempotencyKeySchema } from '../../core/schemas.ts';
 import { formFieldTypes, processGroups } from '../../database/schema/process.ts';
 import { roleEnum } from '../../database/schema/staff.ts';
 
-export const MAX_STEP_COUNT = 12;
+const MAX_STEP_COUNT = 12;
 const MAX_FIELD_COUNT = 40;
 const MAX_OPTION_COUNT = 30;
 
