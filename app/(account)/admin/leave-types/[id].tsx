@@ -2,8 +2,8 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LeaveTypeForm } from '@/components/request/LeaveTypeForm';
 import { QueryForm } from '@/components/admin/QueryForm';
+import { LeaveTypeForm } from '@/components/request/LeaveTypeForm';
 import { useLeaveTypesQuery } from '@/domains/request/leaveTypes';
 
 export default function EditLeaveTypeRoute(): ReactNode {

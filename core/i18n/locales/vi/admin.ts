@@ -31,7 +31,7 @@ export const admin = {
     steps: {
       campus_points: 'Đặt vị trí trường',
       staff: 'Thêm cán bộ',
-      unit_heads: 'Chỉ định trưởng đơn vị',
+      unit_heads: 'Chọn trưởng đơn vị',
       second_hr_admin: 'Thêm quản trị nhân sự thứ hai',
       invitations: 'Mời cán bộ',
       holidays: 'Khai báo ngày nghỉ lễ',

@@ -23,7 +23,7 @@ export const calendar = {
     emptyMessage: 'Hãy thêm các ngày nghỉ và những ngày cuối tuần phải làm bù.',
   },
   university: {
-    title: 'Cài đặt của trường',
+    title: 'Cài đặt trường',
     edit: 'Sửa cài đặt',
     name: 'Tên trường',
     timeZone: 'Múi giờ',

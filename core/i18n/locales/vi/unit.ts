@@ -4,7 +4,7 @@ export const unit = {
   unitCount: '{{count, number}} đơn vị',
   current: 'Đang hoạt động',
   archived: 'Đã lưu trữ',
-  filters: { noHead: 'Chưa có trưởng đơn vị', noCampus: 'Chưa có vị trí trường' },
+  filters: { noHead: 'Thiếu trưởng đơn vị', noCampus: 'Thiếu vị trí trường' },
   allSet: 'Đã đầy đủ',
   allSetMessages: {
     noHead: 'Mọi đơn vị đều đã có trưởng đơn vị.',

@@ -12,10 +12,11 @@ export interface InviteeFilter {
   unitId?: string;
 }
 
+/** For a query on `staff` that left-joins `credentials`. */
 export function selectAccountStatus(now: Date): SQL<AccountStatus> {
   return sql`case
     when not ${staff.active} then 'deactivated'
-    when exists (select from ${credentials} where ${eq(credentials.staffId, staff.id)}) then 'password_set'
+    when ${credentials.staffId} is not null then 'password_set'
     when ${gt(staff.invitationExpiresAt, now)} then 'invited'
     else 'uninvited' end`;
 }
@@ -35,6 +36,7 @@ export async function countAccounts(
       uninvitedCount: countStatus('uninvited'),
     })
     .from(staff)
+    .leftJoin(credentials, eq(credentials.staffId, staff.id))
     .where(and(staff.active, unitId ? eq(staff.unitId, unitId) : undefined));
   return getSingleRow(rows);
 }
@@ -46,16 +48,21 @@ export async function markStaffInvited(
   now: Date,
   invitationExpiresAt: Date,
 ): Promise<string[]> {
-  const rows = await transaction
-    .update(staff)
-    .set({ invitationExpiresAt })
+  const inviteeIds = transaction
+    .select({ id: staff.id })
+    .from(staff)
+    .leftJoin(credentials, eq(credentials.staffId, staff.id))
     .where(
       and(
         inArray(selectAccountStatus(now), accountStatuses),
         staffId ? eq(staff.id, staffId) : undefined,
         unitId ? eq(staff.unitId, unitId) : undefined,
       ),
-    )
+    );
+  const rows = await transaction
+    .update(staff)
+    .set({ invitationExpiresAt })
+    .where(inArray(staff.id, inviteeIds))
     .returning({ id: staff.id });
   return rows.map(({ id }) => id);
 }

@@ -2,6 +2,7 @@ import { and, eq, getTableColumns, ne, not, or, type SQL, sql } from 'drizzle-or
 
 import type { Executor } from '../../database/client.ts';
 import { selectAvatarPath } from '../../database/person.ts';
+import { credentials } from '../../database/schema/auth.ts';
 import { type NewStaffRow, staff, units } from '../../database/schema/staff.ts';
 import { collateAlphabetically, matchSearchWords } from '../../database/search.ts';
 import { selectAccountStatus } from './account-repository.ts';
@@ -33,6 +34,7 @@ function selectStaffMembers(
     })
     .from(staff)
     .innerJoin(units, eq(units.id, staff.unitId))
+    .leftJoin(credentials, eq(credentials.staffId, staff.id))
     .where(condition)
     .orderBy(sortName, staff.id)
     .limit(limit);
