@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestDevice, PHOTO } from '@/testing/createTestDevice';
 import { buildAccount } from '@/testing/fixtures/account';
@@ -41,7 +41,7 @@ test("a denied camera offers the phone's settings", async () => {
   device.services.camera.takePhoto.mockResolvedValue('denied');
   await renderApp(device, '/profile');
   await pressControl('Change profile photo');
-  await pressControl('Take photo');
+  fireEvent.press(await screen.findByRole('button', { name: 'Take photo' }));
   await pressControl('Open settings');
   expect(device.services.openSettings).toHaveBeenCalled();
 });

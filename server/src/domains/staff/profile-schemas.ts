@@ -2,13 +2,9 @@ import { z } from 'zod';
 
 import { createPageQuerySchema, createPageSchema } from '../../core/pagination.ts';
 import { personSchema } from '../../core/person.ts';
-import {
-  createTextSchema,
-  dateSchema,
-  idempotencyKeySchema,
-  instantSchema,
-} from '../../core/schemas.ts';
+import { idempotencyKeySchema, instantSchema } from '../../core/schemas.ts';
 import { profileChangeStatusEnum } from '../../database/schema/profile.ts';
+import { staffFieldsSchema } from './schemas.ts';
 
 const profileValuesSchema = z
   .object({
@@ -22,16 +18,17 @@ const profileValuesSchema = z
   .meta({ id: 'ProfileValues' });
 
 export const newProfileChangeSchema = z.object({
-  fields: z
-    .strictObject({
-      fullName: createTextSchema(200).min(1),
-      phone: createTextSchema(50),
-      title: createTextSchema(200),
-      degree: createTextSchema(200),
-      dateOfBirth: dateSchema.nullable(),
-      address: createTextSchema(500).nullable(),
+  fields: staffFieldsSchema
+    .pick({
+      fullName: true,
+      phone: true,
+      title: true,
+      degree: true,
+      dateOfBirth: true,
+      address: true,
     })
-    .partial(),
+    .partial()
+    .strict(),
   idempotencyKey: idempotencyKeySchema.optional(),
 });
 
