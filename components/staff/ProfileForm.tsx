@@ -5,12 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { ProfileValues } from '@/core/api/generated';
 import { useToday } from '@/core/hooks/useNow';
-import {
-  buildProfileFormValues,
-  getEditedFields,
-  profileFormSchema,
-  type ProfileFormValues,
-} from '@/domains/staff/profileForm';
+import { getStaffFormValues } from '@/domains/staff/forms';
+import { getEditedFields, profileFormSchema } from '@/domains/staff/profileForm';
 import { useSubmitProfileChange } from '@/domains/staff/profileQueries';
 
 import { DateField } from '../ui/form/DateField';
@@ -34,11 +30,11 @@ export function ProfileForm({ currentValues, draftValues }: ProfileFormProps): R
   const [initialValues] = useState(currentValues);
   const form = useForm({
     resolver: zodResolver(profileFormSchema),
-    defaultValues: buildProfileFormValues({ ...initialValues, ...draftValues }),
+    defaultValues: getStaffFormValues({ ...initialValues, ...draftValues }),
   });
   const { control } = form;
 
-  async function submitValues(values: ProfileFormValues): Promise<void> {
+  async function submitValues(values: ProfileValues): Promise<void> {
     await submitChange(getEditedFields(initialValues, values));
     toast.showSuccess(t('profile.form.submitted'));
     navigateBack();

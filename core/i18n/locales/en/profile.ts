@@ -34,7 +34,6 @@ export const profile = {
     notice: 'Your record changes once HR has verified what you send.',
     submit: 'Send for verification',
     submitted: 'Sent to HR for verification',
-    invalidPhone: 'Enter a phone number, such as 0912 345 678.',
   },
   change: {
     title: 'Your changes',

@@ -34,7 +34,6 @@ export const profile = {
     notice: 'Hồ sơ chỉ thay đổi sau khi phòng nhân sự xác minh.',
     submit: 'Gửi xác minh',
     submitted: 'Đã gửi phòng nhân sự xác minh',
-    invalidPhone: 'Hãy nhập số điện thoại, ví dụ 0912 345 678.',
   },
   change: {
     title: 'Thay đổi của bạn',
