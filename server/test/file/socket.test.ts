@@ -113,8 +113,9 @@ test('a download reaches the client before the file has been read to its end', a
   const content = new PassThrough();
   content.write('%PDF');
   vi.spyOn(server.context.fileStore, 'readFile').mockResolvedValue(content);
-  const reader = (await fetch(`${serverUrl}${document.path}`, { headers })).body.getReader();
-  const { value } = await reader.read();
-  await reader.cancel();
-  expect(Buffer.from(value).toString()).toBe('%PDF');
+  const request = createRequest(`${serverUrl}${document.path}`, { headers }).end();
+  const [response] = await once(request, 'response');
+  const [firstChunk] = await once(response, 'data');
+  response.destroy();
+  expect(firstChunk.toString()).toBe('%PDF');
 });

@@ -52,7 +52,7 @@ export const profile = {
   queue: {
     title: 'Thay đổi hồ sơ',
     pendingCount: '{{count}} chờ xác minh',
-    verify: 'Xác minh',
+    verify: 'Duyệt',
     approved: 'Đã cập nhật hồ sơ của {{name}}',
     rejected: 'Đã từ chối thay đổi của {{name}}',
     emptyTitle: 'Không có gì cần xác minh',
