@@ -18,7 +18,9 @@ const TRANSIENT_CODES: ErrorCode[] = [
 ];
 
 export function isErrorResponse(body: unknown): body is ErrorResponse {
-  return typeof body === 'object' && body !== null && 'code' in body && 'message' in body;
+  return (
+    typeof body === 'object' && body !== null && 'code' in body && typeof body.code === 'string'
+  );
 }
 
 /** Returns undefined when the API did not answer: no network, a timeout, or a proxy's error page. */
@@ -30,6 +32,7 @@ export function getErrorResponse(error: unknown): ErrorResponse | undefined {
 
 /** Returns the API's answer only when repeating the call would get the same one. */
 export function getRefusal(error: unknown): ErrorResponse | undefined {
+  if (isAxiosError(error) && (error.response?.status ?? 0) >= 500) return undefined;
   const response = getErrorResponse(error);
   return response && !TRANSIENT_CODES.includes(response.code) ? response : undefined;
 }

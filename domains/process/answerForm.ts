@@ -1,4 +1,3 @@
-import { t } from 'i18next';
 import { z } from 'zod';
 
 import type { ProcessAnswer, ProcessFormField, StartProcessData } from '@/core/api/generated';
@@ -11,21 +10,12 @@ export interface AnswerValues {
 
 export type ParsedAnswers = Pick<StartProcessData['body'], 'formData'>;
 
-/** `150.000` is an amount in Vietnamese, but would be parsed as 150. */
-const GROUPED_NUMBER_PATTERN = /^-?[1-9]\d{0,2}([., ]\d{3})+$/;
-
 const referenceSchema = z.object({ id: z.string() }).transform(({ id }) => id);
 
 const ANSWER_SCHEMAS: Record<ProcessFormField['type'], z.ZodType<ProcessAnswer['value']>> = {
   text: z.string().trim().min(1).max(300),
   multiline: z.string().trim().min(1).max(5000),
-  number: z
-    .string()
-    .trim()
-    .refine((text) => !GROUPED_NUMBER_PATTERN.test(text), {
-      error: () => t('process.start.groupedNumber'),
-    })
-    .pipe(numberTextSchema),
+  number: numberTextSchema,
   date: z.string().min(1),
   select: z.string().min(1),
   boolean: z.boolean(),

@@ -73,6 +73,7 @@ export const common = {
     tooLong: 'Use at most {{limit, number}} characters.',
     tooSmall: 'Enter {{limit, number}} or more.',
     tooLarge: 'Enter {{limit, number}} or less.',
+    groupedNumber: 'Enter the number without thousands separators.',
     invalid: 'Check this value.',
   },
 };

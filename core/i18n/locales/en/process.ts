@@ -79,7 +79,6 @@ export const process = {
     noChoice: 'No answer',
     firstStep: 'Goes first to {{name}}',
     started: 'Process started',
-    groupedNumber: 'Enter the number without thousands separators.',
   },
   admin: {
     title: 'Process templates',

@@ -73,6 +73,7 @@ export const common = {
     tooLong: 'Chỉ được dùng tối đa {{limit, number}} ký tự.',
     tooSmall: 'Hãy nhập từ {{limit, number}} trở lên.',
     tooLarge: 'Hãy nhập từ {{limit, number}} trở xuống.',
+    groupedNumber: 'Hãy nhập số không có dấu phân cách hàng nghìn.',
     invalid: 'Hãy kiểm tra lại giá trị này.',
   },
 };

@@ -76,7 +76,6 @@ export const process = {
     noChoice: 'Không chọn',
     firstStep: 'Gửi trước tiên đến {{name}}',
     started: 'Đã gửi hồ sơ',
-    groupedNumber: 'Hãy nhập số không có dấu phân cách hàng nghìn.',
   },
   admin: {
     title: 'Mẫu quy trình',
