@@ -9,7 +9,6 @@ import { useDismissRefusedCheck, useQueuedChecks } from '@/domains/attendance/qu
 import { explanationFormSchema, type ExplanationFormValues } from '@/domains/request/forms';
 
 import { CheckTimeTiles } from '../attendance/DayClock';
-import { STATUS_APPEARANCES } from '../attendance/statusAppearance';
 import { FileField } from '../file/FileField';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { ChoiceField } from '../ui/form/ChoiceField';
@@ -97,10 +96,9 @@ export function ExplanationForm({
       <Field label={t('request.fields.date')} error={dateState.error?.message}>
         <ChoiceChips
           label={t('request.fields.date')}
-          choices={days.map(({ date, status }) => ({
+          choices={days.map(({ date }) => ({
             value: date,
             label: formatRelativeDate(date),
-            icon: STATUS_APPEARANCES[status].icon,
           }))}
           value={dateField.value}
           onChange={selectDate}

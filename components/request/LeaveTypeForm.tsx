@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -35,8 +35,12 @@ export function LeaveTypeForm({ leaveType }: { leaveType?: LeaveType }): ReactNo
       annualAllowanceDays: String(leaveType?.annualAllowanceDays ?? ''),
     },
   });
-  const { control } = form;
+  const { control, setValue } = form;
   const category = useWatch({ control, name: 'category' });
+  // A permission hides the allowance, so a value left in it could not be corrected.
+  useEffect(() => {
+    if (category !== 'leave') setValue('annualAllowanceDays', '');
+  }, [category, setValue]);
 
   async function submitValues(values: LeaveTypeValues): Promise<void> {
     await saveLeaveType(values);

@@ -43,7 +43,7 @@ export function ProjectionBar({ projection }: { projection: BalanceProjection })
         ))}
         {projection.projectedDays > 0 && <View style={{ flex: projection.projectedDays }} />}
       </View>
-      <Row wrap gap="xs" style={styles.legend}>
+      <Row wrap gap="md">
         {segments.map((segment) => (
           <LegendItem key={segment.label} {...segment} />
         ))}
@@ -60,5 +60,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     overflow: 'hidden',
   },
-  legend: { columnGap: spacing.lg },
 });

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StaffRequest } from '@/core/api/generated';
-import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { describeRequest } from '@/domains/request/describeRequest';
 
@@ -26,7 +25,7 @@ export function RequestRow({ request, showsRequester }: RequestRowProps): ReactN
       {...getRequestAppearance(request)}
       leading={showsRequester ? <Avatar person={requester} /> : undefined}
       title={showsRequester ? requester.fullName : title}
-      subtitle={joinMetadata(showsRequester && title, summary)}
+      subtitle={showsRequester ? `${title}\n${summary}` : summary}
       trailing={
         <StatusChip
           label={t(`request.statuses.${status}`)}

@@ -63,12 +63,9 @@ export function useSaveLeaveType(
 ): UseMutationResult<unknown, Error, LeaveTypeValues> {
   const sendOnce = useIdempotentBody();
   return useMutation({
-    mutationFn: ({ code, category, archived, ...values }) => {
-      const annualAllowanceDays = category === 'leave' ? values.annualAllowanceDays : null;
-      const fields = { ...values, annualAllowanceDays };
-      return id
+    mutationFn: ({ code, category, archived, ...fields }) =>
+      id
         ? api.updateLeaveType({ path: { id }, body: { ...fields, archived } })
-        : sendOnce({ ...fields, code, category }, (body) => api.createLeaveType({ body }));
-    },
+        : sendOnce({ ...fields, code, category }, (body) => api.createLeaveType({ body })),
   });
 }

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { QueryForm } from '@/components/admin/QueryForm';
 import { LeaveForm } from '@/components/request/LeaveForm';
 import { SourceRequestLoader } from '@/components/request/SourceRequestLoader';
-import { QueryForm } from '@/components/admin/QueryForm';
 import { useLeaveTypesQuery } from '@/domains/request/leaveTypes';
 
 export default function LeaveRoute(): ReactNode {

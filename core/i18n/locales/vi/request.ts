@@ -1,5 +1,5 @@
 export const request = {
-  title: 'Đơn của tôi',
+  title: 'Đơn từ',
   detailTitle: 'Chi tiết đơn',
   create: 'Tạo đơn',
   submit: 'Gửi đơn',
