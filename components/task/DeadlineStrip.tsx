@@ -67,14 +67,14 @@ export function DeadlineStrip({ days }: Pick<TaskWorkload, 'days'>): ReactNode {
   );
 }
 
-const useStyles = createThemedStyles(({ tones, page }) => ({
+const useStyles = createThemedStyles(({ tones, inset }) => ({
   track: {
     height: CHART_HEIGHT + spacing.sm,
     alignItems: 'center',
     justifyContent: 'flex-end',
     paddingBottom: spacing.xs,
     borderRadius: radii.mark + spacing.xxs,
-    backgroundColor: page,
+    backgroundColor: inset,
   },
   todayTrack: { backgroundColor: tones.primary.tint },
   mark: {

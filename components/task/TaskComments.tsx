@@ -21,10 +21,8 @@ function CommentRow({ comment: { author, body, createdAt } }: { comment: TaskCom
     <Row gap="md" align="flex-start" style={styles.comment}>
       <Avatar person={author} />
       <Column fill gap="xxs">
-        <Row justify="space-between" align="baseline">
-          <Text variant="label" fill>
-            {author.fullName}
-          </Text>
+        <Row wrap gap="xxs" justify="space-between" align="baseline">
+          <Text variant="label">{author.fullName}</Text>
           <Text variant="caption" color="secondaryText">
             {formatDateTime(createdAt)}
           </Text>

@@ -3,7 +3,7 @@ export const task = {
   newTask: 'Công việc mới',
   scopes: { mine: 'Của tôi', unit: 'Đơn vị' },
   statuses: { todo: 'Cần làm', in_progress: 'Đang làm', done: 'Hoàn thành', cancelled: 'Đã hủy' },
-  priorities: { low: 'Thấp', normal: 'Bình thường', high: 'Cao' },
+  priorities: { low: 'Thấp', normal: 'Vừa', high: 'Cao' },
   priorityLabels: { low: 'Ưu tiên thấp', high: 'Ưu tiên cao' },
   urgencies: {
     overdue: 'Quá hạn',
