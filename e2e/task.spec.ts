@@ -85,6 +85,17 @@ test('a head creates one copy per member and filters Unit by assignee', async ({
   await expect(getButton(page, /Hand in a syllabus/)).toHaveText([/Trần Thị Ánh/]);
 });
 
+test('the empty list shows the first task after going back to it', async ({ openApp }) => {
+  const page = await openApp(lecturer, '/tasks');
+  await getVisibleText(page, 'No tasks yet').waitFor();
+  await getButton(page, 'New task').click();
+  await page.getByRole('textbox', { name: 'Title' }).fill('Order chalk');
+  await getButton(page, 'Create task').click();
+  await getVisibleText(page, 'No comments yet.').waitFor();
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, /^0% Order chalk/)).toBeInViewport();
+});
+
 test('retrying a create whose response was lost adds no duplicate', async ({ server, openApp }) => {
   const page = await openApp(lecturer, '/tasks/new');
   const dropResponse = async (route) => {
