@@ -12,7 +12,10 @@ import { getDatabaseUrl } from './databases.ts';
 
 export const DEV_DATABASE_NAME = process.env.DEV_DATABASE_NAME ?? 'rostra_dev';
 
-export function createDevConfig(databaseName: string): Config {
+/** Development and tests always store files on disk. */
+type DevConfig = Config & { STORAGE_DIRECTORY: string };
+
+export function createDevConfig(databaseName: string): DevConfig {
   const port = Number(process.env.API_PORT ?? 3000);
   return {
     DATABASE_URL: getDatabaseUrl(databaseName),
@@ -29,7 +32,7 @@ export function createDevConfig(databaseName: string): Config {
 }
 
 /** Builds the dependencies that development and tests share: a real database, and no SMTP. */
-export function createDevContext(config: Config, clock: Clock): AppContext {
+export function createDevContext(config: DevConfig, clock: Clock): AppContext {
   const logger = createLogger(config.LOG_LEVEL);
   const database = createDatabase(config.DATABASE_URL, logger);
   return {

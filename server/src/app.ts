@@ -20,6 +20,7 @@ import { registerAttendanceRoutes } from './domains/attendance/routes.ts';
 import { registerAuditRoutes } from './domains/audit/routes.ts';
 import { registerAuthentication } from './domains/auth/authentication.ts';
 import { registerPasswordPageRoutes } from './domains/auth/password-page-routes.ts';
+import { createRateLimitStore } from './domains/auth/rate-limit-store.ts';
 import { registerAuthRoutes } from './domains/auth/routes.ts';
 import { registerCalendarRoutes } from './domains/calendar/routes.ts';
 import { registerDocumentRoutes } from './domains/document/routes.ts';
@@ -30,6 +31,7 @@ import { registerPushRoutes } from './domains/notification/push-routes.ts';
 import { registerNotificationRoutes } from './domains/notification/routes.ts';
 import { registerProcessRoutes } from './domains/process/routes.ts';
 import { registerOverviewRoutes } from './domains/report/overview-routes.ts';
+import { registerReportRoutes } from './domains/report/routes.ts';
 import { registerSetupRoutes } from './domains/report/setup-routes.ts';
 import { registerRequestRoutes } from './domains/request/routes.ts';
 import { registerDirectoryRoutes } from './domains/staff/directory-routes.ts';
@@ -47,6 +49,7 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
     loggerInstance: context.logger,
     frameworkErrors: handleError,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: context.config.TRUST_PROXY,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
@@ -59,7 +62,7 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
   await app.register(helmet, {
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
   });
-  await app.register(rateLimit, { global: false });
+  await app.register(rateLimit, { global: false, store: createRateLimitStore(context) });
   await app.register(multipart);
   // Clients send only control frames.
   await app.register(websocket, { options: { maxPayload: 1024 } });
@@ -89,6 +92,7 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
   registerImportRoutes(router, context);
   registerOverviewRoutes(router, context);
   registerSetupRoutes(router, context);
+  registerReportRoutes(router, context);
   registerHomeRoutes(router, context);
   return app;
 }

@@ -3,31 +3,40 @@ import closeWithGrace from 'close-with-grace';
 import { buildApp } from './app.ts';
 import { systemClock } from './core/clock.ts';
 import { runCommand } from './core/command.ts';
-import { parseConfig } from './core/config.ts';
+import { parseConfig, parseS3Options, parseStorageDirectory } from './core/config.ts';
 import type { AppContext } from './core/context.ts';
-import { createDiskFileStore } from './core/file-store.ts';
+import { createDiskFileStore, type FileStore } from './core/file-store.ts';
 import { createLogger } from './core/logger.ts';
 import { createSmtpMailer } from './core/mailer.ts';
 import { createPostgresPushSender } from './core/push-sender.ts';
+import { createS3FileStore } from './core/s3-file-store.ts';
 import { createDatabase } from './database/client.ts';
 import { requireCurrentSchema } from './database/migrate.ts';
 import { startServer } from './server.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
+const DATABASE_RESPONSE_TIMEOUT_MS = 60_000;
+
+function createFileStore(environment: NodeJS.ProcessEnv): FileStore {
+  return environment.S3_BUCKET_URL
+    ? createS3FileStore(parseS3Options(environment))
+    : createDiskFileStore(parseStorageDirectory(environment));
+}
 
 await runCommand(async () => {
   const config = parseConfig(process.env);
+  const fileStore = createFileStore(process.env);
   await requireCurrentSchema(config.DATABASE_URL);
 
   const logger = createLogger(config.LOG_LEVEL);
-  const database = createDatabase(config.DATABASE_URL, logger);
+  const database = createDatabase(config.DATABASE_URL, logger, DATABASE_RESPONSE_TIMEOUT_MS);
   const context: AppContext = {
     config,
     logger,
     database,
     clock: systemClock,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
-    fileStore: createDiskFileStore(config.STORAGE_DIRECTORY),
+    fileStore,
     pushSender: createPostgresPushSender(database),
   };
   const serverPromise = startServer(await buildApp(context), context);

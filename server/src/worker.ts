@@ -1,7 +1,8 @@
-import { Logger, parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
+import { Logger, parseCronItems, type RunnerOptions } from 'graphile-worker';
 
 import type { AppContext } from './core/context.ts';
-import type { JobHandler } from './core/jobs.ts';
+import { type JobSupervisor, startJobSupervisor } from './core/job-supervisor.ts';
+import { enqueueScheduledJob, type JobHandler } from './core/jobs.ts';
 import { redactError } from './core/logger.ts';
 import { attendanceJobHandlers } from './domains/attendance/job-handlers.ts';
 import { authJobHandlers } from './domains/auth/job-handlers.ts';
@@ -36,33 +37,25 @@ export function buildWorkerOptions(context: AppContext, handlers = jobHandlers):
   };
 }
 
-async function startRunner(context: AppContext, handlers: JobHandler[]): Promise<Runner> {
+function buildRunnerOptions(context: AppContext, handlers: JobHandler[]): RunnerOptions {
   const cronItems = handlers.flatMap(({ name, schedule }) =>
     schedule ? [{ task: name, match: schedule }] : [],
   );
-  const runner = await run({
+  return {
     ...buildWorkerOptions(context, handlers),
     concurrency: 4,
     parsedCronItems: parseCronItems(cronItems),
-  });
-  for (const { task } of cronItems) await runner.addJob(task, {}, { jobKey: task });
-  return runner;
+  };
 }
 
-export async function startWorker(context: AppContext): Promise<Pick<Runner, 'stop'>> {
-  const runners = [
-    await startRunner(
-      context,
-      jobHandlers.filter(({ sendsMail }) => !sendsMail),
-    ),
-    await startRunner(
-      context,
-      jobHandlers.filter(({ sendsMail }) => sendsMail),
-    ),
-  ];
-  return {
-    async stop() {
-      await Promise.all(runners.map((runner) => runner.stop()));
-    },
-  };
+export async function startWorker(context: AppContext): Promise<JobSupervisor> {
+  for (const { name, schedule } of jobHandlers) {
+    if (schedule) await enqueueScheduledJob(context.database, name);
+  }
+  const mailHandlers = jobHandlers.filter(({ sendsMail }) => sendsMail);
+  const otherHandlers = jobHandlers.filter(({ sendsMail }) => !sendsMail);
+  return startJobSupervisor(context, [
+    buildRunnerOptions(context, otherHandlers),
+    buildRunnerOptions(context, mailHandlers),
+  ]);
 }

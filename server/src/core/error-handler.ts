@@ -1,9 +1,13 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+import { isDatabaseUnavailable } from '../database/connection.ts';
 import { ApiError } from './errors.ts';
 
 function convertToApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) return error;
+  if (isDatabaseUnavailable(error)) {
+    return new ApiError('service_unavailable', 'PostgreSQL is unavailable');
+  }
   if (error.validation) {
     const field = error.validation[0]?.instancePath.slice(1).replaceAll('/', '.');
     return new ApiError('invalid_input', error.message, field ? { field } : undefined);

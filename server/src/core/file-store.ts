@@ -6,7 +6,7 @@ import { pipeline } from 'node:stream/promises';
 
 export interface FileStore {
   /** Stores the whole of `content` under `key`, or nothing if it throws. */
-  writeFile(key: string, content: Readable): Promise<void>;
+  writeFile(key: string, content: Readable, sizeBytes: number): Promise<void>;
   readFile(key: string): Promise<Readable>;
   /** Succeeds when `key` is absent. */
   deleteFile(key: string): Promise<void>;

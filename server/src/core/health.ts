@@ -2,7 +2,6 @@ import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { AppContext } from './context.ts';
-import { ApiError } from './errors.ts';
 import type { Router } from './routing.ts';
 
 export function registerHealthRoute(router: Router, { database }: AppContext): void {
@@ -16,13 +15,8 @@ export function registerHealthRoute(router: Router, { database }: AppContext): v
         response: { 200: z.object({ status: z.literal('ok') }) },
       },
     },
-    async (request) => {
-      try {
-        await database.execute(sql`select 1`);
-      } catch (error) {
-        request.log.warn({ err: error }, 'Health query failed');
-        throw new ApiError('service_unavailable', 'PostgreSQL is unreachable');
-      }
+    async () => {
+      await database.execute(sql`select 1`);
       return { status: 'ok' } as const;
     },
   );

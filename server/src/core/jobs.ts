@@ -64,3 +64,8 @@ export async function enqueueJobs<Payload>(
         from json_array_elements(${JSON.stringify(payloads)}::json) as payload`,
   );
 }
+
+/** Runs a scheduled job now. Processes that start together share one run. */
+export async function enqueueScheduledJob(executor: Executor, name: string): Promise<void> {
+  await executor.execute(sql`select graphile_worker.add_job(${name}, job_key => ${name})`);
+}

@@ -1,32 +1,12 @@
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
-
-import { SMTPServer } from 'smtp-server';
 import { expect, test } from 'vitest';
 
 import { createSmtpMailer } from '../../src/core/mailer.ts';
+import { startSmtpServer } from '../support/smtp-server.ts';
 
 async function deliverMail(mail) {
-  let delivery;
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    async onData(stream, { envelope }, callback) {
-      delivery = {
-        recipients: envelope.rcptTo.map(({ address }) => address),
-        message: await text(stream),
-      };
-      callback();
-    },
-  });
-  const listener = smtpServer.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const mailer = createSmtpMailer(
-    `smtp://127.0.0.1:${listener.address().port}`,
-    'rostra@example.edu',
-  );
-  await mailer.sendMail(mail).finally(() => smtpServer.close());
-  return delivery;
+  const { url, deliveries } = await startSmtpServer();
+  await createSmtpMailer(url, 'rostra@example.edu').sendMail(mail);
+  return deliveries[0];
 }
 
 test('mail reaches the SMTP server', async () => {

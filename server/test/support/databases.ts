@@ -24,3 +24,26 @@ export async function deleteAllRows({ $client: pool }: Database) {
   );
   await pool.query(`with ${deletions.join(', ')} delete from graphile_worker._private_jobs`);
 }
+
+/** Copies every table, and returns a function that restores those rows. */
+export async function saveSnapshot(database: Database) {
+  const pool = database.$client;
+  const { rows: tables } = await pool.query(
+    `select quote_ident(table_name) as name, string_agg(quote_ident(column_name), ', ') as columns
+     from information_schema.columns
+     where table_schema = 'public' and is_generated = 'NEVER' group by table_name`,
+  );
+  const copies = tables.map(
+    ({ name, columns }) => `create table snapshot.${name} as select ${columns} from ${name}`,
+  );
+  await pool.query(`create schema snapshot; ${copies.join('; ')}`);
+
+  const insertions = tables.map(
+    ({ name, columns }, index) =>
+      `inserted_${index} as (insert into ${name} (${columns}) overriding system value table snapshot.${name})`,
+  );
+  return async function restoreSnapshot() {
+    await deleteAllRows(database);
+    await pool.query({ name: 'restore_snapshot', text: `with ${insertions.join(', ')} select` });
+  };
+}

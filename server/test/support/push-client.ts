@@ -4,15 +4,7 @@ import { onTestFinished } from 'vitest';
 import { WebSocket } from 'ws';
 
 import { PASSWORD } from '../factories/staff.ts';
-
-async function postJson(url: string, body: object, accessToken?: string) {
-  const response = await fetch(url, {
-    method: 'POST',
-    headers: { 'content-type': 'application/json', authorization: `Bearer ${accessToken}` },
-    body: JSON.stringify(body),
-  });
-  return response.json();
-}
+import { postJson } from './http-client.ts';
 
 /** Signs in, opens the push socket and registers it, as the app does. */
 export async function connectDevice(
@@ -20,7 +12,7 @@ export async function connectDevice(
   member: { email: string },
   socketOptions = {},
 ) {
-  const tokens = await postJson(`${serverUrl}/auth/login`, {
+  const { body: tokens } = await postJson(`${serverUrl}/auth/login`, {
     email: member.email,
     password: PASSWORD,
   });
@@ -39,5 +31,5 @@ export async function connectDevice(
 
   const { pushChannelId } = await receiveMessage();
   await postJson(`${serverUrl}/devices`, { pushChannelId, platform: 'ios' }, tokens.accessToken);
-  return { tokens, pushChannelId, receiveMessage, closePromise };
+  return { socket, tokens, pushChannelId, receiveMessage, closePromise };
 }

@@ -51,9 +51,15 @@ export class TestServer {
     return runOnce(buildWorkerOptions(this.context));
   }
 
+  async skipJobDelays() {
+    await this.database.$client.query(
+      'update graphile_worker._private_jobs set run_at = now() where run_at > now()',
+    );
+  }
+
   /** Also runs the jobs that are delayed or waiting for a retry. */
   async runDelayedJobs() {
-    await this.database.$client.query('update graphile_worker._private_jobs set run_at = now()');
+    await this.skipJobDelays();
     await this.runJobs();
   }
 

@@ -7,18 +7,18 @@ import { attemptCounters } from '../../database/schema/auth.ts';
 
 const ATTEMPT_WINDOW_MS = 15 * MINUTE_MS;
 
-type AttemptKey = `${'login' | 'reset' | 'password-change'}:${string}`;
+type AttemptKey = `${'login' | 'reset' | 'password-change' | 'ip'}:${string}`;
 
-/** Returns the number of attempts in the current window, including this one. */
-export async function recordAttempt(
+export async function incrementAttemptCounter(
   executor: Executor,
   key: AttemptKey,
   now: Date,
-): Promise<number> {
+  windowMs: number,
+): Promise<{ attemptCount: number; expiresAt: Date }> {
   const isExpired = lte(attemptCounters.expiresAt, now);
   const rows = await executor
     .insert(attemptCounters)
-    .values({ key, attemptCount: 1, expiresAt: addMilliseconds(now, ATTEMPT_WINDOW_MS) })
+    .values({ key, attemptCount: 1, expiresAt: addMilliseconds(now, windowMs) })
     .onConflictDoUpdate({
       target: attemptCounters.key,
       set: {
@@ -27,7 +27,16 @@ export async function recordAttempt(
       },
     })
     .returning();
-  return getSingleRow(rows).attemptCount;
+  return getSingleRow(rows);
+}
+
+/** Returns the number of attempts in the current window, including this one. */
+export async function recordAttempt(
+  executor: Executor,
+  key: AttemptKey,
+  now: Date,
+): Promise<number> {
+  return (await incrementAttemptCounter(executor, key, now, ATTEMPT_WINDOW_MS)).attemptCount;
 }
 
 export async function clearAttempts(executor: Executor, key: AttemptKey): Promise<void> {

@@ -50,6 +50,7 @@ export async function registerAuthentication(
 
   app.addHook('preParsing', async (request) => {
     if (request.is404 || request.routeOptions.schema?.security?.length === 0) return;
+    if (!findAccessToken(request)) throw new ApiError('unauthenticated', 'accessToken is missing');
     const claims = await request.jwtVerify<AccessTokenClaims>();
     if (claims.exp * 1000 <= context.clock.now().getTime()) {
       throw new ApiError('unauthenticated', 'accessToken is expired');

@@ -5,6 +5,7 @@ import type { AppContext } from '../../core/context.ts';
 import { addMilliseconds, DAY_MS } from '../../core/dates.ts';
 import { ApiError, requireFound } from '../../core/errors.ts';
 import { enqueueJob } from '../../core/jobs.ts';
+import type { Logger } from '../../core/logger.ts';
 import type { Executor } from '../../database/client.ts';
 import { detectAllowedMimeType } from './file-types.ts';
 import { purgeFileJob } from './jobs.ts';
@@ -14,8 +15,13 @@ import type { Download, Upload } from './transfer.ts';
 
 const UNATTACHED_FILE_RETENTION_MS = DAY_MS;
 
+function reportStoreFailure(logger: Logger, error: unknown): ApiError {
+  logger.error({ err: error }, 'File store operation failed');
+  return new ApiError('service_unavailable', 'The file store is unavailable');
+}
+
 export async function storeUpload(
-  { database, clock, fileStore }: AppContext,
+  { database, clock, fileStore, logger }: AppContext,
   actor: Actor,
   { temporaryPath, name, sizeBytes }: Upload,
 ): Promise<StoredFile> {
@@ -33,7 +39,10 @@ export async function storeUpload(
   });
   const content = createReadStream(temporaryPath);
   try {
-    await fileStore.writeFile(file.id, content);
+    await fileStore.writeFile(file.id, content, sizeBytes);
+  } catch (error) {
+    await enqueueJob(database, purgeFileJob, { fileId: file.id });
+    throw reportStoreFailure(logger, error);
   } finally {
     content.destroy();
   }
@@ -72,11 +81,15 @@ export async function detachFile(transaction: Executor, fileId: string): Promise
 
 /** Has no access check: the caller checks access to the file's parent. */
 export async function openFile(
-  { database, fileStore }: AppContext,
+  { database, fileStore, logger }: AppContext,
   fileId: string,
 ): Promise<Download> {
   const file = requireFound(await repository.findFile(database, fileId), `File ${fileId}`);
-  return { file, content: await fileStore.readFile(fileId) };
+  try {
+    return { file, content: await fileStore.readFile(fileId) };
+  } catch (error) {
+    throw reportStoreFailure(logger, error);
+  }
 }
 
 export async function purgeFile(

@@ -1,11 +1,12 @@
 import type { WebSocket } from '@fastify/websocket';
 import { sql } from 'drizzle-orm';
-import { Client } from 'pg';
+import type { Client } from 'pg';
 
 import type { Actor } from '../../core/actor.ts';
 import type { AppContext } from '../../core/context.ts';
 import { PUSH_CHANNEL_NAME, pushEnvelopeSchema } from '../../core/push-sender.ts';
 import type { Executor } from '../../database/client.ts';
+import { createDedicatedClient } from '../../database/connection.ts';
 import { clearPendingMail, listValidSessionIds } from './delivery-repository.ts';
 import type { SocketMessage } from './schemas.ts';
 
@@ -22,6 +23,16 @@ interface Connection {
 /** Once `transaction` commits, every process closes the sockets of revoked or deactivated accounts. */
 export async function announceRevocation(transaction: Executor): Promise<void> {
   await transaction.execute(sql`select pg_notify(${REVOCATION_CHANNEL_NAME}, '')`);
+}
+
+/** Closes `listener` when it does not answer. Idempotent, so it also serves as its heartbeat. */
+async function subscribeToChannels(listener: Client): Promise<void> {
+  try {
+    await listener.query(`listen ${PUSH_CHANNEL_NAME}; listen ${REVOCATION_CHANNEL_NAME}`);
+  } catch (error) {
+    await listener.end();
+    throw error;
+  }
 }
 
 /** This process's sockets, and the LISTEN connection that feeds them. */
@@ -54,29 +65,31 @@ export class PushHub {
     );
   }
 
+  /** Skips the closing handshake, which a phone without signal would delay by 30 seconds. */
+  terminateSockets(): void {
+    for (const { socket } of this.connections.values()) socket.terminate();
+  }
+
   async stopListening(): Promise<void> {
     clearInterval(this.heartbeatTimer);
-    const listener = await this.listenerPromise;
+    const listener = await this.listenerPromise?.catch(this.logFailure);
     await listener?.end();
   }
 
   private async startListener(): Promise<Client> {
-    const listener = new Client({
-      connectionString: this.context.config.DATABASE_URL,
-      keepAlive: true,
-    });
+    const listener = createDedicatedClient(this.context.config.DATABASE_URL);
     listener.on('error', this.logFailure);
     // Pushes are lost without a listener. The apps reconnect, which starts a new one, and refetch.
     listener.once('end', () => {
       this.listenerPromise = null;
-      for (const { socket } of this.connections.values()) socket.terminate();
+      this.terminateSockets();
     });
     listener.on('notification', ({ channel, payload = '' }) => {
       if (channel === PUSH_CHANNEL_NAME) this.forwardPush(payload);
       else this.closeRevokedSockets().catch(this.logFailure);
     });
     await listener.connect();
-    await listener.query(`listen ${PUSH_CHANNEL_NAME}; listen ${REVOCATION_CHANNEL_NAME}`);
+    await subscribeToChannels(listener);
     return listener;
   }
 
@@ -111,6 +124,7 @@ export class PushHub {
         connection.socket.terminate();
       }
     }
+    this.listenerPromise?.then(subscribeToChannels).catch(this.logFailure);
     this.closeRevokedSockets().catch(this.logFailure);
   }
 

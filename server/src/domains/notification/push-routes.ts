@@ -7,6 +7,7 @@ import { deviceSchema, socketMessageSchema } from './schemas.ts';
 
 export function registerPushRoutes(router: Router, context: AppContext): void {
   const hub = new PushHub(context);
+  router.addHook('preClose', () => hub.terminateSockets());
   router.addHook('onClose', () => hub.stopListening());
 
   router.route({
