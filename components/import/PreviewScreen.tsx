@@ -104,11 +104,7 @@ export function PreviewScreen<Kind extends ImportKind>({
   );
 
   return (
-    <Screen
-      title={t(`spreadsheetImport.${kind as ImportKind}.title`)}
-      eyebrow={eyebrow}
-      footer={footer}
-    >
+    <Screen title={t(`spreadsheetImport.${kind}.title`)} eyebrow={eyebrow} footer={footer}>
       <RowCard>
         <FileRow
           file={{ ...file, mimeType: XLSX_MIME_TYPE }}

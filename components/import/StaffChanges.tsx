@@ -32,9 +32,7 @@ function StaffChangeRow({ change }: { change: StaffImportChange }): ReactNode {
   const otherFields = change.fields.filter(({ field }) => !HEADLINE_FIELDS.includes(field));
   const lines = isNew
     ? [joinMetadata(...otherFields.map(describeValues))]
-    : change.fields.map(
-        (item) => `${t(`spreadsheetImport.fields.${item.field}`)}: ${describeValues(item)}`,
-      );
+    : change.fields.map((item) => `${t(`staff.fields.${item.field}`)}: ${describeValues(item)}`);
   return (
     <ListRow
       icon={isNew ? UserPlus : UserPen}

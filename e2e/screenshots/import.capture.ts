@@ -25,7 +25,9 @@ test('staff import', async ({ openApp, text, captureScreen }) => {
   await captureScreen(page, 'import-staff-campus-point');
   await getButton(page, importText.newUnits.usePoint).click();
   await page.getByText(importText.statuses.ready.title).waitFor();
-  await captureScreen(page, 'import-staff-ready', { height: 1600 });
+  await captureScreen(page, 'import-staff-ready');
+  await page.getByText(importText.sections.skippedRows).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'import-staff-changes');
 
   await getButton(page, importText.confirm).click();
   await page.getByText(importText.result.title).waitFor();

@@ -74,6 +74,17 @@ test('other letter case and a section without its leading zero change nothing', 
   ).toMatchObject(NO_CHANGES);
 });
 
+test.each(['70,215', '70 215', '70.215', '70215.0', '７０２１５'])(
+  'the section %s is the stored 70215',
+  async (section) => {
+    await importTimetable(buildRows({ section: '70215' }));
+    expect(await previewTimetable(buildRows({ section }))).toMatchObject({
+      ...NO_CHANGES,
+      unchangedCount: 2,
+    });
+  },
+);
+
 test("a class's first import also writes its past sessions", async () => {
   server.setTime('2027-04-01 09:00');
   expect((await importTimetable(buildRows({}))).body.createdCount).toBe(2);

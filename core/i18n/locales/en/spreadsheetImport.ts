@@ -141,17 +141,6 @@ export const spreadsheetImport = {
     newUnits: 'New units',
     courses: 'Changes by course',
   },
-  fields: {
-    staffCode: 'Staff code',
-    fullName: 'Name',
-    email: 'E-mail',
-    unit: 'Unit',
-    title: 'Title',
-    degree: 'Degree',
-    phone: 'Phone',
-    dateOfBirth: 'Date of birth',
-    address: 'Address',
-  },
   newUnits: {
     staffCount_one: '1 person',
     staffCount_other: '{{count, number}} people',

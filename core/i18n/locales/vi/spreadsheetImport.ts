@@ -138,17 +138,6 @@ export const spreadsheetImport: Translation<typeof en.spreadsheetImport> = {
     newUnits: 'Đơn vị mới',
     courses: 'Thay đổi theo học phần',
   },
-  fields: {
-    staffCode: 'Mã cán bộ',
-    fullName: 'Họ và tên',
-    email: 'E-mail',
-    unit: 'Đơn vị',
-    title: 'Chức danh',
-    degree: 'Học vị',
-    phone: 'Điện thoại',
-    dateOfBirth: 'Ngày sinh',
-    address: 'Địa chỉ',
-  },
   newUnits: {
     staffCount: '{{count, number}} người',
     question: 'Các đơn vị mới chấm công ở đâu?',

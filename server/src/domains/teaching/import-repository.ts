@@ -29,14 +29,14 @@ function matchReplaceableSessions(now: Date): SQL<boolean> {
   return sql`(${teachingSessions.isImported} and ${teachingSessions.startsAt} > ${now})`;
 }
 
-export function listImportedClasses(
+export function listStoredClasses(
   executor: Executor,
   semesterId: string,
-): Promise<TaughtClass[]> {
+): Promise<(TaughtClass & { isImported: boolean })[]> {
   return executor
-    .selectDistinct(classColumns)
+    .selectDistinct({ ...classColumns, isImported: teachingSessions.isImported })
     .from(teachingSessions)
-    .where(and(eq(teachingSessions.semesterId, semesterId), eq(teachingSessions.isImported, true)));
+    .where(eq(teachingSessions.semesterId, semesterId));
 }
 
 export function listStoredSessions(
@@ -59,9 +59,15 @@ export function listStoredSessions(
 
 /** A batch is one JSON parameter, which is many times faster to build than a parameter per value. */
 function buildRecordSet(sessions: ImportedSession[]): SQL {
-  return sql`json_to_recordset(${JSON.stringify(sessions)}) as imported (
+  // Serializing a Date costs more than the rest of its row, so instants go as epoch seconds.
+  const records = sessions.map((session) => ({
+    ...session,
+    startsAt: session.startsAt.getTime() / 1000,
+    endsAt: session.endsAt.getTime() / 1000,
+  }));
+  return sql`json_to_recordset(${JSON.stringify(records)}) as imported (
     id uuid, "staffId" uuid, course text, "sectionCode" text, room text,
-    "startsAt" timestamptz, "endsAt" timestamptz, "seriesId" uuid)`;
+    "startsAt" float8, "endsAt" float8, "seriesId" uuid)`;
 }
 
 export async function insertImportedSessions(
@@ -73,8 +79,8 @@ export async function insertImportedSessions(
     await executor.execute(sql`
       insert into ${teachingSessions} (semester_id, is_imported, staff_id, course, section_code,
         room, starts_at, ends_at, series_id)
-      select ${semesterId}, true, "staffId", course, "sectionCode", room, "startsAt", "endsAt",
-        "seriesId"
+      select ${semesterId}, true, "staffId", course, "sectionCode", room,
+        to_timestamp("startsAt"), to_timestamp("endsAt"), "seriesId"
       from ${buildRecordSet(batch)}`);
   }
 }
@@ -87,7 +93,7 @@ export async function updateImportedSessions(
     await executor.execute(sql`
       update ${teachingSessions} set course = imported.course,
         section_code = imported."sectionCode", room = imported.room,
-        starts_at = imported."startsAt", ends_at = imported."endsAt",
+        starts_at = to_timestamp(imported."startsAt"), ends_at = to_timestamp(imported."endsAt"),
         series_id = imported."seriesId"
       from ${buildRecordSet(batch)}
       where ${teachingSessions.id} = imported.id`);

@@ -59,6 +59,13 @@ export function getIntegerText({ value }: Cell): string {
   return value.replace(/^(\d+)\.0+$/, '$1');
 }
 
+/** Undoes the number format of an all-digit code: `50,101` and `50101.0` are `50101`. */
+export function parseCode(cell: Cell, schema: z.ZodString): string {
+  const text = getIntegerText(cell);
+  const value = /^[1-9]\d{0,2}([, ]\d{3})+$/.test(text) ? text.replace(/\D/g, '') : text;
+  return parseText({ ...cell, value }, schema);
+}
+
 export function parsePositiveInteger(cell: Cell, limit: number): number {
   const text = getIntegerText(requireValue(cell));
   if (!/^\d+$/.test(text) || Number(text) < 1 || Number(text) > limit) {

@@ -1,6 +1,7 @@
 /** A Date holds the cell's calendar date and clock time in its UTC fields. */
 export type RawValue = string | number | boolean | Date | null;
 
+const FULL_WIDTH_PATTERN = /[\uFF01-\uFF5E]/g;
 const CLEAN_ASCII_PATTERN = /^[\w@.:/-]*$/;
 
 /** Returns NFC text with single spaces, without invisible characters and text markers. */
@@ -12,7 +13,9 @@ export function convertToText(rawValue: RawValue): string {
   if (CLEAN_ASCII_PATTERN.test(text)) return text;
   return (
     text
-      .replace(/[\p{Format}\p{Surrogate}]/gu, '')
+      // The two joiners are part of the spelling in some scripts.
+      .replace(/(?!\p{Join_Control})[\p{Format}\p{Surrogate}]/gu, '')
+      .replace(FULL_WIDTH_PATTERN, (character) => character.normalize('NFKC'))
       .replace(/[\s\p{Control}]+/gu, ' ')
       .trim()
       // Exports write '0123 or ="0123" to keep a leading zero.
@@ -30,7 +33,8 @@ export function foldText(text: string): string {
     .replace(/[đð]/g, 'd');
 }
 
-/** Removes letter case, and the leading zeros that a numeric cell loses, for comparison. */
+/** Removes letter case, and the leading zeros and thousands points of a number, for comparison. */
 export function foldCode(code: string): string {
-  return code.toLowerCase().replace(/^0+(?=[1-9]\d*$)/, '');
+  const ungroupedCode = /^\d{1,3}(\.\d{3})+$/.test(code) ? code.replaceAll('.', '') : code;
+  return ungroupedCode.toLowerCase().replace(/^0+(?=[1-9]\d*$)/, '');
 }

@@ -1,15 +1,15 @@
 import { emailSchema } from '../../../core/schemas.ts';
-import { newStaffSchema } from '../../staff/schemas.ts';
+import { staffFieldsSchema } from '../../staff/schemas.ts';
 import { unitSchema } from '../../unit/schemas.ts';
 import { forEachYielding } from '../collections.ts';
 import { CellError, createIssue, type IssueLog } from '../issue-log.ts';
 import type { StaffField } from '../schemas.ts';
-import { type Cell, parseText, requireValue } from '../spreadsheet/cell.ts';
+import { type Cell, parseCode, parseText, requireValue } from '../spreadsheet/cell.ts';
 import { createDateParser, type DateParser } from '../spreadsheet/dates.ts';
 import type { TableRow } from '../spreadsheet/table.ts';
 import type { StaffColumn } from './format.ts';
 
-const fieldSchemas = newStaffSchema.shape;
+const fieldSchemas = staffFieldsSchema.shape;
 
 const VIETNAM_TIME_ZONES = ['Asia/Ho_Chi_Minh', 'Asia/Saigon'];
 /** A Vietnamese mobile or landline number without the 0 that always precedes it. */
@@ -84,7 +84,7 @@ function parseRecord(row: TableRow<StaffColumn>, context: ParserContext): StaffR
   };
   const values = {
     staffCode: parseCell(row.getCell('staffCode'), (cell) =>
-      parseText(cell, fieldSchemas.staffCode),
+      parseCode(cell, fieldSchemas.staffCode),
     ),
     fullName: parseCell(getNameCell(row), (cell) => parseName(cell, row, context.log)),
     email: parseCell(row.getCell('email'), parseEmail),

@@ -4,7 +4,7 @@ import type { StaffIdentity } from '../../staff/import-repository.ts';
 import { newSessionSchema } from '../../teaching/timetable-schemas.ts';
 import { forEachYielding } from '../collections.ts';
 import { createIssue, type IssueLog } from '../issue-log.ts';
-import { type Cell, parseText, requireValue } from '../spreadsheet/cell.ts';
+import { type Cell, parseCode, parseText, requireValue } from '../spreadsheet/cell.ts';
 import { createDateParser } from '../spreadsheet/dates.ts';
 import { StaffIndex } from '../staff-index.ts';
 import type { TimetableRow } from './format.ts';
@@ -68,7 +68,7 @@ export async function parseTimetable(
     const courseCell = row.getCell('course');
     const course = parseText(requireValue(courseCell), fieldSchemas.course);
     const sectionCode =
-      parseText(row.getCell('section'), fieldSchemas.sectionCode.unwrap().unwrap()) || null;
+      parseCode(row.getCell('section'), fieldSchemas.sectionCode.unwrap().unwrap()) || null;
 
     const unscheduledCell = findUnscheduledCell(scheduleCells);
     if (unscheduledCell) {

@@ -56,6 +56,19 @@ function resolveUnassignedSections(
   });
 }
 
+async function loadStoredSessions(
+  { transaction, semester, now }: ImportContext,
+  staffIds: string[],
+): Promise<Map<string, repository.StoredSession[]>> {
+  const sessionsByStaffId = new Map<string, repository.StoredSession[]>();
+  if (staffIds.length === 0) return sessionsByStaffId;
+  const sessions = await repository.listStoredSessions(transaction, semester.id, staffIds, now);
+  for (const session of sessions) {
+    getOrInsert(sessionsByStaffId, session.staffId, () => []).push(session);
+  }
+  return sessionsByStaffId;
+}
+
 async function writePlans(
   { transaction, semester }: ImportContext,
   plans: SessionPlan[],
@@ -73,7 +86,9 @@ async function reconcileSessions(
   timetable: Timetable,
 ): Promise<ImportOutcome> {
   const { transaction, actor, semester, members, now, log, dryRun } = context;
-  const storedClasses = await repository.listImportedClasses(transaction, semester.id);
+  const allClasses = await repository.listStoredClasses(transaction, semester.id);
+  const scheduledStaffIds = new Set(allClasses.map(({ staffId }) => staffId));
+  const storedClasses = allClasses.filter(({ isImported }) => isImported);
   const importedClasses = new ClassSet();
   await forEachYielding(storedClasses, (storedClass) => importedClasses.addClass(storedClass));
   await resolveUnassignedSections(timetable, importedClasses, log);
@@ -89,16 +104,8 @@ async function reconcileSessions(
   const outcome: ImportOutcome = { summary: createEmptySummary(), affectedStaffIds: [] };
   while (lecturers.length > 0) {
     const batch = lecturers.splice(0, LECTURER_BATCH_SIZE);
-    const batchIds = batch.map(({ id }) => id);
-    const sessionsByStaffId = new Map<string, repository.StoredSession[]>();
-    for (const session of await repository.listStoredSessions(
-      transaction,
-      semester.id,
-      batchIds,
-      now,
-    )) {
-      getOrInsert(sessionsByStaffId, session.staffId, () => []).push(session);
-    }
+    const batchIds = batch.map(({ id }) => id).filter((id) => scheduledStaffIds.has(id));
+    const sessionsByStaffId = await loadStoredSessions(context, batchIds);
     const plans: SessionPlan[] = [];
     await forEachYielding(batch, ({ id, fullName }) => {
       const plan = planner.planSessions(

@@ -1,4 +1,4 @@
-import { addDays, DAY_MS, getWeekday, getWeekRange } from '../../../core/dates.ts';
+import { addDays, getWeekday, getWeekRange, listDates } from '../../../core/dates.ts';
 import type { SemesterRow } from '../../../database/schema/teaching.ts';
 import { listIntegers } from '../collections.ts';
 import { CellError, type IssueLog } from '../issue-log.ts';
@@ -15,7 +15,8 @@ export const DATE_FIELDS = ['date', 'weeks', 'firstDate'] as const;
 
 /** Lists the dates of a row: one date, or a weekday with a list of weeks or a date range. */
 export class DateReader {
-  private readonly firstMonday: string;
+  /** Every date of the semester's weeks, from the first Monday. */
+  private readonly weekDates: string[];
   private readonly weekCount: number;
   private readonly cellsByWeekNumber = new Map<number, Cell>();
 
@@ -24,9 +25,11 @@ export class DateReader {
     private readonly parseDate: DateParser,
     private readonly log: IssueLog,
   ) {
-    this.firstMonday = getWeekRange(semester.start).from;
-    const durationMs = Date.parse(semester.end) - Date.parse(this.firstMonday);
-    this.weekCount = Math.floor(durationMs / (7 * DAY_MS)) + 1;
+    this.weekDates = listDates({
+      from: getWeekRange(semester.start).from,
+      to: getWeekRange(semester.end).to,
+    });
+    this.weekCount = this.weekDates.length / 7;
   }
 
   listDates(row: TimetableRow): string[] {
@@ -62,16 +65,15 @@ export class DateReader {
   private listWeekDates(cell: Cell, weekdays: number[]): string[] {
     const weekNumbers = parseNumberList(cell, 'invalid_weeks');
     for (const weekNumber of weekNumbers) this.cellsByWeekNumber.set(weekNumber, cell);
-    return weekNumbers.flatMap((weekNumber) => {
-      const weekIndex = weekNumber - Number(this.log.answers.firstWeekNumber ?? 1);
-      if (weekIndex < 0 || weekIndex >= this.weekCount) {
+    const firstWeekNumber = Number(this.log.answers.firstWeekNumber ?? 1);
+    return weekdays.flatMap((weekday) =>
+      weekNumbers.map((weekNumber) => {
+        const date = this.weekDates[(weekNumber - firstWeekNumber) * 7 + weekday - 1];
+        if (date !== undefined) return this.requireInSemester(date, cell);
         const weekCell = { ...cell, value: String(weekNumber) };
         throw new CellError('week_outside_semester', weekCell, { limit: this.weekCount });
-      }
-      return weekdays.map((weekday) =>
-        this.requireInSemester(addDays(this.firstMonday, weekIndex * 7 + weekday - 1), cell),
-      );
-    });
+      }),
+    );
   }
 
   /** The interval counts from the first date of the range that falls on the weekday. */
