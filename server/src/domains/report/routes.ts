@@ -1,4 +1,9 @@
 import type { AppContext } from '../../core/context.ts';
 import type { Router } from '../../core/routing.ts';
+import { registerCalendarFeedRoutes } from './calendar-feed-routes.ts';
+import { registerReminderRoutes } from './reminder-routes.ts';
 
-export function registerReportRoutes(_router: Router, _context: AppContext): void {}
+export function registerReportRoutes(router: Router, context: AppContext): void {
+  registerCalendarFeedRoutes(router, context);
+  registerReminderRoutes(router, context);
+}
