@@ -77,6 +77,8 @@ test('timetable and semesters', async ({ openApp, text, captureScreen }) => {
   await captureScreen(page, 'timetable-edit');
   await getButton(page, text.actions.save).click();
   await page.getByRole('alertdialog').waitFor();
+  // The submit button's spinner behind the dialog would keep the image from stabilizing.
+  await page.addStyleTag({ content: '[aria-busy=true] { opacity: 0 }' });
   await captureScreen(page, 'timetable-clash');
 
   const semestersPage = await openApp(accounts.hr, '/admin/semesters');
