@@ -23,6 +23,11 @@ export const auditEntityTypes = [
   'process_template',
   'staff_import',
   'timetable_import',
+  'campus',
+  'attendance_day',
+  'leave_balance',
+  'acting_head',
+  'teaching_quota',
 ] as const;
 export const auditActions = ['created', 'updated', 'deleted'] as const;
 
