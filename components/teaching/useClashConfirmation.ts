@@ -26,7 +26,7 @@ export function useClashConfirmation(): (preview: TimetablePreview) => Promise<b
     if (remainingCount > 0) lines.push(t('teaching.clash.more', { remainingCount }));
     return requestConfirmation({
       title: t('teaching.clash.title', { count: clashCount }),
-      message: lines.join('\n'),
+      message: lines.join('\n\n'),
       confirmLabel: t('teaching.clash.confirm'),
       cancelLabel: t('form.keepEditing'),
     });
