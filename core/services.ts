@@ -86,14 +86,37 @@ export interface FileService {
 
 export type NotificationLink = Pick<Notification, 'id' | 'staffId' | 'refType' | 'refId'>;
 
+export interface ReminderLink {
+  reminderKind: 'class' | 'check_out';
+  staffId: string;
+  /** A session id or a date, by `reminderKind`. */
+  refId: string;
+}
+
+export interface Reminder extends ReminderLink {
+  title: string;
+  body: string;
+  remindAt: Date;
+}
+
+export type TapLink = NotificationLink | ReminderLink;
+
 export interface SystemNotifications {
   requestPermission(): Promise<void>;
   isPermissionGranted(): Promise<boolean>;
   presentNotification(notification: Notification): Promise<void>;
   /** Reports the tap that started the app, if any, then every later one. */
-  watchTaps(listener: (link: NotificationLink) => void): Unsubscribe;
+  watchTaps(listener: (link: TapLink) => void): Unsubscribe;
+  /** Makes `reminders` the only scheduled ones of `kind`. They fire while the app is closed. */
+  replaceReminders(kind: Reminder['reminderKind'], reminders: Reminder[]): Promise<void>;
   /** Removes the shown and the scheduled notifications. */
   clearNotifications(): Promise<void>;
+}
+
+export interface LinkService {
+  /** Rejects when no installed app handles `url`. */
+  openUrl(url: string): Promise<unknown>;
+  shareUrl(url: string): Promise<unknown>;
 }
 
 export interface DatePickerProps {
@@ -118,6 +141,7 @@ export interface Services {
   location: LocationService;
   camera: CameraService;
   files: FileService;
+  links: LinkService;
   notifications: SystemNotifications;
   createPushChannel: (getAccessToken: () => Promise<string>) => PushChannel;
   /** Open for as long as it is mounted. */

@@ -37,6 +37,7 @@ export async function createTestDevice() {
   api.setReply('GET /me', buildAccount());
   api.setReply('GET /home', buildHome());
   api.setReply('GET /notifications', { items: [], nextCursor: null, unreadCount: 0 });
+  api.setReply('GET /reminders', { classes: [], checkOuts: [] });
   api.setReply('POST /devices', {});
   api.setReply(
     'POST /auth/refresh',
@@ -48,6 +49,8 @@ export async function createTestDevice() {
     now: getCampusInstant('2027-03-01 07:20'),
     pushChannel: createFakePushChannel(),
     tokens: buildTokens(),
+    /** The scheduled reminders, by kind. */
+    reminders: { class: [], check_out: [] },
     locationAccess: 'granted',
     position: FIXED_POSITIONS.campus,
     setOnline(isOnline: boolean) {
@@ -83,11 +86,13 @@ export async function createTestDevice() {
         recoverPendingPhoto: jest.fn(async () => null),
       },
       files: createFakeFiles(),
+      links: { openUrl: jest.fn(async () => {}), shareUrl: jest.fn(async () => {}) },
       notifications: {
         requestPermission: jest.fn(async () => {}),
         isPermissionGranted: jest.fn(async () => true),
         presentNotification: jest.fn(async () => {}),
         watchTaps: jest.fn(() => () => {}),
+        replaceReminders: async (kind, reminders) => void (device.reminders[kind] = reminders),
         clearNotifications: jest.fn(async () => {}),
       },
       createPushChannel: () => device.pushChannel,

@@ -2,15 +2,66 @@ import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
 
-import type { NotificationLink, SystemNotifications } from '../services';
+import type { NotificationLink, Reminder, SystemNotifications, TapLink } from '../services';
 
-const CHANNEL_ID = 'updates';
+const UPDATE_CHANNEL_ID = 'updates';
+const REMINDER_CHANNEL_ID = 'reminders';
 
-function isNotificationLink(data: Record<string, unknown> | undefined): data is NotificationLink {
-  return typeof data?.refType === 'string';
+function isTapLink(data: object | undefined): data is TapLink {
+  return data !== undefined && ('refType' in data || 'reminderKind' in data);
+}
+
+async function createChannel(channelId: string, name: string): Promise<void> {
+  await Notifications.setNotificationChannelAsync(channelId, {
+    name,
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+function getReminderId({ reminderKind, refId }: Reminder): string {
+  return `${reminderKind}:${refId}`;
+}
+
+async function writeReminders(
+  kind: Reminder['reminderKind'],
+  reminders: Reminder[],
+): Promise<void> {
+  // Scheduling under an existing identifier replaces that request, so only the others are cancelled.
+  const currentIds = new Set(reminders.map(getReminderId));
+  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (identifier.startsWith(`${kind}:`) && !currentIds.has(identifier))
+      await Notifications.cancelScheduledNotificationAsync(identifier);
+  }
+  for (const reminder of reminders) {
+    const { title, body, remindAt, ...link } = reminder;
+    await Notifications.scheduleNotificationAsync({
+      identifier: getReminderId(reminder),
+      content: { title, body, sound: true, data: link },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: remindAt,
+        channelId: REMINDER_CHANNEL_ID,
+      },
+    });
+  }
+}
+
+async function removeAllNotifications(): Promise<void> {
+  await Promise.all([
+    Notifications.dismissAllNotificationsAsync(),
+    Notifications.cancelAllScheduledNotificationsAsync(),
+  ]);
 }
 
 export function createSystemNotifications(): SystemNotifications {
+  let lastWrite = Promise.resolve();
+
+  /** Writes run in order, so one still in progress cannot outlast a check-out or a sign-out. */
+  function enqueueWrite(write: () => Promise<void>): Promise<void> {
+    lastWrite = lastWrite.then(write, write);
+    return lastWrite;
+  }
+
   // Without a handler, nothing is shown while the app is in the foreground.
   Notifications.setNotificationHandler({
     handleNotification: () =>
@@ -26,10 +77,8 @@ export function createSystemNotifications(): SystemNotifications {
     async requestPermission() {
       // Android 13 prompts only once a channel exists.
       if (Platform.OS === 'android') {
-        await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-          name: t('notification.title'),
-          importance: Notifications.AndroidImportance.HIGH,
-        });
+        await createChannel(UPDATE_CHANNEL_ID, t('notification.title'));
+        await createChannel(REMINDER_CHANNEL_ID, t('reminder.title'));
       }
       await Notifications.requestPermissionsAsync();
     },
@@ -40,7 +89,7 @@ export function createSystemNotifications(): SystemNotifications {
       await Notifications.scheduleNotificationAsync({
         identifier: id,
         content: { title, body, data: { id, staffId, refType, refId } satisfies NotificationLink },
-        trigger: { channelId: CHANNEL_ID },
+        trigger: { channelId: UPDATE_CHANNEL_ID },
       });
     },
 
@@ -50,18 +99,15 @@ export function createSystemNotifications(): SystemNotifications {
         // The last response is returned on every start until it is cleared.
         Notifications.clearLastNotificationResponse();
         const { data } = response.notification.request.content;
-        if (isNotificationLink(data)) listener(data);
+        if (isTapLink(data)) listener(data);
       }
       reportTap(Notifications.getLastNotificationResponse());
       const subscription = Notifications.addNotificationResponseReceivedListener(reportTap);
       return () => subscription.remove();
     },
 
-    async clearNotifications() {
-      await Promise.all([
-        Notifications.dismissAllNotificationsAsync(),
-        Notifications.cancelAllScheduledNotificationsAsync(),
-      ]);
-    },
+    replaceReminders: (kind, reminders) => enqueueWrite(() => writeReminders(kind, reminders)),
+
+    clearNotifications: () => enqueueWrite(removeAllNotifications),
   };
 }

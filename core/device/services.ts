@@ -1,6 +1,6 @@
 import { getAdapter } from 'axios';
 import { openDatabaseSync } from 'expo-sqlite';
-import { Linking } from 'react-native';
+import { Linking, Share } from 'react-native';
 
 import { WebSocketPushChannel } from '../push/WebSocketPushChannel';
 import type { Services } from '../services';
@@ -23,6 +23,11 @@ export function createDeviceServices(apiUrl: string): Services {
     location,
     camera,
     files,
+    links: {
+      openUrl: (url) => Linking.openURL(url),
+      // Android ignores the `url` field.
+      shareUrl: (url) => Share.share({ message: url }),
+    },
     notifications: createSystemNotifications(),
     createPushChannel: (getAccessToken) => new WebSocketPushChannel(apiUrl, getAccessToken),
     DatePicker,

@@ -1,7 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 
 import { WebSocketPushChannel } from '@/core/push/WebSocketPushChannel';
-import type { LocationService, Services } from '@/core/services';
+import type { LinkService, LocationService, Services } from '@/core/services';
 
 import type { DevClock } from '../devServer';
 import { createPositionWatcher, FIXED_POSITIONS } from '../fixedLocation';
@@ -9,7 +9,7 @@ import { camera } from './camera';
 import { DatePicker } from './DatePicker';
 import { files } from './files';
 import { httpAdapter, network } from './network';
-import { notifications } from './notifications';
+import { createBrowserNotifications } from './notifications';
 import { getSimulation, updateSimulation } from './simulation';
 import { openBrowserDatabase, tokenStore } from './storage';
 
@@ -20,6 +20,12 @@ const location: LocationService = {
     return location.getAccess();
   },
   watchPosition: createPositionWatcher(() => FIXED_POSITIONS[getSimulation().position]),
+};
+
+const links: LinkService = {
+  // A browser has no calendar app to subscribe, so it downloads the feed.
+  openUrl: (url) => Promise.resolve(window.open(url.replace(/^webcal:/, 'http:'))),
+  shareUrl: (url) => Promise.resolve(window.prompt('Share this link', url)),
 };
 
 /** Acts as the return from the phone's Settings app, after which the app reads everything again. */
@@ -38,7 +44,8 @@ export async function createBrowserServices(apiUrl: string, clock: DevClock): Pr
     location,
     camera,
     files,
-    notifications,
+    links,
+    notifications: createBrowserNotifications(clock),
     createPushChannel: (getAccessToken) => new WebSocketPushChannel(apiUrl, getAccessToken),
     DatePicker,
     openSettings: () => {

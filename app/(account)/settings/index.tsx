@@ -4,7 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SignOutRow } from '@/components/auth/SignOutRow';
+import { CalendarFeedRow } from '@/components/calendarFeed/CalendarFeedRow';
 import { NotificationSettings } from '@/components/notification/NotificationSettings';
+import { ReminderSettings } from '@/components/reminder/ReminderSettings';
 import { DisplayPreferences } from '@/components/settings/DisplayPreferences';
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -19,8 +21,10 @@ export default function SettingsRoute(): ReactNode {
     <Screen title={t('settings.title')}>
       <DisplayPreferences />
       <NotificationSettings />
+      <ReminderSettings />
       <SectionHeader variant="groupLabel" title={t('settings.account')} />
       <RowCard>
+        <CalendarFeedRow />
         <ListRow
           icon={KeyRound}
           title={t('auth.change.title')}

@@ -5,6 +5,7 @@ import { attendance, attendanceErrors } from './attendance';
 import { audit } from './audit';
 import { auth, authErrors } from './auth';
 import { calendar, calendarErrors } from './calendar';
+import { calendarFeed } from './calendarFeed';
 import { common, commonErrors } from './common';
 import { document } from './document';
 import { file, fileErrors } from './file';
@@ -13,6 +14,7 @@ import { notification } from './notification';
 import { overview } from './overview';
 import { process, processErrors } from './process';
 import { profile, profileErrors } from './profile';
+import { reminder } from './reminder';
 import { request, requestErrors } from './request';
 import { settings } from './settings';
 import { spreadsheetImport, spreadsheetImportErrors } from './spreadsheetImport';
@@ -29,6 +31,7 @@ export const en = {
   audit,
   auth,
   calendar,
+  calendarFeed,
   document,
   file,
   home,
@@ -36,6 +39,7 @@ export const en = {
   overview,
   process,
   profile,
+  reminder,
   request,
   settings,
   spreadsheetImport,

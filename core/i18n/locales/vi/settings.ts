@@ -1,6 +1,6 @@
 export const settings = {
   title: 'Cài đặt',
-  summary: 'Ngôn ngữ, giao diện và mật khẩu',
+  summary: 'Ngôn ngữ, nhắc nhở, lịch và mật khẩu',
   language: 'Ngôn ngữ',
   languages: { system: 'Theo máy', en: 'English', vi: 'Tiếng Việt' },
   appearance: 'Giao diện',
@@ -8,7 +8,7 @@ export const settings = {
   account: 'Tài khoản',
   signOut: 'Đăng xuất',
   signOutTitle: 'Đăng xuất khỏi Rostra?',
-  signOutMessage: 'Dữ liệu đã lưu và tệp đã tải sẽ bị xóa khỏi điện thoại này.',
+  signOutMessage: 'Dữ liệu đã lưu, lời nhắc và tệp đã tải sẽ bị xóa khỏi điện thoại này.',
   signOutWithQueue:
     'Lượt chấm công của bạn chưa được gửi. Dữ liệu vẫn ở trên máy và sẽ được gửi nếu bạn đăng nhập lại trong vòng 12 giờ.',
   version: 'Rostra {{version}}',
