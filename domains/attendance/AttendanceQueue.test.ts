@@ -34,6 +34,10 @@ beforeEach(async () => {
 const listSentBodies = (route = CHECK_IN_ROUTE) =>
   device.api.listRequests(route).map(({ body }) => body);
 
+function buildProxyReply(status, body) {
+  return Object.assign(buildErrorReply(status, ''), { body });
+}
+
 async function submitOffline(check) {
   device.setOnline(false);
   await queue.submitCheck(check);
@@ -48,6 +52,10 @@ test("an online check-in is sent without the phone's time", async () => {
 test.each([
   ['a timeout', throwTimeout],
   ['a 500', buildErrorReply(500, 'internal_error')],
+  ['a 503', buildErrorReply(503, 'service_unavailable')],
+  ["a proxy's HTML 502", buildProxyReply(502, '<html><h1>502 Bad Gateway</h1></html>')],
+  ["a proxy's empty 503", buildProxyReply(503, '')],
+  ["a proxy's JSON 504", buildProxyReply(504, { code: 504, message: 'Upstream timeout' })],
 ])('after %s the check-in is sent again with its key and time', async (_description, reply) => {
   device.api.setReply(CHECK_IN_ROUTE, reply);
   await queue.submitCheck(CHECK_IN);
