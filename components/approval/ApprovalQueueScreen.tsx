@@ -1,4 +1,3 @@
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,20 +6,26 @@ import { joinMetadata } from '@/core/i18n/format';
 import { useApprovalQueueQuery } from '@/domains/approval/queries';
 
 import { ProcessApprovalCard } from '../process/ProcessApprovalCard';
-import { EmptyState } from '../ui/EmptyState';
 import { ListScreen } from '../ui/ListScreen';
+import { ActingHeadNotice } from './ActingHeadNotice';
+import { EmptyQueue } from './EmptyQueue';
+import { QueueActions } from './QueueActions';
 import { RequestApprovalCard } from './RequestApprovalCard';
 
 export function ApprovalQueueScreen({ tabs }: { tabs: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const query = useApprovalQueueQuery();
-  const pendingCount = query.data?.pages[0]?.pendingCount ?? 0;
+  const { pendingCount = 0, actingHeads = [] } = query.data?.pages[0] ?? {};
   return (
     <ListScreen
       title={t('approval.title')}
+      actions={<QueueActions pendingCount={pendingCount} />}
       layout="cards"
       skeleton={['card', 'card']}
       controls={tabs}
+      summary={actingHeads.map((appointment) => (
+        <ActingHeadNotice key={appointment.id} appointment={appointment} />
+      ))}
       query={query}
       items={listPageItems(query.data)}
       getGroup={() => ({
@@ -34,14 +39,7 @@ export function ApprovalQueueScreen({ tabs }: { tabs: ReactNode }): ReactNode {
           <ProcessApprovalCard key={item.id} process={item.step.process} />
         )
       }
-      empty={
-        <EmptyState
-          icon={CheckCheck}
-          tone="success"
-          title={t('approval.emptyTitle')}
-          message={t('approval.emptyMessage')}
-        />
-      }
+      empty={<EmptyQueue />}
     />
   );
 }

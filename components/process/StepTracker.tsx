@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ProcessInstance } from '@/core/api/generated';
 import { joinMetadata } from '@/core/i18n/format';
-import { describeAssignee } from '@/domains/process/descriptions';
+import { describeActor, describeAssignee } from '@/domains/process/descriptions';
 
 import { Timeline, type TimelineEntry } from '../ui/Timeline';
 import { ASSIGNEE_ICONS, STATUS_TONES } from './appearance';
@@ -25,10 +25,10 @@ export function StepTracker({ process }: { process: ProcessInstance }): ReactNod
     const title = t('process.statuses.cancelled');
     entries.push({ title, icon: Ban, occurredAt: process.finishedAt });
   }
-  for (const { name, state, actor, assignee, actedAt, comment } of process.steps) {
+  for (const { name, state, actor, onBehalfOf, assignee, actedAt, comment } of process.steps) {
     entries.push({
       title: name,
-      subtitle: actor?.fullName ?? describeAssignee(assignee),
+      subtitle: actor ? describeActor(actor, onBehalfOf) : describeAssignee(assignee),
       person: state === 'active' ? assignee.person : actor,
       icon: ASSIGNEE_ICONS[assignee.kind],
       chip: { label: t(`process.stepStates.${state}`), tone: STATUS_TONES[state] },

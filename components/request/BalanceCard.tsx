@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -49,7 +49,10 @@ function BalanceRing({ balance }: { balance: LeaveBalance }): ReactNode {
 }
 
 /** A ring for the first type with an allowance, and a line for each other type. */
-export function BalanceCard({ balances }: { balances: LeaveBalance[] }): ReactNode {
+export function BalanceCard({
+  balances,
+  children,
+}: PropsWithChildren<{ balances: LeaveBalance[] }>): ReactNode {
   const { t } = useTranslation();
   if (balances.length === 0) return null;
   const mainBalance = balances.find(({ allowanceDays }) => allowanceDays !== null);
@@ -65,6 +68,7 @@ export function BalanceCard({ balances }: { balances: LeaveBalance[] }): ReactNo
             value={describeBalance(t, balance)}
           />
         ))}
+      {children}
     </RowCard>
   );
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Copy from 'lucide-react-native/icons/copy';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
@@ -59,6 +60,15 @@ export function RequestActions({ request, size = 'large' }: RequestActionsProps)
           label={t('request.withdraw.action')}
           isBusy={isWithdrawing}
           onPress={() => void confirmWithdrawal().catch(toast.showError)}
+        />
+      )}
+      {allowedActions.includes('cancel') && (
+        <Button
+          variant="outlined"
+          size={size}
+          icon={CalendarX}
+          label={t('request.cancellation.action')}
+          onPress={() => router.push(`/requests/cancellation?sourceId=${id}`)}
         />
       )}
       {allowedActions.includes('copy') && (

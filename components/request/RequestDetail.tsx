@@ -16,6 +16,7 @@ import { ValueRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
 import { StatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
+import { CancellationLinks, CancellationNote } from './CancellationLinks';
 import { getRequestAppearance, REQUEST_STATUS_APPEARANCES } from './requestAppearance';
 import { RequestContext } from './RequestContext';
 import { RequestTimeline } from './RequestTimeline';
@@ -37,6 +38,7 @@ export function RequestDetail({ request }: { request: StaffRequest }): ReactNode
               label={t(`request.statuses.${status}`)}
               {...REQUEST_STATUS_APPEARANCES[status]}
             />
+            <CancellationNote request={request} />
           </Column>
         </Row>
         {note !== '' && <Text selectable>{note}</Text>}
@@ -48,6 +50,7 @@ export function RequestDetail({ request }: { request: StaffRequest }): ReactNode
         ))}
         {attachment && <FileRow file={attachment} path={`/requests/${id}/attachment`} />}
       </RowCard>
+      <CancellationLinks request={request} />
       <SectionHeader title={t('request.timeline.title')} />
       <RequestTimeline request={request} />
       {status !== 'pending' && (

@@ -8,6 +8,7 @@ import { FilterSheet } from '../ui/FilterSheet';
 import { Field } from '../ui/form/Field';
 import { REQUEST_KINDS } from './requestAppearance';
 
+const KINDS = [...REQUEST_KINDS, 'leave_cancellation'] as const;
 const STATUSES = ['pending', 'approved', 'rejected', 'withdrawn'] as const;
 
 interface RequestFilterSheetProps {
@@ -28,7 +29,7 @@ export function RequestFilterSheet({ filters, onChange }: RequestFilterSheetProp
           label={t('request.filters.kind')}
           choices={[
             allChoice,
-            ...REQUEST_KINDS.map((value) => ({ value, label: t(`request.kinds.${value}`) })),
+            ...KINDS.map((value) => ({ value, label: t(`request.kinds.${value}`) })),
           ]}
           value={filters.kind}
           onChange={(kind) => onChange({ ...filters, kind })}

@@ -9,6 +9,7 @@ import { describeRequest } from '@/domains/request/describeRequest';
 import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';
 import { StatusChip } from '../ui/StatusChip';
+import { CancellationNote } from './CancellationLinks';
 import { getRequestAppearance, REQUEST_STATUS_APPEARANCES } from './requestAppearance';
 
 interface RequestRowProps {
@@ -33,6 +34,8 @@ export function RequestRow({ request, showsRequester }: RequestRowProps): ReactN
         />
       }
       onPress={() => router.push(`/requests/${id}`)}
-    />
+    >
+      <CancellationNote request={request} />
+    </ListRow>
   );
 }

@@ -17,7 +17,7 @@ const OUTCOME_KEYS = {
 
 export function RequestTimeline({ request }: { request: StaffRequest }): ReactNode {
   const { t } = useTranslation();
-  const { requester, status } = request;
+  const { requester, status, onBehalfOf } = request;
   const person = status === 'withdrawn' ? requester : request.approver;
   const submission: TimelineEntry = {
     icon: Users,
@@ -37,7 +37,9 @@ export function RequestTimeline({ request }: { request: StaffRequest }): ReactNo
           icon: Users,
           person,
           title: person?.fullName ?? t('request.timeline.hr'),
-          subtitle: t(`request.timeline.${OUTCOME_KEYS[status]}`),
+          subtitle: onBehalfOf
+            ? t('approval.actingHead.onBehalfOf', { name: onBehalfOf.fullName })
+            : t(`request.timeline.${OUTCOME_KEYS[status]}`),
           chip: {
             label: t(`request.statuses.${status}`),
             tone: REQUEST_STATUS_APPEARANCES[status].tone,

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Briefcase from 'lucide-react-native/icons/briefcase';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import LogIn from 'lucide-react-native/icons/log-in';
@@ -18,12 +19,14 @@ interface Appearance {
   tone: Tone;
 }
 
+/** The kinds that start from an empty form. */
 export const REQUEST_KINDS = ['leave', 'overtime', 'explanation'] as const;
 
 export const KIND_APPEARANCES: Record<StaffRequest['kind'], Appearance> = {
   leave: { icon: TreePalm, tone: 'leave' },
   overtime: { icon: Timer, tone: 'work' },
   explanation: { icon: MessageSquareText, tone: 'pink' },
+  leave_cancellation: { icon: CalendarX, tone: 'danger' },
 };
 
 export const LEAVE_APPEARANCES: Record<LeaveCategory, Appearance> = {

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -58,6 +59,12 @@ export function StaffDetails({ member }: { member: StaffMember }): ReactNode {
         <ValueRow label={t('staff.fields.address')} value={member.address || notSet} />
       </RowCard>
       <RowCard>
+        <ListRow
+          icon={TreePalm}
+          tone="leave"
+          title={t('request.adjustment.title')}
+          onPress={() => router.push(`/leave-balance?staffId=${member.id}`)}
+        />
         <HistoryRow entityId={member.id} />
         {member.active ? (
           <ListRow

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import type { ProcessAnswer, ProcessInstance, StepAssignee } from '@/core/api/generated';
+import type { Person, ProcessAnswer, ProcessInstance, StepAssignee } from '@/core/api/generated';
 import { getLocale } from '@/core/i18n';
 import { formatDate, joinMetadata } from '@/core/i18n/format';
 
@@ -13,8 +13,16 @@ export function getAssigneeName({ kind, unitName, person }: StepAssignee): strin
   return kind === 'office' && unitName !== null ? unitName : person?.fullName;
 }
 
+export function describeActor(actor: Person, onBehalfOf: Person | null): string {
+  return joinMetadata(
+    actor.fullName,
+    onBehalfOf && t('approval.actingHead.onBehalfOf', { name: onBehalfOf.fullName }),
+  );
+}
+
 /** Who decides, and in what capacity. */
-export function describeAssignee({ kind, unitName, person }: StepAssignee): string {
+export function describeAssignee({ kind, unitName, person, onBehalfOf }: StepAssignee): string {
+  if (person && onBehalfOf) return describeActor(person, onBehalfOf);
   switch (kind) {
     case 'unit_head':
     case 'office':

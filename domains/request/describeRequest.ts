@@ -4,6 +4,7 @@ import type {
   BalanceProjection,
   ExplanationRequest,
   LeaveBalance,
+  LeaveCancellationRequest,
   LeaveRequest,
   OvertimeRequest,
   StaffRequest,
@@ -58,7 +59,7 @@ export function describeProjection(
 function describeLeave(
   t: TFunction,
   formatters: Formatters,
-  request: LeaveRequest,
+  request: LeaveRequest | LeaveCancellationRequest,
 ): RequestDescription {
   const { leaveTypeName: title, leaveCategory, workingDayCount: count } = request;
   const { from, to, halfDayPeriod, time, reason: note } = request.payload;
@@ -138,6 +139,11 @@ export function describeRequest(
   switch (request.kind) {
     case 'leave':
       return describeLeave(t, formatters, request);
+    case 'leave_cancellation':
+      return {
+        ...describeLeave(t, formatters, request),
+        title: t('request.kinds.leave_cancellation'),
+      };
     case 'overtime':
       return describeOvertime(t, formatters, request);
     case 'explanation':

@@ -25,7 +25,7 @@ export function isTimedCategory(
   return category === 'arrive_late' || category === 'leave_early';
 }
 
-const allowanceSchema = numberTextSchema.pipe(
+export const allowanceSchema = numberTextSchema.pipe(
   z
     .number()
     .min(0)

@@ -4,11 +4,20 @@ CREATE TYPE "public"."missing_reason" AS ENUM('no_check_in', 'no_check_out', 'ea
 CREATE TYPE "public"."profile_change_status" AS ENUM('pending', 'verified', 'rejected', 'withdrawn');--> statement-breakpoint
 CREATE TYPE "public"."half_day_period" AS ENUM('morning', 'afternoon');--> statement-breakpoint
 CREATE TYPE "public"."leave_category" AS ENUM('leave', 'arrive_late', 'leave_early', 'official_business');--> statement-breakpoint
-CREATE TYPE "public"."request_kind" AS ENUM('leave', 'overtime', 'explanation');--> statement-breakpoint
+CREATE TYPE "public"."request_kind" AS ENUM('leave', 'overtime', 'explanation', 'leave_cancellation');--> statement-breakpoint
 CREATE TYPE "public"."request_status" AS ENUM('pending', 'approved', 'rejected', 'withdrawn');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('lecturer', 'approver', 'hr_admin');--> statement-breakpoint
 CREATE TYPE "public"."task_priority" AS ENUM('low', 'normal', 'high');--> statement-breakpoint
 CREATE TYPE "public"."task_status" AS ENUM('todo', 'in_progress', 'done', 'cancelled');--> statement-breakpoint
+CREATE TABLE "acting_heads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"unit_id" uuid NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"head_staff_id" uuid NOT NULL,
+	"from_date" date NOT NULL,
+	"to_date" date NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "attendance_records" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"staff_id" uuid NOT NULL,
@@ -126,6 +135,17 @@ CREATE TABLE "idempotency_keys" (
 	CONSTRAINT "idempotency_keys_staff_id_operation_key_pk" PRIMARY KEY("staff_id","operation","key")
 );
 --> statement-breakpoint
+CREATE TABLE "leave_adjustments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"leave_type_id" uuid NOT NULL,
+	"year" integer NOT NULL,
+	"days" double precision NOT NULL,
+	"reason" text NOT NULL,
+	"author_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "devices" (
 	"session_id" uuid PRIMARY KEY NOT NULL,
 	"staff_id" uuid NOT NULL,
@@ -178,6 +198,7 @@ CREATE TABLE "process_steps" (
 	"state" text DEFAULT 'waiting' NOT NULL,
 	"activated_at" timestamp (3) with time zone,
 	"actor_id" uuid,
+	"on_behalf_of_id" uuid,
 	"comment" text,
 	"acted_at" timestamp (3) with time zone
 );
@@ -241,6 +262,7 @@ CREATE TABLE "requests" (
 	"attachment_file_id" uuid,
 	"status" "request_status" DEFAULT 'pending' NOT NULL,
 	"approver_id" uuid,
+	"on_behalf_of_id" uuid,
 	"comment" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"decided_at" timestamp (3) with time zone
@@ -347,6 +369,9 @@ CREATE TABLE "teaching_sessions" (
 	CONSTRAINT "teaching_sessions_duration" CHECK ("teaching_sessions"."ends_at" > "teaching_sessions"."starts_at" and "teaching_sessions"."ends_at" - "teaching_sessions"."starts_at" <= interval '24 hours')
 );
 --> statement-breakpoint
+ALTER TABLE "acting_heads" ADD CONSTRAINT "acting_heads_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "acting_heads" ADD CONSTRAINT "acting_heads_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "acting_heads" ADD CONSTRAINT "acting_heads_head_staff_id_staff_id_fk" FOREIGN KEY ("head_staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_records" ADD CONSTRAINT "attendance_records_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_records" ADD CONSTRAINT "attendance_records_photo_file_id_files_id_fk" FOREIGN KEY ("photo_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_staff_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -358,6 +383,9 @@ ALTER TABLE "documents" ADD CONSTRAINT "documents_staff_id_staff_id_fk" FOREIGN 
 ALTER TABLE "documents" ADD CONSTRAINT "documents_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_staff_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_adjustments" ADD CONSTRAINT "leave_adjustments_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_adjustments" ADD CONSTRAINT "leave_adjustments_leave_type_id_leave_types_id_fk" FOREIGN KEY ("leave_type_id") REFERENCES "public"."leave_types"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "leave_adjustments" ADD CONSTRAINT "leave_adjustments_author_id_staff_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -368,6 +396,7 @@ ALTER TABLE "process_steps" ADD CONSTRAINT "process_steps_instance_id_process_in
 ALTER TABLE "process_steps" ADD CONSTRAINT "process_steps_actor_unit_id_units_id_fk" FOREIGN KEY ("actor_unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "process_steps" ADD CONSTRAINT "process_steps_named_staff_id_staff_id_fk" FOREIGN KEY ("named_staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "process_steps" ADD CONSTRAINT "process_steps_actor_id_staff_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "process_steps" ADD CONSTRAINT "process_steps_on_behalf_of_id_staff_id_fk" FOREIGN KEY ("on_behalf_of_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profile_changes" ADD CONSTRAINT "profile_changes_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profile_changes" ADD CONSTRAINT "profile_changes_verifier_id_staff_id_fk" FOREIGN KEY ("verifier_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leave_intervals" ADD CONSTRAINT "leave_intervals_request_id_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -376,6 +405,7 @@ ALTER TABLE "leave_intervals" ADD CONSTRAINT "leave_intervals_leave_type_id_leav
 ALTER TABLE "requests" ADD CONSTRAINT "requests_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_attachment_file_id_files_id_fk" FOREIGN KEY ("attachment_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_approver_id_staff_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_on_behalf_of_id_staff_id_fk" FOREIGN KEY ("on_behalf_of_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_head_staff_id_staff_id_fk" FOREIGN KEY ("head_staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "task_attachments" ADD CONSTRAINT "task_attachments_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -387,6 +417,9 @@ ALTER TABLE "tasks" ADD CONSTRAINT "tasks_assignee_unit_id_units_id_fk" FOREIGN 
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_creator_id_staff_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teaching_sessions" ADD CONSTRAINT "teaching_sessions_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teaching_sessions" ADD CONSTRAINT "teaching_sessions_semester_id_semesters_id_fk" FOREIGN KEY ("semester_id") REFERENCES "public"."semesters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "acting_heads_unit_index" ON "acting_heads" USING btree ("unit_id","to_date");--> statement-breakpoint
+CREATE INDEX "acting_heads_staff_index" ON "acting_heads" USING btree ("staff_id","to_date");--> statement-breakpoint
+CREATE INDEX "acting_heads_head_index" ON "acting_heads" USING btree ("head_staff_id","to_date");--> statement-breakpoint
 CREATE UNIQUE INDEX "attendance_staff_date_unique" ON "attendance_records" USING btree ("staff_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "attendance_check_in_key_unique" ON "attendance_records" USING btree ("check_in_key","staff_id");--> statement-breakpoint
 CREATE INDEX "attendance_check_out_key_index" ON "attendance_records" USING btree ("check_out_key") WHERE "attendance_records"."check_out_key" is not null;--> statement-breakpoint
@@ -401,6 +434,7 @@ CREATE INDEX "sessions_staff_index" ON "sessions" USING btree ("staff_id");--> s
 CREATE INDEX "documents_staff_index" ON "documents" USING btree ("staff_id","course");--> statement-breakpoint
 CREATE INDEX "documents_file_index" ON "documents" USING btree ("file_id");--> statement-breakpoint
 CREATE INDEX "files_unreferenced_index" ON "files" USING btree ("uploaded_at") WHERE "files"."reference_count" = 0;--> statement-breakpoint
+CREATE INDEX "leave_adjustments_staff_index" ON "leave_adjustments" USING btree ("staff_id","year");--> statement-breakpoint
 CREATE INDEX "devices_staff_index" ON "devices" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "notifications_feed_index" ON "notifications" USING btree ("staff_id","sequence_number");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("staff_id") WHERE not "notifications"."read";--> statement-breakpoint
@@ -408,6 +442,7 @@ CREATE INDEX "process_instances_starter_index" ON "process_instances" USING btre
 CREATE INDEX "process_instances_open_index" ON "process_instances" USING btree ("starter_id") WHERE "process_instances"."status" = 'in_progress';--> statement-breakpoint
 CREATE UNIQUE INDEX "process_steps_order_unique" ON "process_steps" USING btree ("instance_id","order");--> statement-breakpoint
 CREATE UNIQUE INDEX "process_steps_active_unique" ON "process_steps" USING btree ("instance_id") WHERE "process_steps"."state" = 'active';--> statement-breakpoint
+CREATE INDEX "process_steps_actor_role_index" ON "process_steps" USING btree ("actor_role") WHERE "process_steps"."state" = 'active';--> statement-breakpoint
 CREATE INDEX "process_steps_actor_unit_index" ON "process_steps" USING btree ("actor_unit_id") WHERE "process_steps"."state" = 'active';--> statement-breakpoint
 CREATE INDEX "process_steps_named_staff_index" ON "process_steps" USING btree ("named_staff_id") WHERE "process_steps"."state" = 'active';--> statement-breakpoint
 CREATE INDEX "process_steps_actor_index" ON "process_steps" USING btree ("actor_id","acted_at","id");--> statement-breakpoint

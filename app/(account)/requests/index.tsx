@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AdjustmentLink } from '@/components/request/AdjustmentLink';
 import { BalanceCard } from '@/components/request/BalanceCard';
 import { NewRequestSheet } from '@/components/request/NewRequestSheet';
 import { RequestFilterSheet } from '@/components/request/RequestFilterSheet';
@@ -26,6 +27,8 @@ export default function RequestsRoute(): ReactNode {
   const [isCreating, setIsCreating] = useState(false);
   const query = useRequestsQuery(filters);
   const balancesQuery = useLeaveBalancesQuery();
+  const balances = balancesQuery.data?.items ?? [];
+  const adjustedBalances = balances.filter(({ adjustmentDays }) => adjustmentDays !== 0);
   const requests = listPageItems(query.data);
   const isFiltered = Object.values(filters).some(Boolean);
   const hasRequests = isFiltered || requests.length > 0;
@@ -48,7 +51,13 @@ export default function RequestsRoute(): ReactNode {
       items={requests}
       getGroup={({ createdAt }) => ({ title: formatDate(getLocalDate(createdAt), 'month') })}
       renderItem={(request) => <RequestRow request={request} />}
-      summary={requests.length > 0 && <BalanceCard balances={balancesQuery.data?.items ?? []} />}
+      summary={
+        (requests.length > 0 || adjustedBalances.length > 0) && (
+          <BalanceCard balances={balances}>
+            {adjustedBalances.length > 0 && <AdjustmentLink balances={adjustedBalances} />}
+          </BalanceCard>
+        )
+      }
       empty={
         isFiltered ? (
           <NoMatches onClear={() => setFilters({})} />

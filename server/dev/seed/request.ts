@@ -33,7 +33,7 @@ const APPROVED: Decision = { decision: 'approved' };
 const CALENDAR_RADIUS_DAYS = 45;
 
 /** Returns a function that gives the working day `offset` working days before or after today. */
-async function createWorkingDateLookup(
+export async function createWorkingDateLookup(
   { database }: AppContext,
   { today }: Demo,
 ): Promise<(offset: number) => string> {

@@ -1,4 +1,9 @@
+import { actingHead } from './actingHead';
+import { batchApproval } from './batchApproval';
+
 export const approval = {
+  actingHead,
+  batch: batchApproval,
   title: 'Approvals',
   tabs: { pending: 'Waiting', history: 'Decided' },
   queueTitle: 'Needs your decision',

@@ -1,4 +1,9 @@
+import { actingHeadErrors } from './actingHead';
+import { adjustment, cancellation, leaveChangeErrors } from './leaveChange';
+
 export const request = {
+  adjustment,
+  cancellation,
   title: 'My requests',
   detailTitle: 'Request',
   create: 'New request',
@@ -6,7 +11,12 @@ export const request = {
   sent: 'Request sent',
   emptyTitle: 'No requests yet',
   emptyMessage: 'Ask for leave, register overtime or explain a day, then follow it here.',
-  kinds: { leave: 'Leave', overtime: 'Overtime', explanation: 'Explanation' },
+  kinds: {
+    leave: 'Leave',
+    overtime: 'Overtime',
+    explanation: 'Explanation',
+    leave_cancellation: 'Leave cancellation',
+  },
   kindHints: {
     leave: 'Days off, arriving late, leaving early, official business',
     overtime: 'Hours outside your working day',
@@ -126,6 +136,8 @@ export const request = {
 };
 
 export const requestErrors = {
+  ...actingHeadErrors,
+  ...leaveChangeErrors,
   request_locked: 'This request has already been decided or withdrawn.',
   leave_type_unavailable: 'This type of leave is no longer offered. Choose another.',
   leave_type_code_duplicate: 'Another leave type has this code.',

@@ -1,4 +1,9 @@
+import { actingHead } from './actingHead';
+import { batchApproval } from './batchApproval';
+
 export const approval = {
+  actingHead,
+  batch: batchApproval,
   title: 'Phê duyệt',
   tabs: { pending: 'Đang chờ', history: 'Đã xử lý' },
   queueTitle: 'Cần bạn duyệt',

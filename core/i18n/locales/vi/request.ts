@@ -1,4 +1,9 @@
+import { actingHeadErrors } from './actingHead';
+import { adjustment, cancellation, leaveChangeErrors } from './leaveChange';
+
 export const request = {
+  adjustment,
+  cancellation,
   title: 'Đơn từ',
   detailTitle: 'Chi tiết đơn',
   create: 'Tạo đơn',
@@ -6,7 +11,12 @@ export const request = {
   sent: 'Đã gửi đơn',
   emptyTitle: 'Chưa có đơn nào',
   emptyMessage: 'Xin nghỉ, đăng ký làm thêm giờ hoặc giải trình, rồi theo dõi tại đây.',
-  kinds: { leave: 'Xin nghỉ', overtime: 'Làm thêm giờ', explanation: 'Giải trình' },
+  kinds: {
+    leave: 'Xin nghỉ',
+    overtime: 'Làm thêm giờ',
+    explanation: 'Giải trình',
+    leave_cancellation: 'Hủy nghỉ',
+  },
   kindHints: {
     leave: 'Nghỉ phép, đi muộn, về sớm, đi công tác',
     overtime: 'Thời gian làm ngoài giờ hành chính',
@@ -121,6 +131,8 @@ export const request = {
 };
 
 export const requestErrors = {
+  ...actingHeadErrors,
+  ...leaveChangeErrors,
   request_locked: 'Đơn này đã được xử lý hoặc đã rút.',
   leave_type_unavailable: 'Hình thức nghỉ này không còn áp dụng. Hãy chọn hình thức khác.',
   leave_type_code_duplicate: 'Mã này đã được dùng cho loại nghỉ khác.',

@@ -20,4 +20,13 @@ export const requestErrorStatuses = {
   explanation_already_pending: 422,
   added_work_hours_invalid: 422,
   added_work_date_invalid: 422,
+  leave_not_cancellable: 409,
+  cancellation_date_invalid: 422,
+  adjustment_requires_allowance: 422,
+  adjustment_exceeds_allowance: 422,
+  acting_head_range_invalid: 422,
+  acting_head_range_too_long: 422,
+  acting_head_requires_head: 422,
+  acting_head_ineligible: 422,
+  acting_head_overlap: 422,
 } as const;

@@ -104,6 +104,8 @@ export const processSteps = pgTable(
     state: text({ enum: stepStates }).notNull().default('waiting'),
     activatedAt: timestampWithZone(),
     actorId: uuid().references(() => staff.id),
+    /** The head, when an acting head decided it. */
+    onBehalfOfId: uuid().references(() => staff.id),
     comment: text(),
     actedAt: timestampWithZone(),
   },
@@ -112,6 +114,7 @@ export const processSteps = pgTable(
     return [
       uniqueIndex('process_steps_order_unique').on(table.instanceId, table.order),
       uniqueIndex('process_steps_active_unique').on(table.instanceId).where(isActive),
+      index('process_steps_actor_role_index').on(table.actorRole).where(isActive),
       index('process_steps_actor_unit_index').on(table.actorUnitId).where(isActive),
       index('process_steps_named_staff_index').on(table.namedStaffId).where(isActive),
       index('process_steps_actor_index').on(table.actorId, table.actedAt, table.id),

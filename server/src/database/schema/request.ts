@@ -17,7 +17,12 @@ import { clockTime, timestampWithZone } from '../columns.ts';
 import { files } from './file.ts';
 import { staff } from './staff.ts';
 
-export const requestKindEnum = pgEnum('request_kind', ['leave', 'overtime', 'explanation']);
+export const requestKindEnum = pgEnum('request_kind', [
+  'leave',
+  'overtime',
+  'explanation',
+  'leave_cancellation',
+]);
 export const requestStatusEnum = pgEnum('request_status', [
   'pending',
   'approved',
@@ -69,6 +74,8 @@ export const requests = pgTable(
     status: requestStatusEnum().notNull().default('pending'),
     /** Who decided it. A pending request has none, because its queue follows the current head. */
     approverId: uuid().references(() => staff.id),
+    /** The head, when an acting head decided it. */
+    onBehalfOfId: uuid().references(() => staff.id),
     comment: text(),
     createdAt: timestampWithZone().notNull(),
     /** When it was approved, rejected or withdrawn. */
@@ -92,6 +99,7 @@ export const requests = pgTable(
 
 /**
  * The time that pending and approved leave requests hold. Rejection and withdrawal delete the row.
+ * An approved cancellation shortens or deletes it.
  * The exclusion constraint `leave_intervals_no_overlap` is in a hand-written migration.
  */
 export const leaveIntervals = pgTable(

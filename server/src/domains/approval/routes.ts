@@ -1,10 +1,16 @@
 import type { AppContext } from '../../core/context.ts';
 import type { Router } from '../../core/routing.ts';
+import { createListSchema } from '../../core/schemas.ts';
 import { chronologicalPageQuerySchema } from '../request/schemas.ts';
+import { registerActingHeadRoutes } from './acting-head-routes.ts';
+import { approvalBatchSchema, approvalResultSchema } from './batch-schemas.ts';
+import { approveItems } from './batch-service.ts';
 import { approvalQueueSchema, decisionHistorySchema } from './schemas.ts';
 import { listPastDecisions, listPendingApprovals } from './service.ts';
 
 export function registerApprovalRoutes(router: Router, context: AppContext): void {
+  registerActingHeadRoutes(router, context);
+
   router.get(
     '/approvals',
     {
@@ -15,6 +21,18 @@ export function registerApprovalRoutes(router: Router, context: AppContext): voi
       },
     },
     ({ actor, query }) => listPendingApprovals(context, actor, query),
+  );
+
+  router.post(
+    '/approvals/batch',
+    {
+      schema: {
+        operationId: 'approveItems',
+        body: approvalBatchSchema,
+        response: { 200: createListSchema(approvalResultSchema) },
+      },
+    },
+    async ({ actor, body }) => ({ items: await approveItems(context, actor, body.items) }),
   );
 
   router.get(

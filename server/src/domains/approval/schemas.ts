@@ -4,6 +4,7 @@ import { createPageSchema } from '../../core/pagination.ts';
 import { instantSchema } from '../../core/schemas.ts';
 import { decidedStepSchema, pendingStepSchema } from '../process/schemas.ts';
 import { requestSchema } from '../request/schemas.ts';
+import { actingHeadSchema } from './acting-head-schemas.ts';
 
 const itemSchema = z.object({
   id: z.uuid(),
@@ -27,7 +28,10 @@ const pastDecisionSchema = z
   .meta({ id: 'PastDecision' });
 
 export const approvalQueueSchema = createPageSchema(pendingApprovalSchema)
-  .extend({ pendingCount: z.int() })
+  .extend({
+    pendingCount: z.int(),
+    actingHeads: z.array(actingHeadSchema).describe("Today's appointments that involve the reader"),
+  })
   .meta({ id: 'ApprovalQueue' });
 
 export const decisionHistorySchema = createPageSchema(pastDecisionSchema).meta({

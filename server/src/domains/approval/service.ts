@@ -8,6 +8,7 @@ import {
   listDecidedRequests,
   listQueuedRequests,
 } from '../request/view-service.ts';
+import { listCurrentActingHeads } from './acting-head-service.ts';
 import type { ApprovalQueue, PastDecision, PendingApproval } from './schemas.ts';
 
 // Every source pages by the same key, so one cursor continues the merged list.
@@ -26,7 +27,7 @@ function getCursorKey({ occurredAt, id }: SortKey): [Date, string] {
 
 export async function countPendingApprovals(context: AppContext, actor: Actor): Promise<number> {
   const [requestCount, stepCount] = await Promise.all([
-    countQueuedRequests(context.database, actor),
+    countQueuedRequests(context, actor),
     countPendingSteps(context, actor),
   ]);
   return requestCount + stepCount;
@@ -38,10 +39,11 @@ export async function listPendingApprovals(
   actor: Actor,
   query: ChronologicalPageQuery,
 ): Promise<ApprovalQueue> {
-  const [requests, steps, pendingCount] = await Promise.all([
-    listQueuedRequests(context.database, actor, query),
+  const [requests, steps, pendingCount, actingHeads] = await Promise.all([
+    listQueuedRequests(context, actor, query),
     listPendingSteps(context, actor, query),
     countPendingApprovals(context, actor),
+    listCurrentActingHeads(context, actor),
   ]);
   const items = [
     ...requests.map((request): PendingApproval => ({
@@ -57,7 +59,8 @@ export async function listPendingApprovals(
       step,
     })),
   ];
-  return { ...buildPage(items.sort(compareSortKeys), query.limit, getCursorKey), pendingCount };
+  const page = buildPage(items.sort(compareSortKeys), query.limit, getCursorKey);
+  return { ...page, pendingCount, actingHeads };
 }
 
 /** Latest first. */
@@ -67,7 +70,7 @@ export async function listPastDecisions(
   query: ChronologicalPageQuery,
 ): Promise<Page<PastDecision>> {
   const [requests, steps] = await Promise.all([
-    listDecidedRequests(context.database, actor, query),
+    listDecidedRequests(context, actor, query),
     listDecidedSteps(context, actor, query),
   ]);
   const items = [

@@ -5,7 +5,7 @@ import { selectPerson } from '../../database/person.ts';
 import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
 import { processInstances, processSteps } from '../../database/schema/process.ts';
 import { matchPendingSteps, starter } from './eligibility-repository.ts';
-import type { DecidedStep, StepPageQuery } from './schemas.ts';
+import type { DecidedStep, StepPageQuery, StepPosition } from './schemas.ts';
 
 const isStepInstance = eq(processInstances.id, processSteps.instanceId);
 const isInstanceStarter = eq(starter.id, processInstances.starterId);
@@ -16,17 +16,22 @@ const getPendingCountQuery = definePreparedQuery((executor) =>
     .from(processSteps)
     .innerJoin(processInstances, isStepInstance)
     .innerJoin(starter, isInstanceStarter)
-    .where(matchPendingSteps(sql.placeholder('staffId')))
+    .where(matchPendingSteps(sql.placeholder('staffId'), sql.placeholder('today')))
     .prepare('count_pending_process_steps'),
 );
 
-export async function countPendingSteps(executor: Executor, staffId: string): Promise<number> {
-  return getSingleRow(await getPendingCountQuery(executor).execute({ staffId })).stepCount;
+export async function countPendingSteps(
+  executor: Executor,
+  staffId: string,
+  today: string,
+): Promise<number> {
+  return getSingleRow(await getPendingCountQuery(executor).execute({ staffId, today })).stepCount;
 }
 
 export function listPendingSteps(
   executor: Executor,
   staffId: string,
+  today: string,
   { cursor, limit }: StepPageQuery,
 ): Promise<{ id: string; instanceId: string; activatedAt: Date }[]> {
   const { id, instanceId, activatedAt } = processSteps;
@@ -35,9 +40,22 @@ export function listPendingSteps(
     .from(processSteps)
     .innerJoin(processInstances, isStepInstance)
     .innerJoin(starter, isInstanceStarter)
-    .where(and(matchPendingSteps(staffId), cursor && sql`(${activatedAt}, ${id}) > ${cursor}`))
+    .where(
+      and(matchPendingSteps(staffId, today), cursor && sql`(${activatedAt}, ${id}) > ${cursor}`),
+    )
     .orderBy(activatedAt, id)
     .limit(limit + 1);
+}
+
+export async function findStepPosition(
+  executor: Executor,
+  stepId: string,
+): Promise<StepPosition | undefined> {
+  const [position] = await executor
+    .select({ instanceId: processSteps.instanceId, stepNumber: processSteps.order })
+    .from(processSteps)
+    .where(eq(processSteps.id, stepId));
+  return position;
 }
 
 export function listDecidedSteps(

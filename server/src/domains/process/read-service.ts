@@ -1,5 +1,6 @@
 import type { Actor } from '../../core/actor.ts';
 import type { AppContext } from '../../core/context.ts';
+import { getLocalDate } from '../../core/dates.ts';
 import { requireFound } from '../../core/errors.ts';
 import { buildPage, type Page } from '../../core/pagination.ts';
 import type { Executor } from '../../database/client.ts';
@@ -47,38 +48,52 @@ export async function loadProcesses(
   executor: Executor,
   actor: Actor,
   instanceIds: string[],
+  today: string,
 ): Promise<Process[]> {
-  return buildProcesses(executor, actor, await repository.listInstances(executor, instanceIds));
+  const instances = await repository.listInstances(executor, instanceIds, today);
+  return buildProcesses(executor, actor, instances);
 }
 
 /** Has no access check. */
 export async function getInstance(
   executor: Executor,
   instanceId: string,
+  today: string,
 ): Promise<repository.InstanceRecord> {
-  const [instance] = await repository.listInstances(executor, [instanceId]);
+  const [instance] = await repository.listInstances(executor, [instanceId], today);
   return requireFound(instance, `Process ${instanceId}`);
 }
 
+async function getReadableInstance(
+  { database, clock }: AppContext,
+  actor: Actor,
+  instanceId: string,
+): Promise<repository.InstanceRecord> {
+  const today = getLocalDate(clock.now(), actor.timeZone);
+  const instance = await getInstance(database, instanceId, today);
+  requireReadAccess(actor, instance);
+  return instance;
+}
+
 export async function getProcess(
-  { database }: AppContext,
+  context: AppContext,
   actor: Actor,
   instanceId: string,
 ): Promise<Process> {
-  const instance = await getInstance(database, instanceId);
-  requireReadAccess(actor, instance);
-  return getSingleRow(await buildProcesses(database, actor, [instance]));
+  const instance = await getReadableInstance(context, actor, instanceId);
+  return getSingleRow(await buildProcesses(context.database, actor, [instance]));
 }
 
 export async function listProcesses(
-  { database }: AppContext,
+  { database, clock }: AppContext,
   actor: Actor,
   query: ProcessQuery,
 ): Promise<Page<Process>> {
   const rows = await repository.listStartedInstanceKeys(database, actor.staffId, query);
   const { items, nextCursor } = buildPage(rows, query.limit, (row) => [row.createdAt, row.id]);
   const instanceIds = items.map(({ id }) => id);
-  return { items: await loadProcesses(database, actor, instanceIds), nextCursor };
+  const today = getLocalDate(clock.now(), actor.timeZone);
+  return { items: await loadProcesses(database, actor, instanceIds, today), nextCursor };
 }
 
 export function countOpenProcesses({ database }: AppContext, actor: Actor): Promise<number> {
@@ -91,8 +106,7 @@ export async function openProcessFile(
   instanceId: string,
   fileId: string,
 ): Promise<Download> {
-  const instance = await getInstance(context.database, instanceId);
-  requireReadAccess(actor, instance);
+  const instance = await getReadableInstance(context, actor, instanceId);
   const reference = listReferences(instance, 'file').find(({ id }) => id === fileId);
   return openFile(context, requireFound(reference, `File ${fileId} of process ${instanceId}`).id);
 }

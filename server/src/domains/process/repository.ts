@@ -22,6 +22,7 @@ import type { StepAssignee } from './template-schemas.ts';
 
 export interface StepRecord extends StepRow {
   actor: Person | null;
+  onBehalfOf: Person | null;
   assignee: StepAssignee;
   eligibleIds: string[];
 }
@@ -40,6 +41,7 @@ export interface NamedStaff {
 }
 
 const stepActor = alias(staff, 'step_actor');
+const onBehalfOf = alias(staff, 'on_behalf_of');
 
 const getInstancesQuery = definePreparedQuery((executor) =>
   executor
@@ -63,13 +65,15 @@ const getStepsQuery = definePreparedQuery((executor) =>
     .select({
       ...getTableColumns(processSteps),
       actor: selectOptionalPerson(stepActor),
-      assignee: selectAssignee(processSteps),
-      eligibleIds: selectEligibleIds(processSteps),
+      onBehalfOf: selectOptionalPerson(onBehalfOf),
+      assignee: selectAssignee(processSteps, sql.placeholder('today')),
+      eligibleIds: selectEligibleIds(processSteps, sql.placeholder('today')),
     })
     .from(processSteps)
     .innerJoin(processInstances, eq(processInstances.id, processSteps.instanceId))
     .innerJoin(starter, eq(starter.id, processInstances.starterId))
     .leftJoin(stepActor, eq(stepActor.id, processSteps.actorId))
+    .leftJoin(onBehalfOf, eq(onBehalfOf.id, processSteps.onBehalfOfId))
     .where(sql`${processSteps.instanceId} = any(${sql.placeholder('instanceIds')})`)
     .orderBy(processSteps.order)
     .prepare('list_process_steps'),
@@ -79,10 +83,11 @@ const getStepsQuery = definePreparedQuery((executor) =>
 export async function listInstances(
   executor: Executor,
   instanceIds: string[],
+  today: string,
 ): Promise<InstanceRecord[]> {
   if (instanceIds.length === 0) return [];
   const instances = await getInstancesQuery(executor).execute({ instanceIds });
-  const steps = await getStepsQuery(executor).execute({ instanceIds });
+  const steps = await getStepsQuery(executor).execute({ instanceIds, today });
   return instances.map((instance) => ({
     ...instance,
     steps: steps.filter((step) => step.instanceId === instance.id),

@@ -53,6 +53,7 @@ const stepSchema = z
     activatedAt: instantSchema.nullable(),
     actorId: z.uuid().nullable(),
     actor: personSchema.nullable(),
+    onBehalfOf: personSchema.nullable().describe('The head, when `actor` was an acting head'),
     comment: z.string().nullable(),
     actedAt: instantSchema.nullable(),
   })
@@ -96,6 +97,11 @@ export const decidedStepSchema = z
     starter: personSchema,
   })
   .meta({ id: 'DecidedStep' });
+
+export interface StepPosition {
+  instanceId: string;
+  stepNumber: number;
+}
 
 export type NewProcess = z.infer<typeof newProcessSchema>;
 export type ProcessQuery = z.infer<typeof processQuerySchema>;

@@ -1,5 +1,6 @@
 import type { Actor } from '../../core/actor.ts';
 import type { AppContext } from '../../core/context.ts';
+import { getLocalDate } from '../../core/dates.ts';
 import { ApiError } from '../../core/errors.ts';
 import type { Executor } from '../../database/client.ts';
 import { createEntityOnce } from '../../database/idempotency.ts';
@@ -75,7 +76,7 @@ export async function startProcess(
           namedStaffId: colleagues.find(({ key }) => key === actorFieldKey)?.id,
         })),
       );
-      const instance = await getInstance(transaction, id);
+      const instance = await getInstance(transaction, id, getLocalDate(now, actor.timeZone));
       await activateStep(transaction, { instance, actor, now }, 1);
     }),
   );

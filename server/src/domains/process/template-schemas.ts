@@ -63,7 +63,8 @@ export const stepAssigneeSchema = z
       .enum(['unit_head', 'office', 'colleague', 'hr', 'hr_fallback', 'nobody'])
       .describe('`hr_fallback`: the designated person is absent, deactivated or the starter'),
     unitName: z.string().nullable().describe('The unit whose head is designated'),
-    person: personSchema.nullable().describe('Set when exactly one person is eligible'),
+    person: personSchema.nullable().describe('The acting head, or the only eligible person'),
+    onBehalfOf: personSchema.nullable().describe('The head, when `person` is an acting head'),
   })
   .meta({ id: 'StepAssignee' });
 

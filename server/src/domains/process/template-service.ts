@@ -1,5 +1,6 @@
 import { type Actor, requireHrAdmin } from '../../core/actor.ts';
 import type { AppContext } from '../../core/context.ts';
+import { getLocalDate } from '../../core/dates.ts';
 import { requireFound } from '../../core/errors.ts';
 import type { Executor } from '../../database/client.ts';
 import { createEntityOnce } from '../../database/idempotency.ts';
@@ -37,12 +38,13 @@ export async function listTemplates(
 }
 
 export async function getTemplate(
-  { database }: AppContext,
+  { database, clock }: AppContext,
   actor: Actor,
   templateId: string,
 ): Promise<TemplateDetail> {
   const template = await getTemplateRow(database, templateId);
-  const steps = await resolveTemplateSteps(database, template.steps, actor.staffId);
+  const today = getLocalDate(clock.now(), actor.timeZone);
+  const steps = await resolveTemplateSteps(database, template.steps, actor.staffId, today);
   return { ...template, steps };
 }
 

@@ -1,5 +1,6 @@
 import type { Actor } from '../../core/actor.ts';
 import type { AppContext } from '../../core/context.ts';
+import { getLocalDate } from '../../core/dates.ts';
 import { type Decision, requireRejectionComment } from '../../core/decision.ts';
 import { ApiError, requireFound } from '../../core/errors.ts';
 import type { Executor } from '../../database/client.ts';
@@ -8,7 +9,7 @@ import { notifyStaff, refreshStaffScreens } from '../notification/service.ts';
 import { isCancellable } from './access.ts';
 import { getInstance, getProcess } from './read-service.ts';
 import * as repository from './repository.ts';
-import type { Process } from './schemas.ts';
+import type { Process, StepPosition } from './schemas.ts';
 
 interface Transition {
   instance: repository.InstanceRecord;
@@ -24,9 +25,10 @@ function getStep(instance: repository.InstanceRecord, stepNumber: number): repos
 async function getLockedInstance(
   transaction: Executor,
   instanceId: string,
+  today: string,
 ): Promise<repository.InstanceRecord> {
   await repository.lockInstance(transaction, instanceId);
-  return getInstance(transaction, instanceId);
+  return getInstance(transaction, instanceId, today);
 }
 
 export async function activateStep(
@@ -75,11 +77,12 @@ async function finishInstance(
 export async function decideStep(
   context: AppContext,
   actor: Actor,
-  { instanceId, stepNumber }: { instanceId: string; stepNumber: number },
+  { instanceId, stepNumber }: StepPosition,
   input: Decision,
 ): Promise<Process> {
+  const today = getLocalDate(context.clock.now(), actor.timeZone);
   await context.database.transaction(async (transaction) => {
-    const instance = await getLockedInstance(transaction, instanceId);
+    const instance = await getLockedInstance(transaction, instanceId, today);
     const step = getStep(instance, stepNumber);
     if (!step.eligibleIds.includes(actor.staffId)) {
       throw new ApiError('forbidden', `The actor is not eligible for step ${stepNumber}`);
@@ -91,9 +94,11 @@ export async function decideStep(
 
     const transition = { instance, actor, now: context.clock.now() };
     const comment = input.comment?.length ? input.comment : null;
+    const { person, onBehalfOf } = step.assignee;
     await repository.updateStep(transaction, step.id, {
       state: input.decision,
       actorId: actor.staffId,
+      onBehalfOfId: person?.id === actor.staffId ? onBehalfOf?.id : null,
       comment,
       actedAt: transition.now,
     });
@@ -112,8 +117,9 @@ export async function cancelProcess(
   actor: Actor,
   instanceId: string,
 ): Promise<Process> {
+  const today = getLocalDate(context.clock.now(), actor.timeZone);
   await context.database.transaction(async (transaction) => {
-    const instance = await getLockedInstance(transaction, instanceId);
+    const instance = await getLockedInstance(transaction, instanceId, today);
     if (instance.starterId !== actor.staffId) {
       throw new ApiError('forbidden', 'Only the starter can cancel a process');
     }

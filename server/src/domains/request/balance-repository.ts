@@ -5,6 +5,7 @@ import type { DateRange } from '../../core/dates.ts';
 import type { Executor } from '../../database/client.ts';
 import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
 import { holidays, university } from '../../database/schema/calendar.ts';
+import { leaveAdjustments } from '../../database/schema/leave-adjustment.ts';
 import {
   leaveIntervals,
   type LeaveTypeRow,
@@ -41,6 +42,12 @@ const usageColumns = {
       gte(leaveIntervals.toDate, from),
       lte(leaveIntervals.fromDate, to),
     )})`,
+  adjustments: sql<LeaveUsage['adjustments']>`(
+    select coalesce(json_agg(json_build_object(
+      'leaveTypeId', ${leaveAdjustments.leaveTypeId},
+      'year', ${leaveAdjustments.year},
+      'days', ${leaveAdjustments.days})), '[]')
+    from ${leaveAdjustments} where ${eq(leaveAdjustments.staffId, staff.id)})`,
 };
 
 interface SummaryRow extends LeaveUsage {

@@ -14,6 +14,28 @@ import type { BalanceProjection } from './leave-schemas.ts';
 export interface LeaveUsage {
   leaves: BookedLeave[];
   calendar: WorkCalendar;
+  /** Of every year. */
+  adjustments: { leaveTypeId: string; year: number; days: number }[];
+}
+
+export function sumAdjustmentDays(
+  { adjustments }: LeaveUsage,
+  leaveTypeId: string,
+  year: number,
+): number {
+  return adjustments
+    .filter((adjustment) => adjustment.leaveTypeId === leaveTypeId && adjustment.year === year)
+    .reduce((sum, { days }) => sum + days, 0);
+}
+
+/** The type's allowance plus the person's adjustments; null for a type without an allowance. */
+export function getAllowanceDays(
+  usage: LeaveUsage,
+  { id, annualAllowanceDays }: LeaveTypeRow,
+  year: number,
+): number | null {
+  if (annualAllowanceDays === null) return null;
+  return annualAllowanceDays + sumAdjustmentDays(usage, id, year);
 }
 
 export function countBookedDays(
@@ -35,14 +57,15 @@ export function countBookedDays(
 /** The effect of `period` on each year's allowance. `usage` must not contain `period` itself. */
 export function projectBalances(
   period: LeavePeriod,
-  { id, annualAllowanceDays: allowanceDays }: LeaveTypeRow,
+  leaveType: LeaveTypeRow,
   usage: LeaveUsage,
 ): BalanceProjection[] {
-  if (allowanceDays === null) return [];
   // A period is at most a year long, so it touches at most two.
   return [...new Set([getYear(period.from), getYear(period.to)])]
-    .map((year) => {
-      const { usedDays, pendingDays } = countBookedDays(usage, id, year);
+    .flatMap((year) => {
+      const allowanceDays = getAllowanceDays(usage, leaveType, year);
+      if (allowanceDays === null) return [];
+      const { usedDays, pendingDays } = countBookedDays(usage, leaveType.id, year);
       const requestedDays = countWorkingDays(period, usage.calendar, getYearRange(year));
       const balanceDays = allowanceDays - usedDays - pendingDays - requestedDays;
       return {

@@ -1,10 +1,16 @@
 import type { Actor } from '../../core/actor.ts';
 import type { AppContext } from '../../core/context.ts';
 import { type DateRange, getLocalDate } from '../../core/dates.ts';
+import type { Language } from '../../core/language.ts';
 import type { Executor } from '../../database/client.ts';
 import type { LeaveTypeRow } from '../../database/schema/request.ts';
 import { getLeaveUsage, getSummaryRow } from './balance-repository.ts';
-import { countBookedDays, type LeaveUsage } from './balance-rules.ts';
+import {
+  countBookedDays,
+  getAllowanceDays,
+  type LeaveUsage,
+  sumAdjustmentDays,
+} from './balance-rules.ts';
 import { getYear, getYearRange, sumWorkingDays } from './leave-days.ts';
 import type { LeaveBalance } from './leave-schemas.ts';
 import { listLeaveTypes } from './leave-type-repository.ts';
@@ -14,15 +20,16 @@ function buildBalance(
   leaveType: LeaveTypeRow,
   usage: LeaveUsage,
   year: number,
-  { language }: Actor,
+  language: Language,
 ): LeaveBalance {
-  const allowanceDays = leaveType.annualAllowanceDays;
+  const allowanceDays = getAllowanceDays(usage, leaveType, year);
   const { usedDays, pendingDays } = countBookedDays(usage, leaveType.id, year);
   return {
     leaveType: leaveType.code,
     leaveTypeName: leaveType.names[language],
     year,
     allowanceDays,
+    adjustmentDays: sumAdjustmentDays(usage, leaveType.id, year),
     usedDays,
     pendingDays,
     remainingDays: allowanceDays === null ? null : allowanceDays - usedDays,
@@ -42,16 +49,15 @@ export async function countLeaveDaysUsed(
   return sumWorkingDays(usedLeaves, calendar, range);
 }
 
-/** Lists the types that have an allowance, and any other that the actor booked in the year. */
-export async function listLeaveBalances(
-  { database, clock }: AppContext,
-  actor: Actor,
-  year = getYear(getLocalDate(clock.now(), actor.timeZone)),
+/** Lists the types that have an allowance, and any other that the person booked in the year. */
+export async function listStaffBalances(
+  executor: Executor,
+  staffId: string,
+  year: number,
+  language: Language,
 ): Promise<LeaveBalance[]> {
-  const [leaveTypes, usage] = await Promise.all([
-    listLeaveTypes(database),
-    getLeaveUsage(database, actor.staffId, getYearRange(year)),
-  ]);
+  const leaveTypes = await listLeaveTypes(executor);
+  const usage = await getLeaveUsage(executor, staffId, getYearRange(year));
   const bookedTypeIds = new Set(usage.leaves.map(({ leaveTypeId }) => leaveTypeId));
   return leaveTypes
     .filter(({ category }) => category === 'leave')
@@ -59,7 +65,15 @@ export async function listLeaveBalances(
       ({ id, archived, annualAllowanceDays }) =>
         bookedTypeIds.has(id) || (!archived && annualAllowanceDays !== null),
     )
-    .map((leaveType) => buildBalance(leaveType, usage, year, actor));
+    .map((leaveType) => buildBalance(leaveType, usage, year, language));
+}
+
+export function listLeaveBalances(
+  { database, clock }: AppContext,
+  actor: Actor,
+  year = getYear(getLocalDate(clock.now(), actor.timeZone)),
+): Promise<LeaveBalance[]> {
+  return listStaffBalances(database, actor.staffId, year, actor.language);
 }
 
 export async function getRequestSummary(
@@ -74,6 +88,7 @@ export async function getRequestSummary(
   );
   return {
     pendingCount,
-    remainingAnnualDays: annualType && buildBalance(annualType, usage, year, actor).remainingDays,
+    remainingAnnualDays:
+      annualType && buildBalance(annualType, usage, year, actor.language).remainingDays,
   };
 }

@@ -30,6 +30,11 @@ export function getYearRange(firstYear: number, lastYear = firstYear): DateRange
   return { from: `${firstYear}-01-01`, to: `${lastYear}-12-31` };
 }
 
+export function getCoveringYears(periods: DateRange[]): DateRange {
+  const years = periods.flatMap(({ from, to }) => [getYear(from), getYear(to)]);
+  return getYearRange(Math.min(...years), Math.max(...years));
+}
+
 /** Counts the working days of `period` that fall within `bounds`. */
 export function countWorkingDays(
   period: LeavePeriod,

@@ -30,7 +30,8 @@ export const leaveBalanceSchema = z
     leaveType: z.string(),
     leaveTypeName: z.string(),
     year: z.int(),
-    allowanceDays: z.number().nullable(),
+    allowanceDays: z.number().nullable().describe('Includes adjustmentDays'),
+    adjustmentDays: z.number().describe("The sum of HR's adjustments"),
     usedDays: z.number(),
     pendingDays: z.number(),
     remainingDays: z.number().nullable().describe('allowanceDays minus usedDays'),
@@ -68,6 +69,15 @@ const colleagueAbsenceSchema = z
   })
   .meta({ id: 'ColleagueAbsence' });
 
+const leaveCancellationSchema = z
+  .object({
+    requestId: z.uuid(),
+    status: z.enum(['pending', 'approved']),
+    from: z.iso.date(),
+    to: z.iso.date(),
+  })
+  .meta({ id: 'LeaveCancellation' });
+
 export const leaveDetailsSchema = z.object({
   ...leavePreviewSchema.shape,
   leaveTypeName: z.string(),
@@ -76,6 +86,11 @@ export const leaveDetailsSchema = z.object({
     .array(colleagueAbsenceSchema)
     .nullable()
     .describe('Overlapping leave in the unit; null unless the reader may decide'),
+  cancellations: z.array(leaveCancellationSchema).describe('Ascending by `from`'),
+  cancellableRange: z
+    .object({ from: z.iso.date(), to: z.iso.date() })
+    .nullable()
+    .describe('The dates that the reader may ask to cancel'),
 });
 
 export type LeavePayload = z.infer<typeof leavePayloadSchema>;
@@ -83,4 +98,5 @@ export type LeavePreviewQuery = z.infer<typeof leavePreviewQuerySchema>;
 export type LeavePreview = z.infer<typeof leavePreviewSchema>;
 export type LeaveBalance = z.infer<typeof leaveBalanceSchema>;
 export type BalanceProjection = z.infer<typeof balanceProjectionSchema>;
+export type LeaveCancellation = z.infer<typeof leaveCancellationSchema>;
 export type ColleagueAbsence = z.infer<typeof colleagueAbsenceSchema>;

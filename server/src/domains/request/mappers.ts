@@ -22,12 +22,19 @@ function getWaitingFor({
   return head ? 'head' : 'hr_admin';
 }
 
+function getPendingApprover({
+  head,
+  actingHead,
+}: RequestViewRow): Pick<BaseRequest, 'approver' | 'onBehalfOf'> {
+  return { approver: actingHead ?? head, onBehalfOf: actingHead && head };
+}
+
 export function mapBaseRequest(row: RequestViewRow, actor: Actor): BaseRequest {
   const waitingFor = getWaitingFor(row);
   return {
     ...row,
     waitingFor,
-    approver: waitingFor === 'head' ? row.head : row.approver,
+    ...(waitingFor === 'head' && getPendingApprover(row)),
     allowedActions: listAllowedActions(row, actor),
   };
 }

@@ -5,7 +5,10 @@ import { getSingleRow } from '../../database/queries.ts';
 import { type NewRequestRow, type RequestRow, requests } from '../../database/schema/request.ts';
 import { staff } from '../../database/schema/staff.ts';
 
-export type RequestOutcome = Pick<NewRequestRow, 'status' | 'approverId' | 'comment'> & {
+export type RequestOutcome = Pick<
+  NewRequestRow,
+  'status' | 'approverId' | 'onBehalfOfId' | 'comment'
+> & {
   decidedAt: Date;
 };
 

@@ -3,6 +3,7 @@ import { decisionSchema } from '../../core/decision.ts';
 import type { Router } from '../../core/routing.ts';
 import { idParamsSchema } from '../../core/schemas.ts';
 import { sendDownload } from '../file/transfer.ts';
+import { registerAdjustmentRoutes } from './adjustment-routes.ts';
 import { registerLeaveRoutes } from './leave-routes.ts';
 import {
   newRequestSchema,
@@ -15,6 +16,7 @@ import { getRequest, listOwnRequests, openAttachment } from './view-service.ts';
 
 export function registerRequestRoutes(router: Router, context: AppContext): void {
   registerLeaveRoutes(router, context);
+  registerAdjustmentRoutes(router, context);
 
   router.get(
     '/requests',

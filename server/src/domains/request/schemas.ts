@@ -12,6 +12,7 @@ import {
 import { requestKindEnum, requestStatusEnum } from '../../database/schema/request.ts';
 import { attendanceRecordSchema, explanationIssueSchema } from '../attendance/schemas.ts';
 import { storedFileSchema } from '../file/schemas.ts';
+import { cancellationDetailsSchema, cancellationInputSchema } from './cancellation-schemas.ts';
 import { leaveDetailsSchema, leavePayloadSchema, reasonSchema } from './leave-schemas.ts';
 
 export const overtimePayloadSchema = z.object({
@@ -32,6 +33,7 @@ export const explanationPayloadSchema = z.object({
 const leaveShape = { kind: z.literal('leave'), payload: leavePayloadSchema };
 const overtimeShape = { kind: z.literal('overtime'), payload: overtimePayloadSchema };
 const explanationShape = { kind: z.literal('explanation'), payload: explanationPayloadSchema };
+const cancellationKindSchema = z.literal('leave_cancellation');
 
 const submissionSchema = z.object({
   attachmentFileId: z.uuid().nullish(),
@@ -42,6 +44,7 @@ export const newRequestSchema = z.discriminatedUnion('kind', [
   submissionSchema.extend(leaveShape),
   submissionSchema.extend(overtimeShape),
   submissionSchema.extend(explanationShape),
+  submissionSchema.extend({ kind: cancellationKindSchema, payload: cancellationInputSchema }),
 ]);
 
 const requestStatusSchema = z.enum(requestStatusEnum.enumValues).meta({ id: 'RequestStatus' });
@@ -53,13 +56,14 @@ const commonFieldsSchema = z.object({
   unitName: z.string(),
   status: requestStatusSchema,
   approverId: z.uuid().nullable().describe('Who decided it'),
-  approver: personSchema.nullable().describe('Who decided it, or the head for whom it waits'),
+  approver: personSchema.nullable().describe('Who decided it, or the person for whom it waits'),
+  onBehalfOf: personSchema.nullable().describe('The head, when `approver` is an acting head'),
   waitingFor: z.enum(['head', 'hr_admin', 'nobody']).nullable().describe('Null unless pending'),
   comment: z.string().nullable(),
   attachment: storedFileSchema.nullable(),
   createdAt: instantSchema,
   decidedAt: instantSchema.nullable().describe('When it was approved, rejected or withdrawn'),
-  allowedActions: z.array(z.enum(['decide', 'withdraw', 'copy'])),
+  allowedActions: z.array(z.enum(['decide', 'withdraw', 'copy', 'cancel'])),
 });
 
 export const requestSchema = z
@@ -73,6 +77,9 @@ export const requestSchema = z
     commonFieldsSchema
       .extend({ ...explanationShape, record: attendanceRecordSchema.nullable() })
       .meta({ id: 'ExplanationRequest' }),
+    commonFieldsSchema
+      .extend({ kind: cancellationKindSchema, ...cancellationDetailsSchema.shape })
+      .meta({ id: 'LeaveCancellationRequest' }),
   ])
   .meta({ id: 'StaffRequest' });
 

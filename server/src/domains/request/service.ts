@@ -1,5 +1,6 @@
 import type { Actor } from '../../core/actor.ts';
 import type { AppContext } from '../../core/context.ts';
+import { getLocalDate } from '../../core/dates.ts';
 import { type Decision, requireRejectionComment } from '../../core/decision.ts';
 import { ApiError } from '../../core/errors.ts';
 import type { Executor } from '../../database/client.ts';
@@ -44,6 +45,7 @@ export async function createRequest(
 ): Promise<StaffRequest> {
   const { staffId } = actor;
   const createdAt = context.clock.now();
+  const today = getLocalDate(createdAt, actor.timeZone);
   const scope = { staffId, operation: 'createRequest', idempotencyKey };
   const requestId = await context.database.transaction((transaction) =>
     createEntityOnce(transaction, scope, async (id) => {
@@ -52,7 +54,7 @@ export async function createRequest(
       const draft = { id, staffId, kind, payload, attachmentFileId, createdAt };
       await kindHandlers[kind].storeRequest(transaction, actor, draft);
 
-      const request = await getRequestRow(transaction, id);
+      const request = await getRequestRow(transaction, id, today);
       const subject = await getSubject(transaction, request);
       await notifyStaff(transaction, requestSubmittedKind, [
         {
@@ -77,8 +79,9 @@ export async function decideRequest(
   const { decision } = input;
   const comment = input.comment || null;
   const decidedAt = context.clock.now();
+  const today = getLocalDate(decidedAt, actor.timeZone);
   await context.database.transaction(async (transaction) => {
-    const request = await getRequestRow(transaction, id);
+    const request = await getRequestRow(transaction, id, today);
     if (!request.eligibleApproverIds.includes(actor.staffId)) {
       throw new ApiError('forbidden', `The actor is not an eligible approver of request ${id}`);
     }
@@ -86,6 +89,7 @@ export async function decideRequest(
     await closeRequest(transaction, request, {
       status: decision,
       approverId: actor.staffId,
+      onBehalfOfId: request.actingHead?.id === actor.staffId ? request.head?.id : null,
       comment,
       decidedAt,
     });
@@ -109,15 +113,14 @@ export async function withdrawRequest(
   actor: Actor,
   id: string,
 ): Promise<StaffRequest> {
+  const decidedAt = context.clock.now();
+  const today = getLocalDate(decidedAt, actor.timeZone);
   await context.database.transaction(async (transaction) => {
-    const request = await getRequestRow(transaction, id);
+    const request = await getRequestRow(transaction, id, today);
     if (request.staffId !== actor.staffId) {
       throw new ApiError('forbidden', `Request ${id} belongs to another staff member`);
     }
-    await closeRequest(transaction, request, {
-      status: 'withdrawn',
-      decidedAt: context.clock.now(),
-    });
+    await closeRequest(transaction, request, { status: 'withdrawn', decidedAt });
   });
   return getRequest(context, actor, id);
 }

@@ -11,7 +11,6 @@ import {
 } from 'drizzle-orm';
 import { alias, type PgColumn } from 'drizzle-orm/pg-core';
 
-import type { Actor } from '../../core/actor.ts';
 import type { Person } from '../../core/person.ts';
 import type { Executor } from '../../database/client.ts';
 import { selectOptionalPerson, selectPerson } from '../../database/person.ts';
@@ -19,6 +18,7 @@ import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
 import { type FileRow, files } from '../../database/schema/file.ts';
 import { type RequestRow, requests } from '../../database/schema/request.ts';
 import { staff, units } from '../../database/schema/staff.ts';
+import { selectActingHeadId, selectQueueRequesterIds } from '../approval/routing-repository.ts';
 import type { ChronologicalPageQuery, RequestQuery } from './schemas.ts';
 
 export interface RequestViewRow extends RequestRow {
@@ -27,10 +27,19 @@ export interface RequestViewRow extends RequestRow {
   unitName: string;
   /** The head to whom the requester's requests go now; null when they go to HR. */
   head: Person | null;
+  /** Who may also decide them today, on behalf of `head`. */
+  actingHead: Person | null;
   /** Who may decide the requester's requests now. */
   eligibleApproverIds: string[];
   approver: Person | null;
+  onBehalfOf: Person | null;
   attachment: FileRow | null;
+}
+
+export interface ViewScope {
+  actorId: string;
+  /** The date for which acting heads are resolved. */
+  today: string;
 }
 
 interface ViewQuery {
@@ -38,23 +47,28 @@ interface ViewQuery {
 }
 
 const head = alias(staff, 'head');
+const actingHead = alias(staff, 'acting_head');
 const approver = alias(staff, 'approver');
+const onBehalfOf = alias(staff, 'on_behalf_of');
 const actorId = sql.placeholder('actorId');
+const today = sql.placeholder('today');
 
-// These two expressions are the whole rule of who may decide. Access checks, queues, counts and
+// These three expressions are the whole rule of who may decide. Access checks, queues, counts and
 // notifications all read `eligibleApproverIds`.
 const isDecidingHead = sql`${head.id} = ${units.headStaffId} and ${head.active}
   and not exists (select from ${units} as headed where headed.head_staff_id = ${staff.id})`;
+const isActingHead = sql`${actingHead.id} = case when ${head.id} is not null
+  then ${selectActingHeadId(units.id, staff.id, today)} end`;
 const eligibleApproverIds = sql<string[]>`case
   when not ${staff.active} then '{}'::uuid[]
-  when ${head.id} is not null then array[${head.id}]
+  when ${head.id} is not null then array_remove(array[${head.id}, ${actingHead.id}], null)
   else array_remove(
     array(select hr.id from ${staff} as hr where hr.role = 'hr_admin' and hr.active), ${staff.id})
   end`;
 
-const isInQueue = sql`${requests.status} = 'pending' and ${actorId} = any(${eligibleApproverIds})`;
-/** Selects the same rows for anyone but HR, and reads only their units instead of every unit. */
-const isInUnitQueue = sql`${isInQueue} and ${units.headStaffId} = ${actorId}`;
+const isInQueue = sql`${requests.status} = 'pending'
+  and ${requests.staffId} = any(${selectQueueRequesterIds(actorId, today)})
+  and ${actorId} = any(${eligibleApproverIds})`;
 
 function defineViewQuery(
   name: string,
@@ -69,15 +83,19 @@ function defineViewQuery(
         unitId: units.id,
         unitName: units.name,
         head: selectOptionalPerson(head),
+        actingHead: selectOptionalPerson(actingHead),
         eligibleApproverIds,
         approver: selectOptionalPerson(approver),
+        onBehalfOf: selectOptionalPerson(onBehalfOf),
         attachment: files,
       })
       .from(requests)
       .innerJoin(staff, eq(staff.id, requests.staffId))
       .innerJoin(units, eq(units.id, staff.unitId))
       .leftJoin(head, isDecidingHead)
+      .leftJoin(actingHead, isActingHead)
       .leftJoin(approver, eq(approver.id, requests.approverId))
+      .leftJoin(onBehalfOf, eq(onBehalfOf.id, requests.onBehalfOfId))
       .leftJoin(files, eq(files.id, requests.attachmentFileId))
       .where(condition)
       .orderBy(...order)
@@ -110,36 +128,18 @@ function definePageQuery(
   ]);
 }
 
-function defineCountQuery(
-  name: string,
-  condition: SQL,
-): (executor: Executor) => {
-  execute(parameters: Record<string, unknown>): Promise<{ rowCount: number }[]>;
-} {
-  return definePreparedQuery((executor) =>
-    executor
-      .select({ rowCount: count() })
-      .from(requests)
-      .innerJoin(staff, eq(staff.id, requests.staffId))
-      .innerJoin(units, eq(units.id, staff.unitId))
-      .leftJoin(head, isDecidingHead)
-      .where(condition)
-      .prepare(name),
-  );
-}
-
 function matchOptionalFilter(column: SQLWrapper, name: string): SQL {
   return sql`${column} = coalesce(${sql.placeholder(name)}, ${column})`;
 }
 
 /** Asks for one row more than `limit`, as `buildPage` expects. */
 function buildPageParameters(
-  { staffId }: Actor,
+  scope: ViewScope,
   { cursor, limit }: ChronologicalPageQuery,
 ): Record<string, unknown> {
   // Without a cursor the instant is infinite and decides the comparison, so any id serves.
-  const [cursorInstant, cursorId] = cursor ?? [null, staffId];
-  return { actorId: staffId, cursorInstant, cursorId, limit: limit + 1 };
+  const [cursorInstant, cursorId] = cursor ?? [null, scope.actorId];
+  return { ...scope, cursorInstant, cursorId, limit: limit + 1 };
 }
 
 const prepareSingleQuery = defineViewQuery('find_request', eq(requests.id, sql.placeholder('id')));
@@ -159,61 +159,57 @@ const prepareDecidedQuery = definePageQuery(
   requests.decidedAt,
   'descending',
 );
-const prepareHrQueue = definePageQuery(
-  'list_hr_request_queue',
+const prepareQueueQuery = definePageQuery(
+  'list_request_queue',
   isInQueue,
   requests.createdAt,
   'ascending',
 );
-const prepareUnitQueue = definePageQuery(
-  'list_unit_request_queue',
-  isInUnitQueue,
-  requests.createdAt,
-  'ascending',
+const prepareCountQuery = definePreparedQuery((executor) =>
+  executor
+    .select({ rowCount: count() })
+    .from(requests)
+    .innerJoin(staff, eq(staff.id, requests.staffId))
+    .innerJoin(units, eq(units.id, staff.unitId))
+    .leftJoin(head, isDecidingHead)
+    .leftJoin(actingHead, isActingHead)
+    .where(isInQueue)
+    .prepare('count_request_queue'),
 );
-const prepareHrCount = defineCountQuery('count_hr_request_queue', isInQueue);
-const prepareUnitCount = defineCountQuery('count_unit_request_queue', isInUnitQueue);
 
 export async function findRequestView(
   executor: Executor,
-  id: string,
+  parameters: { id: string; today: string },
 ): Promise<RequestViewRow | undefined> {
-  const [row] = await prepareSingleQuery(executor).execute({ id, limit: 1 });
+  const [row] = await prepareSingleQuery(executor).execute({ ...parameters, limit: 1 });
   return row;
 }
 
 export function listOwnRequests(
   executor: Executor,
-  actor: Actor,
+  scope: ViewScope,
   query: RequestQuery,
 ): Promise<RequestViewRow[]> {
   const { kind = null, status = null } = query;
-  return prepareOwnQuery(executor).execute({ ...buildPageParameters(actor, query), kind, status });
+  return prepareOwnQuery(executor).execute({ ...buildPageParameters(scope, query), kind, status });
 }
 
 export function listDecidedRequests(
   executor: Executor,
-  actor: Actor,
+  scope: ViewScope,
   query: ChronologicalPageQuery,
 ): Promise<RequestViewRow[]> {
-  return prepareDecidedQuery(executor).execute(buildPageParameters(actor, query));
+  return prepareDecidedQuery(executor).execute(buildPageParameters(scope, query));
 }
 
 export function listQueuedRequests(
   executor: Executor,
-  actor: Actor,
+  scope: ViewScope,
   query: ChronologicalPageQuery,
 ): Promise<RequestViewRow[]> {
-  const prepareQuery = actor.role === 'hr_admin' ? prepareHrQueue : prepareUnitQueue;
-  return prepareQuery(executor).execute(buildPageParameters(actor, query));
+  return prepareQueueQuery(executor).execute(buildPageParameters(scope, query));
 }
 
-export async function countQueuedRequests(
-  executor: Executor,
-  { staffId, role, headedUnitIds }: Actor,
-): Promise<number> {
-  if (role !== 'hr_admin' && headedUnitIds.length === 0) return 0;
-  const prepareQuery = role === 'hr_admin' ? prepareHrCount : prepareUnitCount;
-  const rows = await prepareQuery(executor).execute({ actorId: staffId });
-  return getSingleRow(rows).rowCount;
+export async function countQueuedRequests(executor: Executor, scope: ViewScope): Promise<number> {
+  return getSingleRow(await prepareCountQuery(executor).execute({ ...scope })).rowCount;
 }

@@ -1,5 +1,7 @@
 import { type Actor, requireOwnerOrSupervisor } from '../../core/actor.ts';
+import type { Clock } from '../../core/clock.ts';
 import type { AppContext } from '../../core/context.ts';
+import { getLocalDate } from '../../core/dates.ts';
 import { requireFound } from '../../core/errors.ts';
 import { buildPage, type Page } from '../../core/pagination.ts';
 import type { Executor } from '../../database/client.ts';
@@ -11,7 +13,9 @@ import { mapBaseRequest } from './mappers.ts';
 import type { ChronologicalPageQuery, RequestQuery, StaffRequest } from './schemas.ts';
 import * as repository from './view-repository.ts';
 
-export { countQueuedRequests } from './view-repository.ts';
+function getViewScope(clock: Clock, { staffId, timeZone }: Actor): repository.ViewScope {
+  return { actorId: staffId, today: getLocalDate(clock.now(), timeZone) };
+}
 
 async function buildResponses(
   executor: Executor,
@@ -35,16 +39,17 @@ async function buildResponses(
 export async function getRequestRow(
   executor: Executor,
   id: string,
+  today: string,
 ): Promise<repository.RequestViewRow> {
-  return requireFound(await repository.findRequestView(executor, id), `Request ${id}`);
+  return requireFound(await repository.findRequestView(executor, { id, today }), `Request ${id}`);
 }
 
 async function getReadableRow(
-  executor: Executor,
+  { database, clock }: AppContext,
   actor: Actor,
   id: string,
 ): Promise<repository.RequestViewRow> {
-  const row = await getRequestRow(executor, id);
+  const row = await getRequestRow(database, id, getLocalDate(clock.now(), actor.timeZone));
   if (![row.approverId, ...row.eligibleApproverIds].includes(actor.staffId)) {
     requireOwnerOrSupervisor(actor, { id: row.staffId, unitId: row.unitId });
   }
@@ -52,12 +57,12 @@ async function getReadableRow(
 }
 
 export async function getRequest(
-  { database }: AppContext,
+  context: AppContext,
   actor: Actor,
   id: string,
 ): Promise<StaffRequest> {
-  const row = await getReadableRow(database, actor, id);
-  return getSingleRow(await buildResponses(database, actor, [row]));
+  const row = await getReadableRow(context, actor, id);
+  return getSingleRow(await buildResponses(context.database, actor, [row]));
 }
 
 export async function openAttachment(
@@ -65,36 +70,43 @@ export async function openAttachment(
   actor: Actor,
   id: string,
 ): Promise<Download> {
-  const { attachmentFileId } = await getReadableRow(context.database, actor, id);
+  const { attachmentFileId } = await getReadableRow(context, actor, id);
   return openFile(context, requireFound(attachmentFileId, `The attachment of request ${id}`));
 }
 
 export async function listOwnRequests(
-  { database }: AppContext,
+  { database, clock }: AppContext,
   actor: Actor,
   query: RequestQuery,
 ): Promise<Page<StaffRequest>> {
-  const rows = await repository.listOwnRequests(database, actor, query);
+  const rows = await repository.listOwnRequests(database, getViewScope(clock, actor), query);
   const page = buildPage(rows, query.limit, ({ createdAt, id }) => [createdAt, id]);
   return { ...page, items: await buildResponses(database, actor, page.items) };
 }
 
+export function countQueuedRequests(
+  { database, clock }: AppContext,
+  actor: Actor,
+): Promise<number> {
+  return repository.countQueuedRequests(database, getViewScope(clock, actor));
+}
+
 /** Lists up to `limit + 1` requests that wait for the actor, oldest first. */
 export async function listQueuedRequests(
-  executor: Executor,
+  { database, clock }: AppContext,
   actor: Actor,
   query: ChronologicalPageQuery,
 ): Promise<StaffRequest[]> {
-  const rows = await repository.listQueuedRequests(executor, actor, query);
-  return buildResponses(executor, actor, rows);
+  const rows = await repository.listQueuedRequests(database, getViewScope(clock, actor), query);
+  return buildResponses(database, actor, rows);
 }
 
 /** Lists up to `limit + 1` requests that the actor decided, latest decision first. */
 export async function listDecidedRequests(
-  executor: Executor,
+  { database, clock }: AppContext,
   actor: Actor,
   query: ChronologicalPageQuery,
 ): Promise<StaffRequest[]> {
-  const rows = await repository.listDecidedRequests(executor, actor, query);
-  return buildResponses(executor, actor, rows);
+  const rows = await repository.listDecidedRequests(database, getViewScope(clock, actor), query);
+  return buildResponses(database, actor, rows);
 }

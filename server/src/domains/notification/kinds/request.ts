@@ -2,17 +2,20 @@ import { z } from 'zod';
 
 import { type Language, languageSchema } from '../../../core/language.ts';
 import { type RequestKind, requestKindEnum } from '../../../database/schema/request.ts';
+import { actingHeadChangedKind } from './acting-head.ts';
 import {
   defineNotificationKind,
   formatDate,
   type NotificationKind,
   type Reader,
 } from './definition.ts';
+import { leaveBalanceAdjustedKind } from './leave-adjustment.ts';
 
 const KIND_NAMES: Record<RequestKind, Record<Language, string>> = {
   leave: { en: 'Leave request', vi: 'Đơn xin nghỉ' },
   overtime: { en: 'Overtime request', vi: 'Đăng ký làm thêm giờ' },
   explanation: { en: 'Explanation', vi: 'Giải trình' },
+  leave_cancellation: { en: 'Leave cancellation', vi: 'Đơn hủy nghỉ' },
 };
 const DECISION_TEXTS = {
   approved: { en: 'approved', vi: 'đã được duyệt' },
@@ -72,4 +75,6 @@ export const requestDecidedKind = defineNotificationKind({
 export const requestNotificationKinds: NotificationKind[] = [
   requestSubmittedKind,
   requestDecidedKind,
+  leaveBalanceAdjustedKind,
+  actingHeadChangedKind,
 ];

@@ -1,4 +1,5 @@
 import type { RequestKind } from '../../../database/schema/request.ts';
+import { cancellationHandler } from './cancellation-service.ts';
 import type { RequestKindHandler } from './definition.ts';
 import { explanationHandler } from './explanation-service.ts';
 import { leaveHandler } from './leave-service.ts';
@@ -8,4 +9,5 @@ export const kindHandlers: Record<RequestKind, RequestKindHandler> = {
   leave: leaveHandler,
   overtime: overtimeHandler,
   explanation: explanationHandler,
+  leave_cancellation: cancellationHandler,
 };

@@ -8,7 +8,7 @@ import type { RequestKindHandler } from './definition.ts';
 const MAX_DURATION_HOURS = 8;
 const MAX_AGE_DAYS = 30;
 
-function getDurationMinutes({ start, end }: OvertimePayload): number {
+export function getDurationMinutes({ start, end }: Pick<OvertimePayload, 'start' | 'end'>): number {
   const parseMinutes = (time: string): number =>
     Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
   return parseMinutes(end) - parseMinutes(start);

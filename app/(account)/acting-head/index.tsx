@@ -1,0 +1,1 @@
+export { ActingHeadScreen as default } from '@/components/approval/ActingHeadScreen';

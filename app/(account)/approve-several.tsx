@@ -1,0 +1,1 @@
+export { BatchApprovalScreen as default } from '@/components/approval/BatchApprovalScreen';

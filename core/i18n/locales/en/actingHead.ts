@@ -1,0 +1,41 @@
+export const actingHead = {
+  title: 'Acting head',
+  create: 'Name an acting head',
+  emptyTitle: 'No acting head',
+  emptyMessage: 'Name a colleague to decide a unit’s approvals while its head is away.',
+  emptyColleagueMessage: 'When a head asks you to decide in their place, it appears here.',
+  statuses: { current: 'Acting now', upcoming: 'Upcoming' },
+  onBehalfOf: 'On behalf of {{name}}',
+  remainingDayCount_one: 'Last day',
+  remainingDayCount_other: '{{count}} days left',
+  startsInDayCount_one: 'Starts tomorrow',
+  startsInDayCount_other: 'Starts in {{count}} days',
+  openQueue: 'Open approvals',
+  unit: 'Unit',
+  colleague: 'Colleague',
+  otherUnit: 'Choose from another unit',
+  from: 'First day',
+  to: 'Last day',
+  rules:
+    'On these days they get the unit’s approvals, including those already waiting, except their own and the head’s. The head can still decide too.',
+  submit: 'Name acting head',
+  saved: '{{name}} is named acting head',
+  actingNotice: 'You decide on behalf of {{name}} until {{date, date}}.',
+  headNotice: '{{name}} also decides on your behalf until {{date, date}}.',
+  end: {
+    current: 'End now',
+    upcoming: 'Remove',
+    title: 'Remove {{name}} as acting head?',
+    message: 'Only the head will get the unit’s approvals. Decisions already made stay.',
+    keep: 'Keep',
+    done: '{{name}} is no longer acting head',
+  },
+};
+
+export const actingHeadErrors = {
+  acting_head_range_invalid: 'The last day cannot be in the past or before the first.',
+  acting_head_range_too_long: 'Choose at most {{limit}} days.',
+  acting_head_requires_head: 'This unit has no head, so its approvals already go to HR.',
+  acting_head_ineligible: 'Choose an active colleague other than the head.',
+  acting_head_overlap: '{{name}} is already acting head on some of these days.',
+};

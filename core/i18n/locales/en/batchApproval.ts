@@ -1,0 +1,16 @@
+export const batchApproval = {
+  title: 'Approve several',
+  selectedCount: '{{selectedCount}} of {{totalCount}} selected',
+  selectAll: 'Select all',
+  clear: 'Clear',
+  limit: 'You can approve up to {{limit}} at once.',
+  submitEmpty: 'Select items to approve',
+  submit_one: 'Approve {{count}} item',
+  submit_other: 'Approve {{count}} items',
+  absenceCount_one: '{{count}} colleague also away',
+  absenceCount_other: '{{count}} colleagues also away',
+  resultTitle: '{{approvedCount}} of {{totalCount}} approved',
+  approved: 'Approved',
+  refused: 'Not approved',
+  done: 'Done',
+};
