@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Camera from 'lucide-react-native/icons/camera';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -29,8 +30,8 @@ export function AttendanceHeroCard({ day }: { day: DayState }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatTime } = useFormatters();
-  const { currentTime, headline, chip, progress } = useDaySummary(day);
-  const location = useLiveLocation(day.nextCheck && day.campus);
+  const { currentTime, headline, classSummary, chip, progress } = useDaySummary(day);
+  const location = useLiveLocation(day.nextCheck ? day.campuses : []);
   const checkAction = useCheckAction(day);
 
   return (
@@ -46,10 +47,20 @@ export function AttendanceHeroCard({ day }: { day: DayState }): ReactNode {
           <Text role="heading" variant="heroTitle" color="onFill">
             {headline}
           </Text>
-          {checkAction && day.campus && (
+          {classSummary && (
+            <Row gap="xs">
+              <Icon icon={CalendarClock} color="onFill" size={sizes.smallIcon} />
+              <Text variant="label" color="onFill" fill>
+                {classSummary}
+              </Text>
+            </Row>
+          )}
+          {checkAction && day.campuses.length > 0 && (
             <Row gap="xs">
               <Icon icon={MapPin} color="onFillSecondary" size={sizes.smallIcon} />
-              <Text color="onFillSecondary">{describeLocation(t, location)}</Text>
+              <Text color="onFillSecondary" fill>
+                {describeLocation(t, location)}
+              </Text>
             </Row>
           )}
           {day.checkIn && day.checkOut && (
@@ -68,7 +79,10 @@ export function AttendanceHeroCard({ day }: { day: DayState }): ReactNode {
               </Text>
               {day.expectedEndTime && !day.checkOut && (
                 <Text variant="caption" color="onFillSecondary">
-                  {t('attendance.today.dayEnds', { time: day.expectedEndTime })}
+                  {t(
+                    day.firstClass ? 'attendance.today.lastClassEnds' : 'attendance.today.dayEnds',
+                    { time: day.expectedEndTime },
+                  )}
                 </Text>
               )}
             </Row>
@@ -78,7 +92,7 @@ export function AttendanceHeroCard({ day }: { day: DayState }): ReactNode {
           <Row align="stretch">
             <Button
               fill
-              variant={day.checkIn ? 'onFillSecondary' : 'onFill'}
+              variant={day.checkIn || !day.isRequired ? 'onFillSecondary' : 'onFill'}
               isDisabled={location.isBlocked}
               {...checkAction}
             />

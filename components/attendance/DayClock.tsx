@@ -19,7 +19,7 @@ const START_MARKER_FRACTION = 0.001;
 
 export function DayClock({ day }: { day: DayState }): ReactNode {
   const { formatDate } = useFormatters();
-  const { currentTime, chip, progress } = useDaySummary(day);
+  const { currentTime, classSummary, chip, progress } = useDaySummary(day);
   return (
     <Column gap="md" align="center" style={styles.clock}>
       <ProgressRing fraction={Math.max(progress?.fraction ?? 0, START_MARKER_FRACTION)}>
@@ -29,6 +29,11 @@ export function DayClock({ day }: { day: DayState }): ReactNode {
         </Text>
       </ProgressRing>
       <StatusChip {...chip} />
+      {classSummary && (
+        <Text variant="label" align="center">
+          {classSummary}
+        </Text>
+      )}
     </Column>
   );
 }

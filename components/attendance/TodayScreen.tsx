@@ -21,7 +21,7 @@ export function TodayScreen({ tabs }: { tabs: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const homeQuery = useHomeQuery();
   const dayState = useDayState();
-  const location = useLiveLocation(dayState?.nextCheck ? dayState.campus : null);
+  const location = useLiveLocation(dayState?.nextCheck ? dayState.campuses : []);
   const checkAction = useCheckAction(dayState);
 
   return (
@@ -41,8 +41,10 @@ export function TodayScreen({ tabs }: { tabs: ReactNode }): ReactNode {
             {day.hasPendingCheck && (
               <Notice icon={CloudUpload} message={t('attendance.today.queuedExplanation')} />
             )}
-            {!day.campus && <Notice tone="warning" message={t('errors.campus_not_set')} />}
-            {checkAction && day.campus && <DistanceCard location={location} />}
+            {day.campuses.length === 0 && (
+              <Notice tone="warning" message={t('errors.campus_not_set')} />
+            )}
+            {checkAction && day.campuses.length > 0 && <DistanceCard location={location} />}
             {day.nextCheck === 'check_in' && <SelfieCard />}
           </>
         )}

@@ -6,9 +6,12 @@ import type { LiveLocation } from '@/domains/attendance/useLiveLocation';
 export function describeLocation(t: TFunction, { access, distance }: LiveLocation): string {
   if (access && access !== 'granted') return t(`attendance.location.summaries.${access}`);
   if (!distance) return t('attendance.location.locating');
-  const { distanceM, isInside, isWeakSignal } = distance;
+  const { campusName, distanceM, isInside, isWeakSignal } = distance;
+  const key = isInside ? 'onCampus' : 'offCampus';
   return joinMetadata(
-    t(isInside ? 'attendance.location.onCampus' : 'attendance.location.offCampus', { distanceM }),
+    campusName
+      ? t(`attendance.location.named.${key}`, { campusName, distanceM })
+      : t(`attendance.location.${key}`, { distanceM }),
     isWeakSignal && t('attendance.location.weakSignal'),
   );
 }

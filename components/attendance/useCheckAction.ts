@@ -28,7 +28,7 @@ export function useCheckAction(day: DayState | undefined): CheckAction | null {
   const { mutateAsync: submitCheck } = useSubmitCheck();
   const isBusy = useIsMutating({ mutationKey: CHECK_MUTATION_KEY }) > 0;
   if (!day?.nextCheck) return null;
-  const { nextCheck: kind, campus, expectedEndTime } = day;
+  const { nextCheck: kind, campuses, expectedEndTime } = day;
 
   function confirmCheckOut(): Promise<boolean> {
     const isEarly = expectedEndTime !== null && formatTime(clock.now()) < expectedEndTime;
@@ -55,7 +55,7 @@ export function useCheckAction(day: DayState | undefined): CheckAction | null {
     try {
       const result = await submitCheck({
         kind,
-        campus,
+        campuses,
         selfie: kind === 'check_in' ? selfie.photo : null,
       });
       selfie.removePhoto();

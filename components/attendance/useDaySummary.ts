@@ -4,6 +4,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '@/core/hooks/useNow';
+import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { computeDayProgress, type DayState } from '@/domains/attendance/dayState';
 
@@ -13,6 +14,8 @@ import { STATUS_APPEARANCES } from './statusAppearance';
 interface DaySummary {
   currentTime: string;
   headline: string;
+  /** Set in timetable mode, before the check-in. */
+  classSummary: string | null;
   chip: StatusChipProps;
   /** Null before the check-in. */
   progress: { fraction: number; duration: string } | null;
@@ -31,6 +34,29 @@ export function useDaySummary(day: DayState): DaySummary {
     return t(day.isRequired ? 'attendance.today.notCheckedIn' : 'attendance.today.notRequired');
   }
 
+  function getClassSummary(): string | null {
+    if (checkIn || !day.firstClass) return null;
+    const { startTime: time, room } = day.firstClass;
+    return joinMetadata(t('attendance.today.firstClass', { time }), room);
+  }
+
+  function describeFreeDay(): string {
+    if (day.dayType !== 'working')
+      return day.holidayName ?? t(`attendance.dayTypes.${day.dayType}`);
+    const hasNoClass = day.attendanceMode === 'timetable' && !day.isRequired;
+    return t(hasNoClass ? 'attendance.today.noClasses' : 'attendance.tabs.today');
+  }
+
+  function formatDuration(elapsedMinutes: number): string {
+    const hours = Math.floor(elapsedMinutes / 60);
+    const minutes = elapsedMinutes % 60;
+    if (elapsedMinutes === 0)
+      return t(checkOut ? 'attendance.today.underMinute' : 'attendance.today.justStarted');
+    if (hours === 0) return t('attendance.today.minutes', { minutes });
+    if (minutes === 0) return t('attendance.today.hours', { hours });
+    return t('attendance.today.duration', { hours, minutes });
+  }
+
   function getChip(): StatusChipProps {
     if (day.hasPendingCheck)
       return { label: t('attendance.today.queued'), tone: 'warning', icon: CloudUpload };
@@ -41,13 +67,7 @@ export function useDaySummary(day: DayState): DaySummary {
         label: t(`attendance.statuses.${record.status}`),
         ...STATUS_APPEARANCES[record.status],
       };
-    if (lateThreshold === null) {
-      const label =
-        day.dayType === 'working'
-          ? t('attendance.tabs.today')
-          : t(`attendance.dayTypes.${day.dayType}`);
-      return { label: day.holidayName ?? label, tone: 'neutral', icon: Sun };
-    }
+    if (lateThreshold === null) return { label: describeFreeDay(), tone: 'neutral', icon: Sun };
     return currentTime > lateThreshold
       ? {
           label: t('attendance.today.overdue', { time: lateThreshold }),
@@ -65,14 +85,14 @@ export function useDaySummary(day: DayState): DaySummary {
       endTime,
       day.expectedEndTime,
     );
-    return {
-      fraction,
-      duration: t('attendance.today.duration', {
-        hours: Math.floor(elapsedMinutes / 60),
-        minutes: elapsedMinutes % 60,
-      }),
-    };
+    return { fraction, duration: formatDuration(elapsedMinutes) };
   }
 
-  return { currentTime, headline: getHeadline(), chip: getChip(), progress: getProgress() };
+  return {
+    currentTime,
+    headline: getHeadline(),
+    classSummary: getClassSummary(),
+    chip: getChip(),
+    progress: getProgress(),
+  };
 }

@@ -5,12 +5,17 @@ import { useTranslation } from 'react-i18next';
 
 import type { University } from '@/core/api/generated';
 import { useFormatters } from '@/core/i18n/useFormatters';
-import { universityFormSchema, type UniversityFormValues } from '@/domains/calendar/forms';
+import {
+  QUOTA_UNITS,
+  universityFormSchema,
+  type UniversityFormValues,
+} from '@/domains/calendar/forms';
 import { useUpdateUniversity } from '@/domains/calendar/queries';
 import { formatWeekday, WEEKDAYS } from '@/domains/calendar/weekdays';
 
 import { Chip } from '../ui/ChoiceChips';
 import { Row } from '../ui/Flex';
+import { ChoiceField } from '../ui/form/ChoiceField';
 import { Field } from '../ui/form/Field';
 import { FormScreen } from '../ui/form/FormScreen';
 import { TextField } from '../ui/form/TextField';
@@ -78,6 +83,15 @@ export function UniversityForm({ university }: { university: University }): Reac
       <TextField control={form.control} name="name" label={t('calendar.university.name')} />
       <TimeZoneField control={form.control} />
       <WeekdaysField control={form.control} />
+      <ChoiceField
+        control={form.control}
+        name="quotaUnit"
+        label={t('calendar.university.quotaUnit')}
+        choices={QUOTA_UNITS.map((value) => ({
+          value,
+          label: t(`calendar.university.quotaUnits.${value}`),
+        }))}
+      />
     </FormScreen>
   );
 }

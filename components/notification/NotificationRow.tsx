@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -18,6 +19,7 @@ import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
 const APPEARANCES: Record<NotificationRefType, { icon: LucideIcon; tone: Tone }> = {
+  attendance: { icon: CalendarCheck, tone: 'hr' },
   request: { icon: FileText, tone: 'hr' },
   task: { icon: CircleCheckBig, tone: 'work' },
   process: { icon: Workflow, tone: 'processes' },

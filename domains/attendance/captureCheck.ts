@@ -5,19 +5,20 @@ import { getLocalDate } from '@/core/i18n/format';
 import type { LocalFile, Position, Services } from '@/core/services';
 
 import { acquirePosition } from './acquirePosition';
-import { measureCampusDistance } from './distance';
+import { measureNearestCampus } from './distance';
 import type { CheckKind, NewCheck } from './queueStore';
 
 export interface CheckRequest {
   kind: CheckKind;
-  campus: Campus | null;
+  campuses: Campus[];
   selfie?: LocalFile | null;
 }
 
 /** The server decides too. Checking here refuses an offline check-in at once, not hours later. */
-function requireOnCampus(position: Position, campus: Campus): void {
-  const { isInside, distanceM, radiusM } = measureCampusDistance(position, campus);
-  if (isInside) return;
+function requireOnCampus(position: Position, campuses: Campus[]): void {
+  const distance = measureNearestCampus(position, campuses);
+  if (!distance || distance.isInside) return;
+  const { distanceM, radiusM } = distance;
   throw new ApiError({
     code: 'outside_campus',
     message: `distanceM ${distanceM} exceeds radiusM ${radiusM}`,
@@ -29,12 +30,13 @@ function requireOnCampus(position: Position, campus: Campus): void {
 export async function captureCheck(
   { location, camera, files, clock }: Services,
   timeZone: string,
-  { kind, campus, selfie }: CheckRequest,
+  { kind, campuses, selfie }: CheckRequest,
 ): Promise<NewCheck> {
   const isCheckIn = kind === 'check_in';
-  const position = await acquirePosition(location, isCheckIn && campus ? campus.radiusM : Infinity);
+  const smallestRadiusM = Math.min(...campuses.map(({ radiusM }) => radiusM));
+  const position = await acquirePosition(location, isCheckIn ? smallestRadiusM : Infinity);
   const now = clock.now();
-  if (isCheckIn && campus) requireOnCampus(position, campus);
+  if (isCheckIn) requireOnCampus(position, campuses);
 
   const idempotencyKey = generateUuid();
   const selfieName = `selfie-${idempotencyKey}.jpg`;

@@ -18,11 +18,13 @@ export function deriveDayState(
   queuedChecks: QueuedCheck[],
   today: string,
 ): DayState {
-  // A response cached on an earlier day says nothing about today, except where the campus is.
+  // A response cached on an earlier day says nothing about today, except where the campuses are.
   const isOutdated = attendance.date < today;
   const day: AttendanceToday = isOutdated
     ? {
-        campus: attendance.campus,
+        campuses: attendance.campuses,
+        attendanceMode: attendance.attendanceMode,
+        firstClass: null,
         date: today,
         dayType: 'working',
         holidayName: null,

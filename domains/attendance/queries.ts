@@ -11,6 +11,7 @@ import { useMemo } from 'react';
 import type { AttendancePeriod, AttendanceRecord, ExplainableDay } from '@/core/api/generated';
 import {
   getAttendanceMonthOptions,
+  getAttendanceRecordOptions,
   getHomeOptions,
   listExplainableDaysOptions,
 } from '@/core/api/generated/@tanstack/react-query.gen';
@@ -32,6 +33,10 @@ export interface CheckResult {
 
 export function useAttendanceMonthQuery(month: string): UseQueryResult<AttendancePeriod> {
   return useQuery(getAttendanceMonthOptions({ query: { month } }));
+}
+
+export function useAttendanceRecordQuery(id: string): UseQueryResult<AttendanceRecord> {
+  return useQuery(getAttendanceRecordOptions({ path: { id } }));
 }
 
 export function useExplainableDaysQuery(): UseQueryResult<{ items: ExplainableDay[] }> {

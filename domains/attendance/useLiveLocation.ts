@@ -7,7 +7,7 @@ import { useIsForeground } from '@/core/hooks/useAppStatus';
 import { useServices } from '@/core/runtime';
 import type { LocationAccess, Position } from '@/core/services';
 
-import { type CampusDistance, measureCampusDistance } from './distance';
+import { type CampusDistance, measureNearestCampus } from './distance';
 
 /** Android's quick settings switch location on without the app leaving the foreground. */
 const ACCESS_POLL_INTERVAL_MS = 2000;
@@ -21,8 +21,8 @@ export interface LiveLocation {
   requestAccess: () => void;
 }
 
-/** Watches the position while `campus` is given and the screen is in view. */
-export function useLiveLocation(campus: Campus | null): LiveLocation {
+/** Watches the position while `campuses` is not empty and the screen is in view. */
+export function useLiveLocation(campuses: Campus[]): LiveLocation {
   const { location } = useServices();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
@@ -36,7 +36,7 @@ export function useLiveLocation(campus: Campus | null): LiveLocation {
     meta: { isPersisted: false },
   });
 
-  const shouldWatch = campus !== null && access === 'granted' && isFocused && isForeground;
+  const shouldWatch = campuses.length > 0 && access === 'granted' && isFocused && isForeground;
   useEffect(() => {
     if (!shouldWatch) return;
     const stopWatching = location.watchPosition(setPosition);
@@ -49,7 +49,7 @@ export function useLiveLocation(campus: Campus | null): LiveLocation {
   return {
     access,
     isBlocked: access === 'denied' || access === 'approximate' || access === 'servicesOff',
-    distance: position && campus && measureCampusDistance(position, campus),
+    distance: position && measureNearestCampus(position, campuses),
     requestAccess: () => void location.requestAccess().then(() => refetchAccess()),
   };
 }

@@ -10,6 +10,10 @@ const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 /** The translation section of each field whose values are codes. */
 const CODE_SECTIONS: Partial<Record<string, string>> = {
   role: 'staff.roles',
+  attendanceMode: 'unit.attendanceModes',
+  attendanceStatus: 'attendance.statuses',
+  missingReason: 'attendance.missingReasons',
+  quotaUnit: 'calendar.university.quotaUnits',
   group: 'process.groups',
 };
 

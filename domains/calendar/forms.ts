@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { numberTextSchema } from '@/core/formSchemas';
 
+export const QUOTA_UNITS = ['hours', 'periods'] as const;
+
 const nameSchema = z.string().trim().min(1).max(200);
 
 export const holidayFormSchema = z.object({
@@ -15,6 +17,7 @@ export const universityFormSchema = z.object({
   name: nameSchema,
   timeZone: z.string().min(1),
   workingWeekdays: z.array(z.number()).min(1),
+  quotaUnit: z.enum(QUOTA_UNITS),
 });
 
 export const periodFormSchema = z.object({

@@ -7,6 +7,7 @@ import { useMarkNotificationRead } from './queries';
 
 function getLinkedRoute({ refType, refId }: NotificationLink): Href {
   const routes: Record<NotificationLink['refType'], Href> = {
+    attendance: `/attendance-records/${refId}`,
     request: `/requests/${refId}`,
     task: `/tasks/${refId}`,
     process: `/processes/${refId}`,

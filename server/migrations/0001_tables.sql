@@ -1,11 +1,13 @@
 CREATE TYPE "public"."attendance_status" AS ENUM('present', 'late', 'missing', 'leave', 'holiday');--> statement-breakpoint
 CREATE TYPE "public"."day_type" AS ENUM('working', 'rest', 'holiday');--> statement-breakpoint
 CREATE TYPE "public"."missing_reason" AS ENUM('no_check_in', 'no_check_out', 'early_leave');--> statement-breakpoint
+CREATE TYPE "public"."quota_unit" AS ENUM('hours', 'periods');--> statement-breakpoint
 CREATE TYPE "public"."profile_change_status" AS ENUM('pending', 'verified', 'rejected', 'withdrawn');--> statement-breakpoint
 CREATE TYPE "public"."half_day_period" AS ENUM('morning', 'afternoon');--> statement-breakpoint
 CREATE TYPE "public"."leave_category" AS ENUM('leave', 'arrive_late', 'leave_early', 'official_business');--> statement-breakpoint
 CREATE TYPE "public"."request_kind" AS ENUM('leave', 'overtime', 'explanation', 'leave_cancellation');--> statement-breakpoint
 CREATE TYPE "public"."request_status" AS ENUM('pending', 'approved', 'rejected', 'withdrawn');--> statement-breakpoint
+CREATE TYPE "public"."attendance_mode" AS ENUM('fixed', 'timetable');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('lecturer', 'approver', 'hr_admin');--> statement-breakpoint
 CREATE TYPE "public"."task_priority" AS ENUM('low', 'normal', 'high');--> statement-breakpoint
 CREATE TYPE "public"."task_status" AS ENUM('todo', 'in_progress', 'done', 'cancelled');--> statement-breakpoint
@@ -25,9 +27,13 @@ CREATE TABLE "attendance_records" (
 	"status" "attendance_status" NOT NULL,
 	"missing_reason" "missing_reason",
 	"flags" text[] DEFAULT '{}' NOT NULL,
+	"is_scheduled" boolean DEFAULT true NOT NULL,
+	"correction" jsonb,
 	"check_in" timestamp (3) with time zone,
 	"check_in_received_at" timestamp (3) with time zone,
 	"check_in_key" text,
+	"check_in_mode" "attendance_mode",
+	"campus_name" text,
 	"in_lat" double precision,
 	"in_lng" double precision,
 	"photo_file_id" uuid,
@@ -43,6 +49,13 @@ CREATE TABLE "attendance_records" (
 --> statement-breakpoint
 CREATE TABLE "finalized_days" (
 	"date" date PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "timetable_days" (
+	"staff_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"classes" jsonb NOT NULL,
+	CONSTRAINT "timetable_days_staff_id_date_pk" PRIMARY KEY("staff_id","date")
 );
 --> statement-breakpoint
 CREATE TABLE "audit_entries" (
@@ -104,8 +117,24 @@ CREATE TABLE "university" (
 	"time_zone" text NOT NULL,
 	"working_weekdays" integer[] DEFAULT '{1,2,3,4,5}' NOT NULL,
 	"periods" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"quota_unit" "quota_unit" DEFAULT 'hours' NOT NULL,
 	"attendance_start_date" date NOT NULL,
 	CONSTRAINT "university_single_row" CHECK ("university"."id" = 1)
+);
+--> statement-breakpoint
+CREATE TABLE "campuses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"radius_m" integer NOT NULL,
+	CONSTRAINT "campuses_name_unique" UNIQUE("name")
+);
+--> statement-breakpoint
+CREATE TABLE "unit_campuses" (
+	"unit_id" uuid NOT NULL,
+	"campus_id" uuid NOT NULL,
+	CONSTRAINT "unit_campuses_unit_id_campus_id_pk" PRIMARY KEY("unit_id","campus_id")
 );
 --> statement-breakpoint
 CREATE TABLE "documents" (
@@ -268,6 +297,12 @@ CREATE TABLE "requests" (
 	"decided_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "inactive_periods" (
+	"staff_id" uuid NOT NULL,
+	"from_date" date NOT NULL,
+	"to_date" date NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "staff" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"auth_uid" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -298,6 +333,7 @@ CREATE TABLE "units" (
 	"campus_lat" double precision,
 	"campus_lng" double precision,
 	"radius_m" integer DEFAULT 200 NOT NULL,
+	"attendance_mode" "attendance_mode" DEFAULT 'fixed' NOT NULL,
 	"late_threshold" time DEFAULT '07:30' NOT NULL,
 	"morning_end_time" time DEFAULT '11:30' NOT NULL,
 	"afternoon_start_time" time DEFAULT '13:00' NOT NULL,
@@ -374,11 +410,14 @@ ALTER TABLE "acting_heads" ADD CONSTRAINT "acting_heads_staff_id_staff_id_fk" FO
 ALTER TABLE "acting_heads" ADD CONSTRAINT "acting_heads_head_staff_id_staff_id_fk" FOREIGN KEY ("head_staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_records" ADD CONSTRAINT "attendance_records_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_records" ADD CONSTRAINT "attendance_records_photo_file_id_files_id_fk" FOREIGN KEY ("photo_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "timetable_days" ADD CONSTRAINT "timetable_days_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "audit_entries" ADD CONSTRAINT "audit_entries_actor_id_staff_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "password_tokens" ADD CONSTRAINT "password_tokens_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed_tokens" ADD CONSTRAINT "feed_tokens_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unit_campuses" ADD CONSTRAINT "unit_campuses_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unit_campuses" ADD CONSTRAINT "unit_campuses_campus_id_campuses_id_fk" FOREIGN KEY ("campus_id") REFERENCES "public"."campuses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_file_id_files_id_fk" FOREIGN KEY ("file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_staff_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -406,6 +445,7 @@ ALTER TABLE "requests" ADD CONSTRAINT "requests_staff_id_staff_id_fk" FOREIGN KE
 ALTER TABLE "requests" ADD CONSTRAINT "requests_attachment_file_id_files_id_fk" FOREIGN KEY ("attachment_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_approver_id_staff_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_on_behalf_of_id_staff_id_fk" FOREIGN KEY ("on_behalf_of_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inactive_periods" ADD CONSTRAINT "inactive_periods_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_head_staff_id_staff_id_fk" FOREIGN KEY ("head_staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "task_attachments" ADD CONSTRAINT "task_attachments_task_id_tasks_id_fk" FOREIGN KEY ("task_id") REFERENCES "public"."tasks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -457,6 +497,7 @@ CREATE INDEX "requests_pending_index" ON "requests" USING btree ("staff_id") WHE
 CREATE INDEX "requests_approver_index" ON "requests" USING btree ("approver_id","decided_at","id");--> statement-breakpoint
 CREATE INDEX "requests_attachment_index" ON "requests" USING btree ("attachment_file_id") WHERE "requests"."attachment_file_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "requests_pending_explanation_unique" ON "requests" USING btree ("staff_id","date") WHERE "requests"."kind" = 'explanation' and "requests"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "inactive_periods_staff_index" ON "inactive_periods" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "staff_unit_index" ON "staff" USING btree ("unit_id");--> statement-breakpoint
 CREATE INDEX "staff_hr_admin_index" ON "staff" USING btree ("id") WHERE "staff"."role" = 'hr_admin';--> statement-breakpoint
 CREATE INDEX "staff_name_index" ON "staff" USING btree ("full_name" collate "vi-x-icu","id");--> statement-breakpoint

@@ -12,15 +12,17 @@ import { seedRequests } from './request.ts';
 import { seedStaff } from './staff.ts';
 import { seedTasks } from './task.ts';
 import { seedTeaching } from './teaching.ts';
+import { seedTimetableUnit } from './timetable-unit.ts';
 
 /** Fills an empty database with a small university, dated relative to today in `timeZone`. */
 export async function seedDemoUniversity(context: AppContext, timeZone: string): Promise<Demo> {
   const today = getLocalDate(context.clock.now(), timeZone);
   await seedCalendar(context.database, today, timeZone);
   const demo: Demo = { today, timeZone, ...(await seedStaff(context.database, today)) };
+  await seedTeaching(context, demo);
+  await seedTimetableUnit(context, demo);
   await seedAttendance(context, demo);
   await seedProfiles(context, demo);
-  await seedTeaching(context, demo);
   await seedDocuments(context, demo);
   await seedRequests(context, demo);
   await seedTasks(context, demo);

@@ -57,6 +57,7 @@ const STAFF_SEEDS = {
   researchHead: ['Phan Hữu Phúc', 'phuc.phan@example.edu', 'research', 'approver', 'Director', 'PhD'],
   facilitiesHead: ['Mai Xuân Sơn', 'son.mai@example.edu', 'facilities', 'approver', 'Manager', 'BEng'],
   rector: ['Võ Thị Kim Oanh', 'oanh.vo@example.edu', 'rectorate', 'approver', 'Rector', 'PhD'],
+  timetable: ['Hồ Minh Khôi', accounts.timetable.email, 'physics', 'lecturer', 'Lecturer', 'PhD'],
 } satisfies Record<string, StaffSeed>;
 
 export interface DemoOrganization {

@@ -6,7 +6,7 @@ import { createHoliday } from '../factories/calendar.ts';
 import { createHrAdmin, createStaff, updateStaffRow, updateUnitRow } from '../factories/staff.ts';
 import { setUpTestServer } from '../support/server.ts';
 import { getIsoInstant } from '../support/time.ts';
-import { fetchRecord, fetchRecords, sendCheckIn, sendCheckOut } from './calls.ts';
+import { fetchRecord, fetchRecords, finalizeDaysAt, sendCheckIn, sendCheckOut } from './calls.ts';
 
 const server = setUpTestServer();
 let lecturer;
@@ -17,11 +17,6 @@ beforeEach(async () => {
   await updateUnitRow(server.database, lecturer.unitId, { workdayEndTime: '16:30' });
   api = await server.signIn(lecturer);
 });
-
-async function finalizeDaysAt(campusTime) {
-  server.setTime(campusTime);
-  await finalizeAttendanceDays(server.context);
-}
 
 async function recordFirstOfMarch(checkInTime, checkOutTime) {
   server.setTime(`2027-03-01 ${checkInTime}`);
@@ -43,42 +38,45 @@ describe('finalizeAttendanceDays', () => {
     ['07:50', null, 'late', null],
   ])('in at %s and out at %s ends as %s (%s)', async (checkIn, checkOut, status, missingReason) => {
     await recordFirstOfMarch(checkIn, checkOut);
-    await finalizeDaysAt('2027-03-02 00:05');
+    await finalizeDaysAt(server, '2027-03-02 00:05');
     expect(await fetchRecords(api)).toMatchObject([{ status, missingReason }]);
   });
 
   test('a required day without a check-in is missing', async () => {
-    await finalizeDaysAt('2027-03-02 00:05');
+    await finalizeDaysAt(server, '2027-03-02 00:05');
     expect(await fetchRecords(api)).toMatchObject([
       { status: 'missing', missingReason: 'no_check_in' },
     ]);
   });
 
   test('a day that has not ended is not written', async () => {
-    await finalizeDaysAt('2027-03-01 23:59');
+    await finalizeDaysAt(server, '2027-03-01 23:59');
     expect(await fetchRecords(api)).toEqual([]);
   });
 
   test('a holiday is written as holiday', async () => {
     await createHoliday(server.database, { date: '2027-03-01' });
-    await finalizeDaysAt('2027-03-02 00:05');
+    await finalizeDaysAt(server, '2027-03-02 00:05');
     expect(await fetchRecords(api)).toMatchObject([{ status: 'holiday' }]);
   });
 
   test('catching up after downtime writes the working days from startDate', async () => {
     await updateStaffRow(server.database, lecturer.id, { startDate: '2027-03-04' });
-    await finalizeDaysAt('2027-03-09 10:00');
+    await finalizeDaysAt(server, '2027-03-09 10:00');
     expect(await fetchRecordDates()).toEqual(['2027-03-04', '2027-03-05', '2027-03-08']);
   });
 
   test('days after deactivationDate are not written', async () => {
     await updateStaffRow(server.database, lecturer.id, { deactivationDate: '2027-03-02' });
-    await finalizeDaysAt('2027-03-09 10:00');
+    await finalizeDaysAt(server, '2027-03-09 10:00');
     expect(await fetchRecordDates()).toEqual(['2027-03-01', '2027-03-02']);
   });
 
   test('concurrent runs write each day once', async () => {
-    await Promise.all([finalizeDaysAt('2027-03-03 00:05'), finalizeDaysAt('2027-03-03 00:05')]);
+    await Promise.all([
+      finalizeDaysAt(server, '2027-03-03 00:05'),
+      finalizeDaysAt(server, '2027-03-03 00:05'),
+    ]);
     expect(await fetchRecordDates()).toEqual(['2027-03-01', '2027-03-02']);
   });
 
@@ -88,7 +86,7 @@ describe('finalizeAttendanceDays', () => {
       lateThreshold: '07:00',
       workdayEndTime: '17:00',
     });
-    await finalizeDaysAt('2027-03-02 00:05');
+    await finalizeDaysAt(server, '2027-03-02 00:05');
     expect(await fetchRecords(api)).toMatchObject([{ status: 'present' }]);
   });
 
@@ -102,7 +100,7 @@ describe('finalizeAttendanceDays', () => {
 
 describe('a queued check that arrives after the day was written', () => {
   test('a check-in is accepted with its own time', async () => {
-    await finalizeDaysAt('2027-03-02 00:30');
+    await finalizeDaysAt(server, '2027-03-02 00:30');
     const { body } = await sendCheckIn(api, { capturedAt: getIsoInstant('2027-03-01 13:00') });
     expect(body).toMatchObject({
       checkIn: getIsoInstant('2027-03-01 13:00'),
@@ -113,7 +111,7 @@ describe('a queued check that arrives after the day was written', () => {
 
   test('a check-out turns the day from missing to present', async () => {
     await recordFirstOfMarch('07:10');
-    await finalizeDaysAt('2027-03-02 00:30');
+    await finalizeDaysAt(server, '2027-03-02 00:30');
     const { body } = await sendCheckOut(api, { capturedAt: getIsoInstant('2027-03-01 17:00') });
     expect(body).toMatchObject({ status: 'present', missingReason: null });
   });
@@ -127,7 +125,7 @@ describe('a change of the holiday list', () => {
   });
 
   test('a new holiday replaces a missing day', async () => {
-    await finalizeDaysAt('2027-03-02 08:00');
+    await finalizeDaysAt(server, '2027-03-02 08:00');
     await hrApi.post('/holidays', { date: '2027-03-01', name: 'Storm closure' });
     await server.runJobs();
     expect(await fetchRecords(api)).toMatchObject([{ status: 'holiday', missingReason: null }]);
@@ -142,7 +140,7 @@ describe('a change of the holiday list', () => {
 
   test('moving a holiday recomputes both dates', async () => {
     const holiday = await createHoliday(server.database, { date: '2027-03-01' });
-    await finalizeDaysAt('2027-03-03 08:00');
+    await finalizeDaysAt(server, '2027-03-03 08:00');
     await hrApi.patch(`/holidays/${holiday.id}`, { date: '2027-03-02' });
     await server.runJobs();
     expect(await fetchRecords(api)).toMatchObject([{ status: 'missing' }, { status: 'holiday' }]);
@@ -153,7 +151,7 @@ describe('a change of the holiday list', () => {
       date: '2027-03-06',
       isWorkingDay: true,
     });
-    await finalizeDaysAt('2027-03-07 08:00');
+    await finalizeDaysAt(server, '2027-03-07 08:00');
     await hrApi.delete(`/holidays/${saturday.id}`);
     await server.runJobs();
     expect(await fetchRecord(api, '2027-03-06')).toBeUndefined();

@@ -9,6 +9,7 @@ export async function createAttendanceRecord(
     .insert(attendanceRecords)
     .values({
       dayType: 'working',
+      isScheduled: (values.dayType ?? 'working') === 'working',
       lateThreshold: '07:30',
       morningEndTime: '11:30',
       afternoonStartTime: '13:00',

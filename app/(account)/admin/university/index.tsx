@@ -31,7 +31,7 @@ export default function UniversityRoute(): ReactNode {
       onRefresh={query.refetch}
     >
       <QueryState query={query} skeleton={['card', 'rows']}>
-        {({ name, timeZone, workingWeekdays, periods }) => (
+        {({ name, timeZone, workingWeekdays, periods, quotaUnit }) => (
           <>
             <RowCard>
               <ValueRow label={t('calendar.university.name')} value={name} />
@@ -44,6 +44,10 @@ export default function UniversityRoute(): ReactNode {
                 value={workingWeekdays
                   .map((weekday) => formatWeekday(formatters, weekday))
                   .join(', ')}
+              />
+              <ValueRow
+                label={t('calendar.university.quotaUnit')}
+                value={t(`calendar.university.quotaUnits.${quotaUnit}`)}
               />
             </RowCard>
             <PeriodTable periods={periods} />

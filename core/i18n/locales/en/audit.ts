@@ -56,6 +56,8 @@ export const audit = {
     isWorkingDay: 'Working day',
     leaveType: 'Leave type',
     lecturer: 'Lecturer',
+    missingReason: 'Missing because of',
+    quotaUnit: 'Teaching quota counts',
     newUnits: 'New units',
     periods: 'Periods',
     quota: 'Quota',

@@ -30,6 +30,8 @@ export const calendar = {
     timeZone: 'Time zone',
     timeZoneHint: 'Every date and time in Rostra follows it.',
     searchTimeZones: 'Search by city',
+    quotaUnit: 'Teaching quota counts',
+    quotaUnits: { hours: 'Clock hours', periods: 'Periods' },
     workingWeekdays: 'Working days',
     workingWeekdaysHint: 'Attendance is required, and leave is counted, on these days.',
   },
@@ -57,5 +59,6 @@ export const calendarErrors = {
   holiday_range_invalid: 'Choose a range of 1 to {{maxDayCount}} days from the first date.',
   period_number_duplicate: 'Period {{number}} already exists.',
   period_end_not_after_start: 'The end must be after the start.',
+  quota_unit_needs_periods: 'Counting quotas in periods needs at least one period in the list.',
   period_overlap: 'Period {{number}} would start before period {{previousNumber}} ends.',
 };

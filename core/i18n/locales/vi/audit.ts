@@ -56,6 +56,8 @@ export const audit = {
     isWorkingDay: 'Ngày làm bù',
     leaveType: 'Loại nghỉ phép',
     lecturer: 'Giảng viên',
+    missingReason: 'Thiếu công do',
+    quotaUnit: 'Định mức giảng dạy tính theo',
     newUnits: 'Đơn vị mới',
     periods: 'Tiết học',
     quota: 'Định mức',

@@ -29,6 +29,8 @@ export const calendar = {
     timeZone: 'Múi giờ',
     timeZoneHint: 'Mọi ngày giờ trong Rostra đều theo múi giờ này, dù điện thoại ở đâu.',
     searchTimeZones: 'Tìm theo thành phố',
+    quotaUnit: 'Định mức giảng dạy tính theo',
+    quotaUnits: { hours: 'Giờ', periods: 'Tiết' },
     workingWeekdays: 'Ngày làm việc',
     workingWeekdaysHint: 'Những ngày phải chấm công và được tính vào ngày phép.',
   },
@@ -55,5 +57,6 @@ export const calendarErrors = {
   holiday_range_invalid: 'Hãy chọn khoảng từ 1 đến {{maxDayCount}} ngày kể từ ngày đầu.',
   period_number_duplicate: 'Đã có tiết {{number}}.',
   period_end_not_after_start: 'Giờ kết thúc phải sau giờ bắt đầu.',
+  quota_unit_needs_periods: 'Cần có ít nhất một tiết học để tính định mức theo tiết.',
   period_overlap: 'Tiết {{number}} sẽ bắt đầu trước khi tiết {{previousNumber}} kết thúc.',
 };

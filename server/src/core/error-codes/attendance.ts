@@ -9,4 +9,7 @@ export const attendanceErrorStatuses = {
   check_out_too_old: 422,
   captured_at_in_future: 422,
   photo_already_attached: 409,
+  correction_of_own_day: 403,
+  correction_date_out_of_range: 422,
+  day_corrected: 422,
 } as const;

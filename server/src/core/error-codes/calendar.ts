@@ -4,4 +4,5 @@ export const calendarErrorStatuses = {
   period_number_duplicate: 422,
   period_end_not_after_start: 422,
   period_overlap: 422,
+  quota_unit_needs_periods: 422,
 } as const;

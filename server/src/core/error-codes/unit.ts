@@ -4,4 +4,6 @@ export const unitErrorStatuses = {
   unit_has_active_staff: 422,
   unit_times_out_of_order: 422,
   campus_point_incomplete: 422,
+  campus_name_duplicate: 422,
+  campus_unavailable: 422,
 } as const;

@@ -1,10 +1,13 @@
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   date,
   doublePrecision,
   index,
+  jsonb,
   pgEnum,
   pgTable,
+  primaryKey,
   text,
   uniqueIndex,
   uuid,
@@ -12,7 +15,7 @@ import {
 
 import { clockTime, timestampWithZone } from '../columns.ts';
 import { files } from './file.ts';
-import { staff } from './staff.ts';
+import { attendanceModeEnum, staff } from './staff.ts';
 
 export const dayTypeEnum = pgEnum('day_type', ['working', 'rest', 'holiday']);
 export const attendanceStatusEnum = pgEnum('attendance_status', [
@@ -34,6 +37,25 @@ export const attendanceFlags = [
   'low_accuracy',
   'off_campus_check_out',
 ] as const;
+export const correctionStatuses = ['present', 'late', 'missing'] as const;
+
+export interface AttendanceCorrection {
+  status: (typeof correctionStatuses)[number];
+  missingReason: MissingReason | null;
+  reason: string;
+  /** The audit log has the author's id. */
+  authorName: string;
+  /** ISO 8601. */
+  createdAt: string;
+}
+
+/** Times are `HH:mm` in the university's time zone. */
+export interface DayClass {
+  course: string;
+  room: string;
+  startTime: string;
+  endTime: string;
+}
 
 export const attendanceRecords = pgTable(
   'attendance_records',
@@ -46,10 +68,18 @@ export const attendanceRecords = pgTable(
     status: attendanceStatusEnum().notNull(),
     missingReason: missingReasonEnum(),
     flags: text({ enum: attendanceFlags }).array().notNull().default([]),
+    /** Whether the day counts as required before leave is subtracted. */
+    isScheduled: boolean().notNull().default(true),
+    /** Already applied to `status` and `missingReason`. */
+    correction: jsonb().$type<AttendanceCorrection>(),
 
     checkIn: timestampWithZone(),
     checkInReceivedAt: timestampWithZone(),
     checkInKey: text(),
+    /** The unit's mode at the check-in, which a switch later that day does not replace. */
+    checkInMode: attendanceModeEnum(),
+    /** Null at the unit's own campus point. */
+    campusName: text(),
     inLat: doublePrecision(),
     inLng: doublePrecision(),
     photoFileId: uuid().references(() => files.id),
@@ -80,6 +110,19 @@ export const attendanceRecords = pgTable(
 
 /** The ended days that `finalizeAttendanceDays` has written. */
 export const finalizedDays = pgTable('finalized_days', { date: date().primaryKey() });
+
+/** A person's classes on a finalized day in timetable mode. No row means fixed mode. */
+export const timetableDays = pgTable(
+  'timetable_days',
+  {
+    staffId: uuid()
+      .notNull()
+      .references(() => staff.id),
+    date: date().notNull(),
+    classes: jsonb().$type<DayClass[]>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.staffId, table.date] })],
+);
 
 export type AttendanceStatus = (typeof attendanceStatusEnum.enumValues)[number];
 export type MissingReason = (typeof missingReasonEnum.enumValues)[number];

@@ -1,5 +1,17 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, date, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  date,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+export const quotaUnitEnum = pgEnum('quota_unit', ['hours', 'periods']);
 
 export const university = pgTable(
   'university',
@@ -14,6 +26,8 @@ export const university = pgTable(
       .$type<{ number: number; start: string; end: string }[]>()
       .notNull()
       .default([]),
+    /** What teaching quotas count. */
+    quotaUnit: quotaUnitEnum().notNull().default('hours'),
     /** The installation date. No earlier day requires attendance. */
     attendanceStartDate: date().notNull(),
   },

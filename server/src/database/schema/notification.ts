@@ -14,6 +14,7 @@ export const notificationRefTypes = [
   'profile_change',
   'teaching_session',
   'semester',
+  'attendance',
 ] as const;
 export const devicePlatforms = ['ios', 'android', 'other'] as const;
 

@@ -18,6 +18,7 @@ import { collateAlphabetically } from '../search.ts';
 // `units` and `staff` reference each other, so they share a module.
 
 export const roleEnum = pgEnum('role', ['lecturer', 'approver', 'hr_admin']);
+export const attendanceModeEnum = pgEnum('attendance_mode', ['fixed', 'timetable']);
 
 export const units = pgTable(
   'units',
@@ -29,6 +30,7 @@ export const units = pgTable(
     campusLat: doublePrecision(),
     campusLng: doublePrecision(),
     radiusM: integer().notNull().default(200),
+    attendanceMode: attendanceModeEnum().notNull().default('fixed'),
     lateThreshold: clockTime().notNull().default('07:30'),
     morningEndTime: clockTime().notNull().default('11:30'),
     afternoonStartTime: clockTime().notNull().default('13:00'),
@@ -80,6 +82,19 @@ export const staff = pgTable(
       sql`normalize_search_text(${table.staffCode}) gin_trgm_ops`,
     ),
   ],
+);
+
+/** The days between a deactivation and the reactivation that followed it. */
+export const inactivePeriods = pgTable(
+  'inactive_periods',
+  {
+    staffId: uuid()
+      .notNull()
+      .references(() => staff.id),
+    fromDate: date().notNull(),
+    toDate: date().notNull(),
+  },
+  (table) => [index('inactive_periods_staff_index').on(table.staffId)],
 );
 
 export type Role = (typeof roleEnum.enumValues)[number];

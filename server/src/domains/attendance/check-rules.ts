@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '../../core/dates.ts';
 import { ApiError } from '../../core/errors.ts';
 import type { AttendanceFlag } from '../../database/schema/attendance.ts';
-import { computeDistanceM, type Coordinates } from './distance.ts';
+import { type Coordinates, findNearestCampus } from './distance.ts';
 import type { Campus, CheckIn, CheckOut } from './schemas.ts';
 
 const MAX_QUEUE_AGE_MS = 12 * HOUR_MS;
@@ -30,19 +30,20 @@ export function resolveCheckTime(
   return capturedAt;
 }
 
-export function requireOnCampus(position: Coordinates, campus: Campus | null): void {
+export function requireOnCampus(position: Coordinates, campuses: Campus[]): Campus {
+  const campus = findNearestCampus(position, campuses);
   if (!campus) throw new ApiError('campus_not_set', 'The unit has no campusLat and campusLng');
-  const distanceM = computeDistanceM(position, campus);
-  const { radiusM } = campus;
-  if (distanceM > radiusM) {
+  const { distanceM, radiusM } = campus;
+  if (!campus.isInside) {
     throw new ApiError('outside_campus', `distanceM ${distanceM} exceeds radiusM ${radiusM}`, {
       distanceM,
       radiusM,
     });
   }
+  return campus;
 }
 
-function listCommonFlags(input: CheckOut, campus: Campus | null): AttendanceFlag[] {
+function listCommonFlags(input: CheckOut, campus: Campus | undefined): AttendanceFlag[] {
   const flags: AttendanceFlag[] = [];
   if (input.capturedAt) flags.push('offline');
   if (input.isMockLocation) flags.push('mock_location');
@@ -50,13 +51,13 @@ function listCommonFlags(input: CheckOut, campus: Campus | null): AttendanceFlag
   return flags;
 }
 
-export function listCheckInFlags(input: CheckIn, campus: Campus | null): AttendanceFlag[] {
+export function listCheckInFlags(input: CheckIn, campus: Campus): AttendanceFlag[] {
   const flags = listCommonFlags(input, campus);
   return input.isCameraDenied ? [...flags, 'camera_denied'] : flags;
 }
 
-export function listCheckOutFlags(input: CheckOut, campus: Campus | null): AttendanceFlag[] {
+export function listCheckOutFlags(input: CheckOut, campuses: Campus[]): AttendanceFlag[] {
+  const campus = findNearestCampus(input, campuses);
   const flags = listCommonFlags(input, campus);
-  const isOffCampus = campus !== null && computeDistanceM(input, campus) > campus.radiusM;
-  return isOffCampus ? [...flags, 'off_campus_check_out'] : flags;
+  return campus && !campus.isInside ? [...flags, 'off_campus_check_out'] : flags;
 }

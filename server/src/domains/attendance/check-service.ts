@@ -14,12 +14,19 @@ import { mapAttendanceRecord } from './mappers.ts';
 import { lockStaffDay } from './recompute-service.ts';
 import { findRecordByKey, insertCheckIn, updateRecord } from './repository.ts';
 import type { AttendanceRecord, CheckIn, CheckOut } from './schemas.ts';
-import { computeStaffDayStatus, type StaffDay } from './staff-day.ts';
+import { computeStaffDayStatus, getAttendanceMode, type StaffDay } from './staff-day.ts';
 import { getStaffDay } from './staff-day-repository.ts';
 
 type CheckInColumns = Pick<
   AttendanceRow,
-  'checkIn' | 'checkInReceivedAt' | 'checkInKey' | 'inLat' | 'inLng' | 'flags'
+  | 'checkIn'
+  | 'checkInReceivedAt'
+  | 'checkInKey'
+  | 'checkInMode'
+  | 'campusName'
+  | 'inLat'
+  | 'inLng'
+  | 'flags'
 >;
 
 /** Handles a day that has a record: one written by the day-close job, or by another check-in. */
@@ -53,15 +60,17 @@ export async function recordCheckIn(
   const checkIn = resolveCheckTime(input.capturedAt, now, 'check_in_too_old');
   const date = getLocalDate(checkIn, timeZone);
   const day = await getStaffDay(database, staffId, date);
-  requireOnCampus(input, day.campus);
+  const campus = requireOnCampus(input, day.campuses);
 
   const columns: CheckInColumns = {
     checkIn,
     checkInReceivedAt: input.capturedAt ? now : null,
     checkInKey: input.idempotencyKey,
+    checkInMode: getAttendanceMode(day),
+    campusName: campus.name,
     inLat: input.lat,
     inLng: input.lng,
-    flags: listCheckInFlags(input, day.campus),
+    flags: listCheckInFlags(input, campus),
   };
   // The usual case is one insert, without a transaction.
   const statusResult = computeStaffDayStatus(day, now, checkIn);
@@ -108,7 +117,7 @@ export async function recordCheckOut(
       checkOut,
       checkOutReceivedAt: input.capturedAt ? now : null,
       checkOutKey: input.idempotencyKey,
-      flags: [...new Set([...record.flags, ...listCheckOutFlags(input, day.campus)])],
+      flags: [...new Set([...record.flags, ...listCheckOutFlags(input, day.campuses)])],
       ...computeStaffDayStatus({ ...day, record: { ...record, checkOut } }, now),
     });
   });

@@ -1,3 +1,5 @@
+import type { Campus } from './schemas.ts';
+
 const EARTH_RADIUS_M = 6_371_008.8;
 
 export interface Coordinates {
@@ -17,4 +19,18 @@ export function computeDistanceM(from: Coordinates, to: Coordinates): number {
       Math.cos(convertToRadians(to.lat)) *
       Math.sin(convertToRadians(to.lng - from.lng) / 2) ** 2;
   return Math.round(2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine))));
+}
+
+/** Prefers a campus whose radius contains `position`: a nearer, smaller one must not refuse it. */
+export function findNearestCampus(
+  position: Coordinates,
+  campuses: Campus[],
+): (Campus & { distanceM: number; isInside: boolean }) | undefined {
+  const candidates = campuses
+    .map((campus) => {
+      const distanceM = computeDistanceM(position, campus);
+      return { ...campus, distanceM, isInside: distanceM <= campus.radiusM };
+    })
+    .sort((first, second) => first.distanceM - second.distanceM);
+  return candidates.find(({ isInside }) => isInside) ?? candidates[0];
 }

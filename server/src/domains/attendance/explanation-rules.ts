@@ -1,5 +1,5 @@
 import { addDays, type DateRange } from '../../core/dates.ts';
-import type { AttendanceRow, AttendanceStatus } from '../../database/schema/attendance.ts';
+import type { AttendanceRow } from '../../database/schema/attendance.ts';
 import type { ExplanationIssue } from '../../database/schema/request.ts';
 
 export const EXPLANATION_WINDOW_DAYS = 30;
@@ -19,12 +19,18 @@ export function getExplanationWindow(today: string): DateRange {
 
 /** Returns the code that refuses a new explanation of `date`, or null when one is allowed. */
 export function findExplanationRefusal(
-  { date, status }: { date: string; status: AttendanceStatus | undefined },
+  { date, status, correction }: Partial<AttendanceRow> & { date: string },
   explanations: DayExplanation[],
   today: string,
-): 'explanation_too_old' | 'explanation_not_allowed' | 'explanation_already_pending' | null {
+):
+  | 'explanation_too_old'
+  | 'day_corrected'
+  | 'explanation_not_allowed'
+  | 'explanation_already_pending'
+  | null {
   if (date < getExplanationWindow(today).from) return 'explanation_too_old';
   if (status !== 'late' && status !== 'missing') return 'explanation_not_allowed';
+  if (correction) return 'day_corrected';
   const hasExplanation = explanations.some((explanation) => explanation.date === date);
   return hasExplanation ? 'explanation_already_pending' : null;
 }
@@ -35,4 +41,10 @@ export function suggestExplanationIssue({
 }: AttendanceRow): ExplanationIssue {
   if (status === 'late') return 'late';
   return missingReason === 'early_leave' ? 'early_leave' : 'missing_check';
+}
+
+export function sumAddedWorkHours(explanations: DayExplanation[], date: string): number {
+  return explanations
+    .filter(({ status, addedWorkDate }) => status === 'approved' && addedWorkDate === date)
+    .reduce((sum, { addedWorkHours }) => sum + (addedWorkHours ?? 0), 0);
 }

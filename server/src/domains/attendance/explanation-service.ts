@@ -43,11 +43,11 @@ export async function requireExplainableDay(
   const range = { from: date, to: date };
   const [record] = await listRecords(executor, staffId, range);
   const { explanations } = await getPeriodRequests(executor, staffId, range);
-  const code = findExplanationRefusal({ date, status: record?.status }, explanations, today);
+  const code = findExplanationRefusal({ ...record, date }, explanations, today);
   if (code) {
     throw new ApiError(
       code,
-      `date ${date} must be late or missing, at most ${EXPLANATION_WINDOW_DAYS} days old, and without a pending explanation`,
+      `date ${date} must be late or missing, at most ${EXPLANATION_WINDOW_DAYS} days old, and without a correction or a pending explanation`,
       { field: 'payload.date', limit: EXPLANATION_WINDOW_DAYS },
     );
   }

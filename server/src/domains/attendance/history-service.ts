@@ -1,14 +1,20 @@
-import type { Actor } from '../../core/actor.ts';
+import { type Actor, requireOwnerOrSupervisor } from '../../core/actor.ts';
 import type { AppContext } from '../../core/context.ts';
 import { type DateRange, getLocalDate } from '../../core/dates.ts';
+import { requireFound } from '../../core/errors.ts';
 import type { CalendarDay } from '../calendar/schemas.ts';
 import { listCalendarDays } from '../calendar/service.ts';
-import { findExplanationRefusal } from './explanation-rules.ts';
+import { findExplanationRefusal, sumAddedWorkHours } from './explanation-rules.ts';
 import { mapAttendanceRecord, mapDayLeaves } from './mappers.ts';
-import { listRecords } from './repository.ts';
+import { findRecordWithOwner, listRecords } from './repository.ts';
 import { getPeriodRequests } from './request-repository.ts';
-import type { AttendanceDay, AttendancePeriod, AttendanceToday } from './schemas.ts';
-import { getDayRequirement } from './staff-day.ts';
+import type {
+  AttendanceDay,
+  AttendancePeriod,
+  AttendanceRecord,
+  AttendanceToday,
+} from './schemas.ts';
+import { getAttendanceMode, getDayRequirement } from './staff-day.ts';
 import { getStaffDay } from './staff-day-repository.ts';
 
 export async function getAttendanceToday(
@@ -17,39 +23,55 @@ export async function getAttendanceToday(
 ): Promise<AttendanceToday> {
   const day = await getStaffDay(database, actor.staffId, getLocalDate(clock.now(), actor.timeZone));
   const requirement = getDayRequirement(day);
+  const firstClass =
+    requirement && day.classes?.find(({ endTime }) => endTime > requirement.lateThreshold);
   return {
     ...day.calendarDay,
     lateThreshold: requirement?.lateThreshold ?? null,
     expectedEndTime: requirement?.expectedEndTime ?? null,
     leaves: mapDayLeaves(day.leaves, day.calendarDay, actor.language),
-    campus: day.campus,
+    attendanceMode: getAttendanceMode(day),
+    firstClass: firstClass ?? null,
+    campuses: day.campuses,
     record: day.record && mapAttendanceRecord(day.record),
   };
 }
 
+export async function getAttendanceRecord(
+  { database }: AppContext,
+  actor: Actor,
+  id: string,
+): Promise<AttendanceRecord> {
+  const { record, owner } = requireFound(await findRecordWithOwner(database, id), `Record ${id}`);
+  requireOwnerOrSupervisor(actor, owner);
+  return mapAttendanceRecord(record);
+}
+
+/** The caller checks access to a `staffId` other than the actor's. */
 export async function getAttendancePeriod(
   { database, clock }: AppContext,
   actor: Actor,
   range: DateRange,
+  staffId = actor.staffId,
 ): Promise<AttendancePeriod> {
   const today = getLocalDate(clock.now(), actor.timeZone);
   const [records, calendarDays, { leaves, explanations }] = await Promise.all([
-    listRecords(database, actor.staffId, range),
+    listRecords(database, staffId, range),
     listCalendarDays(database, range),
-    getPeriodRequests(database, actor.staffId, range),
+    getPeriodRequests(database, staffId, range),
   ]);
 
   function buildDay(calendarDay: CalendarDay): AttendanceDay {
     const { date } = calendarDay;
-    const status = records.find((record) => record.date === date)?.status;
+    const record = records.find((candidate) => candidate.date === date);
     return {
       ...calendarDay,
       leaves: mapDayLeaves(leaves, calendarDay, actor.language),
       explanation: explanations.find((explanation) => explanation.date === date) ?? null,
-      addedWorkHours: explanations
-        .filter((item) => item.status === 'approved' && item.addedWorkDate === date)
-        .reduce((sum, { addedWorkHours }) => sum + (addedWorkHours ?? 0), 0),
-      canExplain: findExplanationRefusal({ date, status }, explanations, today) === null,
+      addedWorkHours: sumAddedWorkHours(explanations, date),
+      canExplain:
+        staffId === actor.staffId &&
+        findExplanationRefusal({ ...record, date }, explanations, today) === null,
     };
   }
 

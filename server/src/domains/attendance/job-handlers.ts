@@ -4,6 +4,7 @@ import { applyStartDateChangeJob } from '../staff/jobs.ts';
 import {
   applyCalendarChange,
   applyStartDateChange,
+  applyTimetableChanges,
   finalizeAttendanceDays,
 } from './recompute-service.ts';
 
@@ -11,4 +12,5 @@ export const attendanceJobHandlers: JobHandler[] = [
   createJobHandler(applyCalendarChangeJob, applyCalendarChange),
   createJobHandler(applyStartDateChangeJob, applyStartDateChange),
   { name: 'finalizeAttendanceDays', schedule: '*/15 * * * *', run: finalizeAttendanceDays },
+  { name: 'applyTimetableChanges', schedule: '*/5 * * * *', run: applyTimetableChanges },
 ];

@@ -11,14 +11,24 @@ export function mapAttendanceRecord(row: AttendanceRow): AttendanceRecord {
     date: row.date,
     status: row.status,
     missingReason: row.missingReason,
+    correction: row.correction,
     flags: row.flags,
     checkIn: row.checkIn,
     checkOut: row.checkOut,
     receivedAt: row.checkInReceivedAt,
+    checkOutReceivedAt: row.checkOutReceivedAt,
+    campusName: row.campusName,
     inLat: row.inLat,
     inLng: row.inLng,
     photoPath: row.photoFileId ? `/attendance/${row.id}/photo` : null,
   };
+}
+
+export function mapDayLeave(
+  { requestId, names, halfDayPeriod, time }: ApprovedLeave,
+  language: Language,
+): DayLeave {
+  return { requestId, leaveTypeName: names[language], halfDayPeriod, time };
 }
 
 /** Selects the leave that applies on a day. A rest day or holiday within a range uses none. */
@@ -30,10 +40,5 @@ export function mapDayLeaves(
   if (dayType !== 'working') return [];
   return leaves
     .filter(({ fromDate, toDate }) => fromDate <= date && date <= toDate)
-    .map(({ requestId, names, halfDayPeriod, time }) => ({
-      requestId,
-      leaveTypeName: names[language],
-      halfDayPeriod,
-      time,
-    }));
+    .map((leave) => mapDayLeave(leave, language));
 }

@@ -5,7 +5,13 @@ import type { NewAttendanceRow } from '../../database/schema/attendance.ts';
 import { findUniversity, getUniversity } from '../calendar/service.ts';
 import * as repository from './repository.ts';
 import { computeStaffDayStatus, type StaffDay } from './staff-day.ts';
-import { getStaffDay, listStaffDays, listStaffDaysInRange } from './staff-day-repository.ts';
+import {
+  getStaffDay,
+  listStaffDays,
+  listStaffDaysInRange,
+  listTimetableCheckInDays,
+} from './staff-day-repository.ts';
+import { insertTimetableDays } from './timetable-repository.ts';
 
 export async function lockStaffDay(
   transaction: Executor,
@@ -42,6 +48,7 @@ async function saveComputedStatuses(
     } else if (
       result.status !== record?.status ||
       result.missingReason !== record.missingReason ||
+      result.isScheduled !== record.isScheduled ||
       settings.dayType !== record.dayType
     ) {
       changedRows.push({ id: record?.id, staffId, date, ...settings, ...result });
@@ -75,13 +82,30 @@ export async function finalizeAttendanceDays({ database, clock }: AppContext): P
 
   for (const date of listDates({ from, to })) {
     await database.transaction(async (transaction) => {
+      // Read first, because a finalized day no longer follows the timetable.
+      const openDays = await lockAllStaffDays(transaction, date);
       if (!(await repository.markDayFinalized(transaction, date))) return;
       // The working week may have changed since a day of leave was written in advance.
-      const days = (await lockAllStaffDays(transaction, date)).map((day) =>
+      const days = openDays.map((day) =>
         day.record?.status === 'leave' ? applyCurrentDayType(day) : day,
       );
       await saveComputedStatuses(transaction, days, now);
+      await insertTimetableDays(transaction, days);
     });
+  }
+}
+
+/** Updates today's check-ins in timetable mode whose classes have changed since. Idempotent. */
+export async function applyTimetableChanges({ database, clock }: AppContext): Promise<void> {
+  const university = await findUniversity(database);
+  if (!university) return;
+  const now = clock.now();
+  const today = getLocalDate(now, university.timeZone);
+  for (const day of await listTimetableCheckInDays(database, today)) {
+    if (computeStaffDayStatus(day, now)?.status === day.record?.status) continue;
+    await database.transaction((transaction) =>
+      recomputeStaffDays(transaction, day.staffId, { from: today, to: today }, clock.now()),
+    );
   }
 }
 

@@ -15,11 +15,14 @@ const checkInPlaceholders = {
   staffId: sql.placeholder('staffId'),
   date: sql.placeholder('date'),
   status: sql.placeholder('status'),
+  isScheduled: sql.placeholder('isScheduled'),
   flags: sql.placeholder('flags'),
   checkIn: sql.placeholder('checkIn'),
   // Wrapped in `sql` to bypass Drizzle's timestamp encoder, which throws on a null placeholder.
   checkInReceivedAt: sql`${sql.placeholder('checkInReceivedAt')}`,
   checkInKey: sql.placeholder('checkInKey'),
+  checkInMode: sql.placeholder('checkInMode'),
+  campusName: sql.placeholder('campusName'),
   inLat: sql.placeholder('inLat'),
   inLng: sql.placeholder('inLng'),
   dayType: sql.placeholder('dayType'),
@@ -193,6 +196,7 @@ export async function upsertStatuses(executor: Executor, rows: NewAttendanceRow[
         set: {
           status: sql`excluded.status`,
           missingReason: sql`excluded.missing_reason`,
+          isScheduled: sql`excluded.is_scheduled`,
           dayType: sql`excluded.day_type`,
         },
         setWhere: sql`${attendanceRecords.id} = excluded.id`,

@@ -42,7 +42,7 @@ export function selectIsExplained(date: SQLWrapper): SQL<boolean> {
     where ${isOwnExplanation} and ${eq(requests.date, date)} and ${requests.status} = 'approved')`;
 }
 
-function selectExplanations(from: SQLWrapper, to: SQLWrapper): SQL<DayExplanation[]> {
+export function selectExplanations(from: SQLWrapper, to: SQLWrapper): SQL<DayExplanation[]> {
   const addedWorkDate = sql`(${requests.payload} ->> 'addedWorkDate')::date`;
   return sql`(
     select coalesce(json_agg(json_build_object(

@@ -6,11 +6,14 @@ import { fileReferenceSchema } from '../file/schemas.ts';
 import { sendDownload } from '../file/transfer.ts';
 import { recordCheckIn, recordCheckOut } from './check-service.ts';
 import { listExplainableDays } from './explanation-service.ts';
-import { getAttendancePeriod } from './history-service.ts';
+import { getAttendancePeriod, getAttendanceRecord } from './history-service.ts';
 import { attachPhoto, openPhoto } from './photo-service.ts';
 import * as schemas from './schemas.ts';
+import { registerSupervisionRoutes } from './supervision-routes.ts';
 
 export function registerAttendanceRoutes(router: Router, context: AppContext): void {
+  registerSupervisionRoutes(router, context);
+
   router.post(
     '/attendance/checkin',
     {
@@ -59,6 +62,18 @@ export function registerAttendanceRoutes(router: Router, context: AppContext): v
       },
     },
     async ({ actor }) => ({ items: await listExplainableDays(context, actor) }),
+  );
+
+  router.get(
+    '/attendance/:id',
+    {
+      schema: {
+        operationId: 'getAttendanceRecord',
+        params: idParamsSchema,
+        response: { 200: schemas.attendanceRecordSchema },
+      },
+    },
+    ({ actor, params }) => getAttendanceRecord(context, actor, params.id),
   );
 
   router.put(

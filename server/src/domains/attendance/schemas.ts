@@ -10,10 +10,12 @@ import {
 import {
   attendanceFlags,
   attendanceStatusEnum,
+  correctionStatuses,
   missingReasonEnum,
 } from '../../database/schema/attendance.ts';
 import { explanationIssues, halfDayPeriodEnum } from '../../database/schema/request.ts';
 import { calendarDaySchema } from '../calendar/schemas.ts';
+import { attendanceModeSchema } from '../unit/schemas.ts';
 
 export const checkOutSchema = z.object({
   lat: z.number().min(-90).max(90),
@@ -32,17 +34,27 @@ const attendanceStatusSchema = z
   .enum(attendanceStatusEnum.enumValues)
   .meta({ id: 'AttendanceStatus' });
 
+export const missingReasonSchema = z.enum(missingReasonEnum.enumValues);
+export const correctionStatusSchema = z.enum(correctionStatuses);
+
+const correctionSchema = z
+  .object({ reason: z.string(), authorName: z.string(), createdAt: z.iso.datetime() })
+  .meta({ id: 'AttendanceCorrection', description: 'Present when HR has set the status' });
+
 export const attendanceRecordSchema = z
   .object({
     id: z.uuid(),
     staffId: z.uuid(),
     date: z.iso.date(),
     status: attendanceStatusSchema,
-    missingReason: z.enum(missingReasonEnum.enumValues).nullable(),
+    missingReason: missingReasonSchema.nullable(),
+    correction: correctionSchema.nullable(),
     flags: z.array(z.enum(attendanceFlags).meta({ id: 'AttendanceFlag' })),
     checkIn: instantSchema.nullable(),
     checkOut: instantSchema.nullable(),
     receivedAt: instantSchema.nullable().describe('When a queued check-in reached the server'),
+    checkOutReceivedAt: instantSchema.nullable(),
+    campusName: z.string().nullable().describe('The additional campus of the check-in'),
     inLat: z.number().nullable(),
     inLng: z.number().nullable(),
     photoPath: z.string().nullable().describe('The API path that serves the selfie'),
@@ -50,7 +62,12 @@ export const attendanceRecordSchema = z
   .meta({ id: 'AttendanceRecord' });
 
 const campusSchema = z
-  .object({ lat: z.number(), lng: z.number(), radiusM: z.int() })
+  .object({
+    name: z.string().nullable().describe("Null for the unit's own campus point"),
+    lat: z.number(),
+    lng: z.number(),
+    radiusM: z.int(),
+  })
   .meta({ id: 'Campus' });
 
 export const halfDayPeriodSchema = z
@@ -62,7 +79,7 @@ export const explainableDaySchema = attendanceRecordSchema
   .extend({ suggestedIssue: explanationIssueSchema })
   .meta({ id: 'ExplainableDay' });
 
-const dayLeaveSchema = z
+export const dayLeaveSchema = z
   .object({
     requestId: z.uuid(),
     leaveTypeName: z.string(),
@@ -82,12 +99,23 @@ const attendanceDaySchema = calendarDaySchema
   })
   .meta({ id: 'AttendanceDay' });
 
+const dayClassSchema = z
+  .object({
+    course: z.string(),
+    room: z.string(),
+    startTime: clockTimeSchema,
+    endTime: clockTimeSchema,
+  })
+  .meta({ id: 'DayClass' });
+
 export const attendanceTodaySchema = calendarDaySchema
   .extend({
     lateThreshold: clockTimeSchema.nullable().describe('Null when the day is not required'),
     expectedEndTime: clockTimeSchema.nullable(),
     leaves: z.array(dayLeaveSchema),
-    campus: campusSchema.nullable(),
+    attendanceMode: attendanceModeSchema,
+    firstClass: dayClassSchema.nullable().describe('The class that sets `lateThreshold`'),
+    campuses: z.array(campusSchema).describe('Where the person may check in'),
     record: attendanceRecordSchema.nullable(),
   })
   .meta({ id: 'AttendanceToday' });

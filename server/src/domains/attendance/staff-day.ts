@@ -1,7 +1,14 @@
 import { getLocalDate, getLocalTime } from '../../core/dates.ts';
-import type { AttendanceRow } from '../../database/schema/attendance.ts';
+import type { AttendanceRow, DayClass } from '../../database/schema/attendance.ts';
+import type { UnitRow } from '../../database/schema/staff.ts';
 import type { CalendarDay } from '../calendar/schemas.ts';
-import { type ApprovedLeave, type DaySettings, subtractLeaves } from './day-requirement.ts';
+import {
+  type ApprovedLeave,
+  computeClassRequirement,
+  type DaySettings,
+  getAvailableInterval,
+  subtractLeaves,
+} from './day-requirement.ts';
 import type { Campus } from './schemas.ts';
 import { computeAttendanceStatus, type DayRequirement, type StatusResult } from './status.ts';
 
@@ -10,24 +17,42 @@ export interface StaffDay {
   staffId: string;
   date: string;
   timeZone: string;
-  /** False before the start date or the installation date, and after deactivation. */
+  /** False before the start date or the installation date, and while deactivated. */
   isTracked: boolean;
   /** The date in the current calendar. */
   calendarDay: CalendarDay;
   /** The record's stored settings, or the current ones when there is no record. */
   settings: DaySettings;
-  campus: Campus | null;
+  /** The uncancelled classes that the person teaches, in order. Null in fixed mode. */
+  classes: DayClass[] | null;
+  campuses: Campus[];
   record: AttendanceRow | null;
   leaves: ApprovedLeave[];
   isExplained: boolean;
 }
 
-function isWorkingDay({ isTracked, settings }: StaffDay): boolean {
+type RequirementInput = Pick<StaffDay, 'isTracked' | 'settings' | 'classes' | 'leaves'>;
+
+export function getAttendanceMode({ classes }: StaffDay): UnitRow['attendanceMode'] {
+  return classes ? 'timetable' : 'fixed';
+}
+
+function isWorkingDay({ isTracked, settings }: RequirementInput): boolean {
   return isTracked && settings.dayType === 'working';
 }
 
-export function getDayRequirement(day: StaffDay): DayRequirement | null {
-  return isWorkingDay(day) ? subtractLeaves(day.settings, day.leaves) : null;
+/** In timetable mode a class makes a rest day required too, but never a holiday. */
+export function getDayRequirement(day: RequirementInput): DayRequirement | null {
+  const { isTracked, settings, classes, leaves } = day;
+  if (!classes) return isWorkingDay(day) ? subtractLeaves(settings, leaves) : null;
+  if (!isTracked || settings.dayType === 'holiday') return null;
+  return computeClassRequirement(classes, settings, leaves);
+}
+
+export function isOnLeaveAt(day: StaffDay, clockTime: string): boolean {
+  if (!isWorkingDay(day)) return false;
+  const available = getAvailableInterval(day.settings, day.leaves);
+  return !available || clockTime < available.startTime || clockTime >= available.endTime;
 }
 
 /** Computes the status at `now`. `checkIn` overrides the record's, for one not yet stored. */
@@ -35,17 +60,23 @@ export function computeStaffDayStatus(
   day: StaffDay,
   now: Date,
   checkIn = day.record?.checkIn,
-): StatusResult | null {
+): (StatusResult & Pick<AttendanceRow, 'isScheduled'>) | null {
   if (!day.isTracked && !checkIn && !day.isExplained) return null;
   const requirement = getDayRequirement(day);
+  const isOnLeave = !requirement && isWorkingDay(day) && !subtractLeaves(day.settings, day.leaves);
   const checkOut = day.record?.checkOut;
-  return computeAttendanceStatus({
+  const result = computeAttendanceStatus({
     dayType: day.settings.dayType,
     requirement,
     checkInTime: checkIn ? getLocalTime(checkIn, day.timeZone) : null,
     checkOutTime: checkOut ? getLocalTime(checkOut, day.timeZone) : null,
     hasDayEnded: day.date < getLocalDate(now, day.timeZone),
+    correction: day.record?.correction ?? null,
     isExplained: day.isExplained,
-    isOnLeave: isWorkingDay(day) && requirement === null,
+    isOnLeave,
   });
+  if (!result) return null;
+  // A correction to late or missing states that the day was required.
+  const isLateOrMissing = result.status === 'late' || result.status === 'missing';
+  return { ...result, isScheduled: requirement !== null || isOnLeave || isLateOrMissing };
 }

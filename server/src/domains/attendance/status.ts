@@ -14,6 +14,8 @@ export interface StatusInput {
   checkInTime: string | null;
   checkOutTime: string | null;
   hasDayEnded: boolean;
+  /** The result that HR has set. */
+  correction: StatusResult | null;
   /** Whether an explanation of the day has been approved. */
   isExplained: boolean;
   /** Whether it is a working day that approved leave wholly covers. */
@@ -40,7 +42,8 @@ function findMissingReason({
 
 /** Applies the status rules in order of precedence. Null means that the day has no record. */
 export function computeAttendanceStatus(input: StatusInput): StatusResult | null {
-  const { dayType, requirement, checkInTime } = input;
+  const { dayType, requirement, checkInTime, correction } = input;
+  if (correction) return { status: correction.status, missingReason: correction.missingReason };
   if (input.isExplained) return { status: 'present', missingReason: null };
   if (checkInTime !== null && requirement && checkInTime > requirement.lateThreshold) {
     return { status: 'late', missingReason: null };

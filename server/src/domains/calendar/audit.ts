@@ -6,12 +6,14 @@ function buildUniversitySnapshot({
   timeZone,
   workingWeekdays,
   periods,
+  quotaUnit,
 }: University): AuditSnapshot {
   return {
     name,
     timeZone,
     workingWeekdays,
     periods: periods.map(({ number, start, end }) => `${number} · ${start}–${end}`),
+    quotaUnit,
   };
 }
 

@@ -2,6 +2,7 @@ import { IANAZone } from 'luxon';
 import { z } from 'zod';
 
 import { clockTimeSchema, createTextSchema, dateSchema } from '../../core/schemas.ts';
+import { quotaUnitEnum } from '../../database/schema/calendar.ts';
 
 const MAX_PERIOD_NUMBER = 30;
 
@@ -30,6 +31,7 @@ export const universitySchema = z
     timeZone: timeZoneSchema,
     workingWeekdays: z.array(z.int().min(1).max(7)).min(1).max(7).describe('1 is Monday'),
     periods: z.array(periodSchema).max(MAX_PERIOD_NUMBER),
+    quotaUnit: z.enum(quotaUnitEnum.enumValues).describe('What teaching quotas count'),
   })
   .meta({ id: 'University' });
 

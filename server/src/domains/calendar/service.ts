@@ -63,6 +63,13 @@ export function updateUniversity(
       periods,
       workingWeekdays,
     });
+    if (university.quotaUnit === 'periods' && university.periods.length === 0) {
+      throw new ApiError(
+        'quota_unit_needs_periods',
+        'quotaUnit periods requires at least one period',
+        { field: 'quotaUnit' },
+      );
+    }
     await recordAuditEntries(transaction, actor, clock.now(), [
       describeUniversityChange(oldUniversity, university),
     ]);

@@ -7,6 +7,7 @@ import { buildPage, type Page } from '../../core/pagination.ts';
 import type { Executor } from '../../database/client.ts';
 import { createEntityOnce } from '../../database/idempotency.ts';
 import { recordAuditEntries } from '../audit/service.ts';
+import { deleteFeedToken } from '../auth/feed-token-service.ts';
 import { revokePasswordLinks, revokeSessions } from '../auth/session-service.ts';
 import { getUniversity } from '../calendar/service.ts';
 import { refreshStaffScreens } from '../notification/service.ts';
@@ -18,6 +19,7 @@ import {
   requireUniqueIdentifiers,
 } from './change-rules.ts';
 import * as handoverRepository from './handover-repository.ts';
+import { insertInactivePeriod } from './inactivity-repository.ts';
 import { queueInvitations } from './invitation-service.ts';
 import { applyStartDateChangeJob } from './jobs.ts';
 import * as repository from './repository.ts';
@@ -118,6 +120,7 @@ async function applyDeactivation(
   member: StaffMember,
 ): Promise<void> {
   await revokeSessions(transaction, member.id);
+  await deleteFeedToken(transaction, member.id);
   const formerUnits = await repository.clearHeadships(transaction, member.id);
   const changes = formerUnits.map((unit) => describeHeadRemoval(unit, member));
   await recordAuditEntries(transaction, actor, now, changes);
@@ -155,6 +158,7 @@ export async function applyStaffPatch(
 
   if (revokesLinks) await revokePasswordLinks(transaction, id);
   if (isDeactivation) await applyDeactivation(transaction, actor, now, oldMember);
+  if (patch.active) await insertInactivePeriod(transaction, oldMember.email, today);
   if (patch.startDate) await applyLaterStartDate(transaction, oldMember, patch.startDate, today);
   await repository.updateStaff(transaction, id, {
     ...patch,

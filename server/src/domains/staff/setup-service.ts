@@ -1,4 +1,5 @@
 import type { Executor } from '../../database/client.ts';
+import { insertInactivePeriod } from './inactivity-repository.ts';
 import { listStaffCodesWithPrefix, upsertHrAdmin } from './setup-repository.ts';
 
 const ADMIN_CODE_PREFIX = 'ADMIN';
@@ -15,5 +16,6 @@ export async function ensureHrAdmin(executor: Executor, admin: NewHrAdmin): Prom
   const existingCodes = await listStaffCodesWithPrefix(executor, ADMIN_CODE_PREFIX);
   let codeNumber = 1;
   while (existingCodes.includes(`${ADMIN_CODE_PREFIX}${codeNumber}`)) codeNumber += 1;
+  await insertInactivePeriod(executor, admin.email, admin.startDate);
   return upsertHrAdmin(executor, { ...admin, staffCode: `${ADMIN_CODE_PREFIX}${codeNumber}` });
 }

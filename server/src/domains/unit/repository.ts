@@ -3,16 +3,24 @@ import { alias } from 'drizzle-orm/pg-core';
 
 import type { Executor } from '../../database/client.ts';
 import { selectOptionalPerson } from '../../database/person.ts';
+import { campuses, unitCampuses } from '../../database/schema/campus.ts';
 import { type NewUnitRow, staff, units } from '../../database/schema/staff.ts';
 import { collateAlphabetically } from '../../database/search.ts';
 import type { Unit } from './schemas.ts';
 
 const heads = alias(staff, 'heads');
 
+const allowedCampuses = sql<Unit['campuses']>`(
+  select coalesce(json_agg(json_build_object('id', ${campuses.id}, 'name', ${campuses.name})
+    order by ${collateAlphabetically(campuses.name)}), '[]')
+  from ${unitCampuses} join ${campuses} on ${eq(campuses.id, unitCampuses.campusId)}
+  where ${eq(unitCampuses.unitId, units.id)})`;
+
 export function listUnits(executor: Executor, id?: string): Promise<Unit[]> {
   return executor
     .select({
       ...getTableColumns(units),
+      campuses: allowedCampuses,
       head: selectOptionalPerson(heads),
       activeStaffCount: executor.$count(staff, and(eq(staff.unitId, units.id), staff.active)),
     })

@@ -1,10 +1,13 @@
 import type { AppContext } from '../../core/context.ts';
 import type { Router } from '../../core/routing.ts';
 import { createListSchema, idParamsSchema } from '../../core/schemas.ts';
+import { registerCampusRoutes } from './campus-routes.ts';
 import { newUnitSchema, unitPatchSchema, unitSchema } from './schemas.ts';
 import * as service from './service.ts';
 
 export function registerUnitRoutes(router: Router, context: AppContext): void {
+  registerCampusRoutes(router, context);
+
   router.get(
     '/units',
     { schema: { operationId: 'listUnits', response: { 200: createListSchema(unitSchema) } } },

@@ -2,13 +2,23 @@ import { z } from 'zod';
 
 import { personSchema } from '../../core/person.ts';
 import { clockTimeSchema, createTextSchema, idempotencyKeySchema } from '../../core/schemas.ts';
+import { attendanceModeEnum } from '../../database/schema/staff.ts';
+import { campusFieldsSchema } from './campus-schemas.ts';
+
+const { lat, lng, radiusM } = campusFieldsSchema.shape;
+
+export const attendanceModeSchema = z
+  .enum(attendanceModeEnum.enumValues)
+  .meta({ id: 'AttendanceMode' });
 
 const unitFieldsSchema = z.object({
   name: createTextSchema(200).min(1),
   headStaffId: z.uuid().nullable(),
-  campusLat: z.number().min(-90).max(90),
-  campusLng: z.number().min(-180).max(180),
-  radiusM: z.int().min(10).max(50_000),
+  campusLat: lat,
+  campusLng: lng,
+  radiusM,
+  campusIds: z.array(z.uuid()).max(100).describe('The additional campuses that it may use'),
+  attendanceMode: attendanceModeSchema,
   lateThreshold: clockTimeSchema,
   morningEndTime: clockTimeSchema,
   afternoonStartTime: clockTimeSchema,
@@ -23,10 +33,12 @@ export const newUnitSchema = unitFieldsSchema
 export const unitPatchSchema = unitFieldsSchema.extend({ archived: z.boolean() }).partial();
 
 export const unitSchema = unitFieldsSchema
+  .omit({ campusIds: true })
   .extend({
     id: z.uuid(),
     campusLat: z.number().nullable(),
     campusLng: z.number().nullable(),
+    campuses: z.array(z.object({ id: z.uuid(), name: z.string() })),
     archived: z.boolean(),
     head: personSchema.nullable(),
     activeStaffCount: z.int(),

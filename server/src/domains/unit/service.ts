@@ -11,6 +11,7 @@ import {
   lockOrganization,
 } from '../staff/service.ts';
 import { describeUnitChange } from './audit.ts';
+import { setUnitCampuses } from './campus-service.ts';
 import * as repository from './repository.ts';
 import { requireConsistentUnit } from './rules.ts';
 import type { NewUnit, Unit, UnitPatch } from './schemas.ts';
@@ -86,7 +87,7 @@ async function completeUnitWrite(
 export function createUnit(
   { database, clock }: AppContext,
   actor: Actor,
-  { idempotencyKey, ...fields }: NewUnit,
+  { idempotencyKey, campusIds, ...fields }: NewUnit,
 ): Promise<Unit> {
   requireHrAdmin(actor);
   const now = clock.now();
@@ -96,6 +97,7 @@ export function createUnit(
     const unitId = await createEntityOnce(transaction, idempotencyScope, async (id) => {
       await requireAvailableNameAndHead(transaction, now, id, fields);
       await repository.insertUnit(transaction, { ...fields, id });
+      if (campusIds) await setUnitCampuses(transaction, id, campusIds);
       await completeUnitWrite(transaction, actor, now, id, null);
     });
     return requireUnit(transaction, unitId);
@@ -106,7 +108,7 @@ export function updateUnit(
   { database, clock }: AppContext,
   actor: Actor,
   id: string,
-  patch: UnitPatch,
+  { campusIds, ...patch }: UnitPatch,
 ): Promise<Unit> {
   requireHrAdmin(actor);
   const now = clock.now();
@@ -119,6 +121,7 @@ export function updateUnit(
       ...patch,
       ...(isArchived && { headStaffId: null }),
     });
+    if (campusIds) await setUnitCampuses(transaction, id, campusIds);
     return completeUnitWrite(transaction, actor, now, id, oldUnit);
   });
 }

@@ -1,3 +1,4 @@
+import { attendanceNotificationKinds } from './attendance.ts';
 import type { NotificationKind } from './definition.ts';
 import { processNotificationKinds } from './process.ts';
 import { profileNotificationKinds } from './profile.ts';
@@ -6,6 +7,7 @@ import { taskNotificationKinds } from './task.ts';
 import { teachingNotificationKinds } from './teaching.ts';
 
 export const notificationKinds: NotificationKind[] = [
+  ...attendanceNotificationKinds,
   ...processNotificationKinds,
   ...profileNotificationKinds,
   ...requestNotificationKinds,

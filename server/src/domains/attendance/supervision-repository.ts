@@ -1,0 +1,46 @@
+import { and, eq, inArray, not, sql } from 'drizzle-orm';
+
+import type { DateRange } from '../../core/dates.ts';
+import type { Person } from '../../core/person.ts';
+import type { Executor } from '../../database/client.ts';
+import { selectPerson } from '../../database/person.ts';
+import { staff, units } from '../../database/schema/staff.ts';
+import { collateAlphabetically } from '../../database/search.ts';
+import type { ApprovedLeave } from './day-requirement.ts';
+import { selectApprovedLeaves } from './request-repository.ts';
+import type { UnitToday } from './supervision-schemas.ts';
+
+/** Lists the unarchived units: all of them, or those in `ids`. */
+export function listOpenUnits(executor: Executor, ids?: string[]): Promise<UnitToday['units']> {
+  return executor
+    .select({ id: units.id, name: units.name })
+    .from(units)
+    .where(and(not(units.archived), ids && inArray(units.id, ids)))
+    .orderBy(collateAlphabetically(units.name));
+}
+
+export async function findUnitMember(
+  executor: Executor,
+  id: string,
+): Promise<{ person: Person; unitId: string; unitName: string } | undefined> {
+  const [member] = await executor
+    .select({ person: selectPerson(staff), unitId: staff.unitId, unitName: units.name })
+    .from(staff)
+    .innerJoin(units, eq(units.id, staff.unitId))
+    .where(eq(staff.id, id));
+  return member;
+}
+
+/** Lists the unit's active members by name, each with their approved leave in the range. */
+export function listMemberLeaves(
+  executor: Executor,
+  unitId: string,
+  { from, to }: DateRange,
+): Promise<{ person: Person; leaves: ApprovedLeave[] }[]> {
+  return executor
+    .select({ person: selectPerson(staff), leaves: selectApprovedLeaves(sql`${from}`, sql`${to}`) })
+    .from(units)
+    .innerJoin(staff, and(eq(staff.unitId, units.id), staff.active))
+    .where(eq(units.id, unitId))
+    .orderBy(collateAlphabetically(staff.fullName), staff.id);
+}
