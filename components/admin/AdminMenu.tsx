@@ -4,6 +4,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Landmark from 'lucide-react-native/icons/landmark';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
@@ -135,6 +136,13 @@ export function AdminMenu({ summary }: { summary: AdminSummary }): ReactNode {
             subtitle: nextHoliday
               ? joinMetadata(nextHoliday.name, formatDate(nextHoliday.date))
               : t('admin.noUpcomingHoliday'),
+          },
+          {
+            href: '/admin/campuses',
+            icon: MapPin,
+            tone: 'hr',
+            title: t('unit.campuses.title'),
+            subtitle: t('unit.campuses.eyebrow'),
           },
           {
             href: '/admin/leave-types',

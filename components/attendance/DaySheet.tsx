@@ -1,8 +1,10 @@
 import { type Href, router } from 'expo-router';
-import type { ReactNode } from 'react';
+import ClipboardPen from 'lucide-react-native/icons/clipboard-pen';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AttendancePeriod } from '@/core/api/generated';
+import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { createThemedStyles } from '@/core/theme';
 import { describeDayLeave } from '@/domains/attendance/historyDays';
@@ -13,20 +15,23 @@ import { Button } from '../ui/Button';
 import { RowCard } from '../ui/Card';
 import { Row } from '../ui/Flex';
 import { ListRow, ValueRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
 import { RemoteImage } from '../ui/RemoteImage';
 import { Sheet } from '../ui/Sheet';
 import { StatusChip } from '../ui/StatusChip';
+import { Text } from '../ui/Text';
 import { CheckTimeTiles } from './DayClock';
 import { RecordChips } from './RecordChips';
 import { STATUS_APPEARANCES } from './statusAppearance';
 
-interface DaySheetProps {
+interface DaySheetProps extends PropsWithChildren {
   period: AttendancePeriod;
   date: string;
   onClose: () => void;
 }
 
-export function DaySheet({ period, date, onClose }: DaySheetProps): ReactNode {
+/** `children` are further actions. */
+export function DaySheet({ period, date, onClose, children }: DaySheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate, formatDateTime } = useFormatters();
@@ -34,6 +39,16 @@ export function DaySheet({ period, date, onClose }: DaySheetProps): ReactNode {
   const day = period.days.find((item) => item.date === date);
   if (!day) return null;
   const { holidayName, leaves, explanation, addedWorkHours: hours } = day;
+  const { checkIn, receivedAt, checkOutReceivedAt, campusName, correction } = record ?? {};
+  const details = [
+    ['campus', campusName],
+    ['deviceTime', receivedAt && checkIn && formatDateTime(checkIn)],
+    ['receivedAt', receivedAt && formatDateTime(receivedAt)],
+    ['checkOutReceivedAt', checkOutReceivedAt && formatDateTime(checkOutReceivedAt)],
+  ] as const;
+  const detailRows = details.flatMap(([name, value]) =>
+    value ? <ValueRow key={name} label={t(`attendance.history.${name}`)} value={value} /> : [],
+  );
 
   function openRoute(href: Href): void {
     onClose();
@@ -45,12 +60,26 @@ export function DaySheet({ period, date, onClose }: DaySheetProps): ReactNode {
       <Row wrap>
         {record && record.status !== 'holiday' && <RecordChips record={record} />}
         {holidayName && <StatusChip label={holidayName} {...STATUS_APPEARANCES.holiday} />}
+        {!record && !holidayName && (
+          <StatusChip tone="neutral" label={t(`attendance.dayTypes.${day.dayType}`)} />
+        )}
         {hours > 0 && (
           <StatusChip tone="primary" label={t('attendance.history.addedWork', { hours })} />
         )}
       </Row>
-      <CheckTimeTiles checkIn={record?.checkIn ?? null} checkOut={record?.checkOut ?? null} />
-      {(leaves.length > 0 || explanation || record?.receivedAt) && (
+      <CheckTimeTiles checkIn={checkIn ?? null} checkOut={record?.checkOut ?? null} />
+      {correction && (
+        <Notice
+          icon={ClipboardPen}
+          title={t('attendance.correction.label')}
+          message={correction.reason}
+        >
+          <Text variant="caption">
+            {joinMetadata(correction.authorName, formatDateTime(correction.createdAt))}
+          </Text>
+        </Notice>
+      )}
+      {(leaves.length > 0 || explanation || detailRows.length > 0) && (
         <RowCard>
           {leaves.map((leave) => (
             <ListRow
@@ -67,12 +96,7 @@ export function DaySheet({ period, date, onClose }: DaySheetProps): ReactNode {
               onPress={() => openRoute(`/requests/${explanation.requestId}`)}
             />
           )}
-          {record?.receivedAt && (
-            <ValueRow
-              label={t('attendance.history.receivedAt')}
-              value={formatDateTime(record.receivedAt)}
-            />
-          )}
+          {detailRows}
         </RowCard>
       )}
       {record?.photoPath && (
@@ -88,6 +112,7 @@ export function DaySheet({ period, date, onClose }: DaySheetProps): ReactNode {
           onPress={() => openRoute(`/requests/explanation?date=${date}`)}
         />
       )}
+      {children}
     </Sheet>
   );
 }

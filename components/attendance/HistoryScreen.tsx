@@ -1,52 +1,62 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { router } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getMonth, shiftMonth } from '@/core/dates';
+import { getMonth } from '@/core/dates';
 import { useToday } from '@/core/hooks/useNow';
-import { useFormatters } from '@/core/i18n/useFormatters';
+import { listHistoryDays } from '@/domains/attendance/historyDays';
 import { useAttendanceMonthQuery } from '@/domains/attendance/queries';
 
-import { Row } from '../ui/Flex';
-import { IconButton } from '../ui/IconButton';
+import { EmptyState } from '../ui/EmptyState';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
+import { DaySheet } from './DaySheet';
 import { MonthHistory } from './MonthHistory';
+import { MonthSwitcher } from './MonthSwitcher';
 
-/** Later months show approved leave. */
-const FUTURE_MONTH_COUNT = 12;
+interface HistoryScreenProps {
+  tabs: ReactNode;
+  /** Opens this day's sheet. */
+  initialDate?: string;
+}
 
-export function HistoryScreen({ tabs }: { tabs: ReactNode }): ReactNode {
+export function HistoryScreen({ tabs, initialDate }: HistoryScreenProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const currentMonth = getMonth(useToday());
-  const [month, setMonth] = useState(currentMonth);
+  const today = useToday();
+  const [month, setMonth] = useState(getMonth(initialDate ?? today));
+  const [selectedDate, setSelectedDate] = useState(initialDate);
   const query = useAttendanceMonthQuery(month);
 
   return (
     <Screen title={t('attendance.title')} onRefresh={query.refetch}>
       {tabs}
-      <Row>
-        <Text role="heading" variant="title" fill>
-          {formatDate(`${month}-01`, 'month')}
-        </Text>
-        <IconButton
-          icon={ChevronLeft}
-          label={t('attendance.history.previousMonth')}
-          onPress={() => setMonth(shiftMonth(month, -1))}
-        />
-        <IconButton
-          icon={ChevronRight}
-          label={t('attendance.history.nextMonth')}
-          isDisabled={month >= shiftMonth(currentMonth, FUTURE_MONTH_COUNT)}
-          onPress={() => setMonth(shiftMonth(month, 1))}
-        />
-      </Row>
+      <MonthSwitcher month={month} onChange={setMonth} />
       <QueryState query={query} skeleton={['tiles', 'card', 'rows']}>
-        {(period) => <MonthHistory month={month} period={period} />}
+        {(period) =>
+          listHistoryDays(period).length > 0 ? (
+            <MonthHistory month={month} period={period} onSelectDate={setSelectedDate} />
+          ) : (
+            <EmptyState
+              icon={CalendarCheck}
+              tone="hr"
+              title={t('attendance.history.emptyTitle')}
+              message={t('attendance.history.emptyMessage')}
+              action={{
+                label: t('attendance.history.goToToday'),
+                onPress: () => router.setParams({ tab: 'today' }),
+              }}
+            />
+          )
+        }
       </QueryState>
+      {query.data && selectedDate && (
+        <DaySheet
+          period={query.data}
+          date={selectedDate}
+          onClose={() => setSelectedDate(undefined)}
+        />
+      )}
     </Screen>
   );
 }

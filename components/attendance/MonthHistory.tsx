@@ -1,48 +1,36 @@
-import { router } from 'expo-router';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AttendancePeriod } from '@/core/api/generated';
 import { getWeekStart } from '@/core/dates';
 import { listHistoryDays } from '@/domains/attendance/historyDays';
+import { spacing } from '@/tokens';
 
 import { RowCard } from '../ui/Card';
-import { EmptyState } from '../ui/EmptyState';
+import { Row } from '../ui/Flex';
+import { Icon } from '../ui/Icon';
 import { SectionHeader } from '../ui/SectionHeader';
 import { StatTile, StatTileRow } from '../ui/StatTile';
+import { Text } from '../ui/Text';
 import { AttendanceCalendar } from './AttendanceCalendar';
-import { DaySheet } from './DaySheet';
 import { RecordRow } from './RecordRow';
 import { STATUS_APPEARANCES } from './statusAppearance';
 
 const COUNTED_STATUSES = ['present', 'late', 'missing', 'leave'] as const;
+const LEGEND_STATUSES = [...COUNTED_STATUSES, 'holiday'] as const;
 
-export function MonthHistory({
-  month,
-  period,
-}: {
+interface MonthHistoryProps {
   month: string;
   period: AttendancePeriod;
-}): ReactNode {
-  const { t } = useTranslation();
-  const [selectedDate, setSelectedDate] = useState<string | null>(null);
-  const days = listHistoryDays(period);
+  /** Dates that can be selected even though nothing is recorded on them. */
+  selectableDates?: string[];
+  onSelectDate: (date: string) => void;
+}
 
-  if (days.length === 0) {
-    return (
-      <EmptyState
-        icon={CalendarCheck}
-        tone="hr"
-        title={t('attendance.history.emptyTitle')}
-        message={t('attendance.history.emptyMessage')}
-        action={{
-          label: t('attendance.history.goToToday'),
-          onPress: () => router.setParams({ tab: 'today' }),
-        }}
-      />
-    );
-  }
+export function MonthHistory({ month, ...calendarProps }: MonthHistoryProps): ReactNode {
+  const { t } = useTranslation();
+  const { period, onSelectDate } = calendarProps;
+  const days = listHistoryDays(period);
   return (
     <>
       <StatTileRow>
@@ -56,21 +44,33 @@ export function MonthHistory({
         ))}
       </StatTileRow>
       <AttendanceCalendar
-        period={period}
+        {...calendarProps}
         firstCellDate={getWeekStart(`${month}-01`)}
-        onSelectDate={setSelectedDate}
-      />
-      <SectionHeader
-        title={t('attendance.history.days')}
-        caption={t('attendance.history.dayCount', { count: days.length })}
-      />
-      <RowCard>
-        {days.map((day) => (
-          <RecordRow key={day.date} day={day} onPress={() => setSelectedDate(day.date)} />
+        legend={LEGEND_STATUSES.map((status) => (
+          <Row key={status} gap="xs">
+            <Icon
+              icon={STATUS_APPEARANCES[status].icon}
+              color={STATUS_APPEARANCES[status].tone}
+              size={spacing.md}
+            />
+            <Text variant="tabLabel" color="secondaryText">
+              {t(`attendance.statuses.${status}`)}
+            </Text>
+          </Row>
         ))}
-      </RowCard>
-      {selectedDate && (
-        <DaySheet period={period} date={selectedDate} onClose={() => setSelectedDate(null)} />
+      />
+      {days.length > 0 && (
+        <>
+          <SectionHeader
+            title={t('attendance.history.days')}
+            caption={t('attendance.history.dayCount', { count: days.length })}
+          />
+          <RowCard>
+            {days.map((day) => (
+              <RecordRow key={day.date} day={day} onPress={() => onSelectDate(day.date)} />
+            ))}
+          </RowCard>
+        </>
       )}
     </>
   );

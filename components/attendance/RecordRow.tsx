@@ -6,7 +6,11 @@ import { StyleSheet } from 'react-native';
 import { getDayOfMonth } from '@/core/dates';
 import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
-import { describeDayLeave, type HistoryDay } from '@/domains/attendance/historyDays';
+import {
+  describeDayLeave,
+  describeRecordNotes,
+  type HistoryDay,
+} from '@/domains/attendance/historyDays';
 import { sizes, spacing } from '@/tokens';
 
 import { Button } from '../ui/Button';
@@ -31,8 +35,7 @@ export function RecordRow({ day, onPress }: { day: HistoryDay; onPress: () => vo
   const notes = joinMetadata(
     day.holidayName,
     ...day.leaves.map((leave) => describeDayLeave(t, leave)),
-    record?.missingReason && t(`attendance.missingReasons.${record.missingReason}`),
-    ...(record?.flags ?? []).map((flag) => t(`attendance.flags.${flag}`)),
+    record && describeRecordNotes(t, record),
     explanation && t(`attendance.history.explanations.${explanation.status}`),
     hours > 0 && t('attendance.history.addedWork', { hours }),
   );

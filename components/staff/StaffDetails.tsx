@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
@@ -64,6 +65,13 @@ export function StaffDetails({ member }: { member: StaffMember }): ReactNode {
           tone="leave"
           title={t('request.adjustment.title')}
           onPress={() => router.push(`/leave-balance?staffId=${member.id}`)}
+        />
+        <ListRow
+          icon={CalendarCheck}
+          tone="hr"
+          title={t('attendance.title')}
+          subtitle={t('attendance.unitToday.staffHint')}
+          onPress={() => router.push(`/unit-today/${member.id}`)}
         />
         <HistoryRow entityId={member.id} />
         {member.active ? (

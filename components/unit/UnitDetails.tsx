@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,12 +52,27 @@ export function UnitDetails({ unit, accountCounts, onEdit }: UnitDetailsProps): 
           )}
           <RowCard>
             <UnitHeadRow unit={unit} />
+            {unit.head && (
+              <ListRow
+                icon={UserCheck}
+                tone="hr"
+                title={t('approval.actingHead.title')}
+                onPress={() => router.push('/acting-head')}
+              />
+            )}
             <ListRow
               icon={Users}
               tone="hr"
               title={t('staff.title')}
               subtitle={t('staff.activeCount', { count: unit.activeStaffCount })}
               onPress={() => openStaffList()}
+            />
+            <ListRow
+              icon={CalendarCheck}
+              tone="hr"
+              title={t('attendance.unitToday.title')}
+              subtitle={t('attendance.unitToday.hint')}
+              onPress={() => router.push(`/unit-today?unitId=${unit.id}`)}
             />
           </RowCard>
         </>
@@ -71,10 +88,18 @@ export function UnitDetails({ unit, accountCounts, onEdit }: UnitDetailsProps): 
           isMonospace={campusPointText !== ''}
         />
         <ValueRow label={t('unit.radius')} value={formatDistance(unit.radiusM)} />
+        <ValueRow
+          label={t('unit.fields.campuses')}
+          value={unit.campuses.map(({ name }) => name).join(', ') || t('unit.campuses.none')}
+        />
       </RowCard>
       <SectionHeader title={t('unit.workingHours')} />
       <RowCard>
-        {TIME_FIELDS.map((field) => (
+        <ValueRow
+          label={t('unit.fields.attendanceMode')}
+          value={t(`unit.attendanceModes.${unit.attendanceMode}`)}
+        />
+        {TIME_FIELDS[unit.attendanceMode].map((field) => (
           <ValueRow
             key={field}
             label={t(`unit.fields.${field}`)}

@@ -1,21 +1,29 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Unit } from '@/core/api/generated';
 import { pickChangedFields } from '@/domains/admin/changedFields';
-import { getUnitFormValues, type UnitFormOutput, unitFormSchema } from '@/domains/unit/forms';
+import {
+  ATTENDANCE_MODES,
+  getUnitFormValues,
+  listCampusIds,
+  type UnitFormOutput,
+  unitFormSchema,
+} from '@/domains/unit/forms';
 import { useCreateUnit, useUpdateUnit } from '@/domains/unit/queries';
 
 import { StaffField } from '../staff/StaffPicker';
+import { ChoiceField } from '../ui/form/ChoiceField';
 import { DateField } from '../ui/form/DateField';
 import { FormScreen } from '../ui/form/FormScreen';
 import { TextField } from '../ui/form/TextField';
 import { navigateBack } from '../ui/navigateBack';
 import { SectionHeader } from '../ui/SectionHeader';
 import { useToast } from '../ui/Toast';
+import { CampusesField } from './CampusesField';
 import { CampusPointField } from './CampusPointField';
 import { TIME_FIELDS } from './timeFields';
 
@@ -31,6 +39,7 @@ function UnitForm({ initialUnit, onSubmit }: UnitFormProps): ReactNode {
     defaultValues: getUnitFormValues(initialUnit),
   });
   const { control } = form;
+  const attendanceMode = useWatch({ control, name: 'attendanceMode' });
   const isNew = initialUnit.id === undefined;
   return (
     <FormScreen
@@ -56,8 +65,19 @@ function UnitForm({ initialUnit, onSubmit }: UnitFormProps): ReactNode {
         hint={t('unit.form.radiusHint')}
         inputMode="numeric"
       />
+      <CampusesField control={control} />
       <SectionHeader title={t('unit.workingHours')} />
-      {TIME_FIELDS.map((name) => (
+      <ChoiceField
+        control={control}
+        name="attendanceMode"
+        label={t('unit.fields.attendanceMode')}
+        hint={t(`unit.attendanceModeHints.${attendanceMode}`)}
+        choices={ATTENDANCE_MODES.map((value) => ({
+          value,
+          label: t(`unit.attendanceModes.${value}`),
+        }))}
+      />
+      {TIME_FIELDS[attendanceMode].map((name) => (
         <DateField
           key={name}
           control={control}
@@ -100,7 +120,8 @@ export function EditUnitForm({ unit }: { unit: Unit }): ReactNode {
   const { mutateAsync: updateUnit } = useUpdateUnit(unit.id);
 
   async function saveUnit(fields: UnitFormOutput): Promise<void> {
-    await updateUnit(pickChangedFields(initialUnit, fields));
+    const campusIds = listCampusIds(initialUnit.campuses);
+    await updateUnit(pickChangedFields({ ...initialUnit, campusIds }, fields));
     toast.showSuccess(t('admin.saved'));
     navigateBack();
   }

@@ -17,13 +17,21 @@ import { QueryState } from '../ui/QueryState';
 import { SearchField, useSearch } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 
+interface UnitOptionsProps {
+  /** Limits the list to these units. */
+  unitIds?: string[];
+  onSelect: (unit: UnitName) => void;
+}
+
 /** The searchable content of a sheet that picks a unit. */
-export function UnitOptions({ onSelect }: { onSelect: (unit: UnitName) => void }): ReactNode {
+export function UnitOptions({ unitIds, onSelect }: UnitOptionsProps): ReactNode {
   const { t } = useTranslation();
   const search = useSearch();
   const query = useUnitNamesQuery();
   const rows = (query.data?.items ?? [])
-    .filter(({ name }) => matchesSearch(name, search.term))
+    .filter(
+      ({ id, name }) => (!unitIds || unitIds.includes(id)) && matchesSearch(name, search.term),
+    )
     .map((unit) => (
       <ListRow
         key={unit.id}

@@ -5,7 +5,8 @@ export function pickChangedFields<Fields extends object>(
 ): Partial<Fields> {
   const changedFields: Partial<Fields> = {};
   for (const key in edited) {
-    if (edited[key] !== original[key]) changedFields[key] = edited[key];
+    const isChanged = JSON.stringify(edited[key]) !== JSON.stringify(original[key]);
+    if (isChanged) changedFields[key] = edited[key];
   }
   return changedFields;
 }

@@ -34,3 +34,15 @@ export function describeDayLeave(
     time,
   );
 }
+
+export function describeRecordNotes(
+  t: TFunction,
+  { campusName, missingReason, flags, correction }: AttendanceRecord,
+): string {
+  return joinMetadata(
+    campusName,
+    missingReason && t(`attendance.missingReasons.${missingReason}`),
+    ...flags.map((flag) => t(`attendance.flags.${flag}`)),
+    correction && t('attendance.correction.label'),
+  );
+}

@@ -114,7 +114,6 @@ export const attendance = {
     checkOutReceivedAt: 'Check-out arrived',
     deviceTime: 'Phone time',
     campus: 'Campus',
-    noRecord: 'Nothing recorded',
     explain: 'Explain',
     explainDate: 'Explain {{date, date}}',
     explanations: { pending: 'Explanation pending', approved: 'Explained' },
@@ -134,7 +133,8 @@ export const attendance = {
       not_required: 'Not expected today',
     },
     counters: { in: 'In', late: 'Late', away: 'Away', not_in: 'Not in' },
-    arrivedShare: 'of {{expectedCount, number}} expected',
+    arrivedShare: '{{arrivedCount, number}} of {{expectedCount, number}} checked in',
+    awayLegend: 'People away · tap a day to see who',
     nobodyExpected: 'Nobody is expected',
     due: 'Due by {{time}}',
     overdue: 'Was due by {{time}}',
@@ -162,7 +162,6 @@ export const attendance = {
     saved: '{{date, date}} corrected',
     removed: 'Correction removed',
     label: 'Corrected by HR',
-    tip: 'Tap a day to see or correct it.',
   },
 };
 

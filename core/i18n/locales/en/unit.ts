@@ -39,7 +39,7 @@ export const unit = {
     none: 'None',
     saved: '{{name}} saved',
     unused: 'No unit uses it yet. Allow it in a unit’s form.',
-    usedBy: 'Used by',
+    radius: 'Radius {{radiusM, distance}}',
     fieldHint: 'Staff can also check in at the campuses that you select.',
     fieldEmptyHint: 'For staff who also work at another site.',
     emptyTitle: 'No additional campuses',

@@ -113,7 +113,6 @@ export const attendance = {
     checkOutReceivedAt: 'Nhận giờ ra lúc',
     deviceTime: 'Giờ trên máy',
     campus: 'Cơ sở',
-    noRecord: 'Chưa có dữ liệu',
     explain: 'Giải trình',
     explainDate: 'Giải trình {{date, date}}',
     explanations: { pending: 'Giải trình chờ duyệt', approved: 'Đã giải trình' },
@@ -133,7 +132,8 @@ export const attendance = {
       not_required: 'Hôm nay không cần đến',
     },
     counters: { in: 'Có mặt', late: 'Muộn', away: 'Nghỉ', not_in: 'Chưa đến' },
-    arrivedShare: 'trên {{expectedCount, number}} người',
+    arrivedShare: '{{arrivedCount, number}}/{{expectedCount, number}} người đã chấm công',
+    awayLegend: 'Số người nghỉ · chạm để xem',
     nobodyExpected: 'Không ai cần đến',
     due: 'Cần đến trước {{time}}',
     overdue: 'Đã quá giờ {{time}}',
@@ -160,7 +160,6 @@ export const attendance = {
     saved: 'Đã điều chỉnh {{date, date}}',
     removed: 'Đã bỏ điều chỉnh',
     label: 'Nhân sự đã điều chỉnh',
-    tip: 'Chạm vào một ngày để xem hoặc điều chỉnh.',
   },
 };
 

@@ -41,7 +41,7 @@ export const unit = {
     none: 'Không có',
     saved: 'Đã lưu {{name}}',
     unused: 'Chưa đơn vị nào dùng. Hãy chọn cơ sở này khi sửa đơn vị.',
-    usedBy: 'Đơn vị sử dụng',
+    radius: 'Bán kính {{radiusM, distance}}',
     fieldHint: 'Cán bộ cũng chấm công được tại các cơ sở đã chọn.',
     fieldEmptyHint: 'Dành cho cán bộ làm việc ở nhiều địa điểm.',
     emptyTitle: 'Chưa có cơ sở khác',

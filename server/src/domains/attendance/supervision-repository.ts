@@ -1,4 +1,4 @@
-import { and, eq, inArray, not, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { DateRange } from '../../core/dates.ts';
 import type { Person } from '../../core/person.ts';
@@ -10,13 +10,15 @@ import type { ApprovedLeave } from './day-requirement.ts';
 import { selectApprovedLeaves } from './request-repository.ts';
 import type { UnitToday } from './supervision-schemas.ts';
 
-/** Lists the unarchived units: all of them, or those in `ids`. */
-export function listOpenUnits(executor: Executor, ids?: string[]): Promise<UnitToday['units']> {
-  return executor
+export async function findUnitName(
+  executor: Executor,
+  id: string,
+): Promise<UnitToday['unit'] | undefined> {
+  const [unit] = await executor
     .select({ id: units.id, name: units.name })
     .from(units)
-    .where(and(not(units.archived), ids && inArray(units.id, ids)))
-    .orderBy(collateAlphabetically(units.name));
+    .where(eq(units.id, id));
+  return unit;
 }
 
 export async function findUnitMember(

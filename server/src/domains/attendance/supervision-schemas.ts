@@ -38,12 +38,9 @@ const upcomingLeaveSchema = dayLeaveSchema
   .extend({ person: personSchema, from: z.iso.date(), to: z.iso.date() })
   .meta({ id: 'UpcomingLeave' });
 
-const unitNameSchema = z.object({ id: z.uuid(), name: z.string() });
-
 export const unitTodaySchema = calendarDaySchema
   .extend({
-    unit: unitNameSchema,
-    units: z.array(unitNameSchema).describe('The units that the caller may view'),
+    unit: z.object({ id: z.uuid(), name: z.string() }),
     counts: z.object({
       in: z.int(),
       late: z.int(),

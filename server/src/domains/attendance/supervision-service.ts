@@ -13,7 +13,7 @@ import { mapAttendanceRecord, mapDayLeave, mapDayLeaves } from './mappers.ts';
 import { computePresence } from './presence.ts';
 import { getDayRequirement, type StaffDay } from './staff-day.ts';
 import { listStaffDaysInRange, listUnitStaffDays } from './staff-day-repository.ts';
-import { findUnitMember, listMemberLeaves, listOpenUnits } from './supervision-repository.ts';
+import { findUnitMember, findUnitName, listMemberLeaves } from './supervision-repository.ts';
 import type {
   MemberToday,
   StaffAttendance,
@@ -64,16 +64,12 @@ export async function getUnitToday(
   const now = clock.now();
   const today = getLocalDate(now, timeZone);
   const upcomingRange = { from: addDays(today, 1), to: addDays(today, UPCOMING_DAY_COUNT) };
-  const [units, members, staffDays, calendarDays] = await Promise.all([
-    listOpenUnits(database, actor.role === 'hr_admin' ? undefined : actor.headedUnitIds),
+  const [unit, members, staffDays, calendarDays] = await Promise.all([
+    findUnitName(database, unitId),
     listMemberLeaves(database, unitId, upcomingRange),
     listUnitStaffDays(database, unitId, today),
     listCalendarDays(database, { from: today, to: upcomingRange.to }),
   ]);
-  const unit = requireFound(
-    units.find(({ id }) => id === unitId),
-    `Unit ${unitId}`,
-  );
 
   const currentTime = getLocalTime(now, timeZone);
   const daysByStaffId = new Map(staffDays.map((day) => [day.staffId, day]));
@@ -96,8 +92,7 @@ export async function getUnitToday(
     .sort((first, second) => first.from.localeCompare(second.from));
   return {
     ...getSingleRow(calendarDays.slice(0, 1)),
-    unit,
-    units,
+    unit: requireFound(unit, `Unit ${unitId}`),
     counts,
     items,
     upcomingDays: calendarDays

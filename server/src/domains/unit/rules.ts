@@ -1,15 +1,18 @@
 import { ApiError } from '../../core/errors.ts';
 import type { Unit } from './schemas.ts';
 
-/** Each time must not be before the one that it is paired with. */
-const TIME_FIELD_PAIRS = [
-  ['morningEndTime', 'lateThreshold'],
-  ['afternoonStartTime', 'morningEndTime'],
-  ['workdayEndTime', 'afternoonStartTime'],
-] as const;
+/** Each time that a mode uses must not be before the one that it is paired with. */
+const TIME_FIELD_PAIRS = {
+  fixed: [
+    ['morningEndTime', 'lateThreshold'],
+    ['afternoonStartTime', 'morningEndTime'],
+    ['workdayEndTime', 'afternoonStartTime'],
+  ],
+  timetable: [['afternoonStartTime', 'morningEndTime']],
+} as const;
 
 export function requireConsistentUnit(unit: Unit): void {
-  for (const [field, earlierField] of TIME_FIELD_PAIRS) {
+  for (const [field, earlierField] of TIME_FIELD_PAIRS[unit.attendanceMode]) {
     const time = unit[field];
     const earliestTime = unit[earlierField];
     if (time !== null && time < earliestTime) {

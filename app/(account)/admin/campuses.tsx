@@ -1,0 +1,1 @@
+export { CampusListScreen as default } from '@/components/unit/CampusListScreen';
