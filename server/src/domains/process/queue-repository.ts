@@ -28,23 +28,31 @@ export async function countPendingSteps(
   return getSingleRow(await getPendingCountQuery(executor).execute({ staffId, today })).stepCount;
 }
 
+const getPendingPageQuery = definePreparedQuery((executor) => {
+  const { id, instanceId, activatedAt } = processSteps;
+  const isPending = matchPendingSteps(sql.placeholder('staffId'), sql.placeholder('today'));
+  const cursorInstant = sql`coalesce(${sql.placeholder('cursorInstant')}::timestamptz, '-infinity')`;
+  const isAfterCursor = sql`(${activatedAt}, ${id}) > (${cursorInstant}, ${sql.placeholder('cursorId')})`;
+  return executor
+    .select({ id, instanceId, activatedAt: sql`${activatedAt}`.mapWith(activatedAt) })
+    .from(processSteps)
+    .innerJoin(processInstances, isStepInstance)
+    .innerJoin(starter, isInstanceStarter)
+    .where(and(isPending, isAfterCursor))
+    .orderBy(activatedAt, id)
+    .limit(sql.placeholder('limit'))
+    .prepare('list_pending_process_steps');
+});
+
 export function listPendingSteps(
   executor: Executor,
   staffId: string,
   today: string,
   { cursor, limit }: StepPageQuery,
 ): Promise<{ id: string; instanceId: string; activatedAt: Date }[]> {
-  const { id, instanceId, activatedAt } = processSteps;
-  return executor
-    .select({ id, instanceId, activatedAt: sql`${activatedAt}`.mapWith(activatedAt) })
-    .from(processSteps)
-    .innerJoin(processInstances, isStepInstance)
-    .innerJoin(starter, isInstanceStarter)
-    .where(
-      and(matchPendingSteps(staffId, today), cursor && sql`(${activatedAt}, ${id}) > ${cursor}`),
-    )
-    .orderBy(activatedAt, id)
-    .limit(limit + 1);
+  const [cursorInstant, cursorId] = cursor ?? [null, null];
+  const parameters = { staffId, today, cursorInstant, cursorId, limit: limit + 1 };
+  return getPendingPageQuery(executor).execute(parameters);
 }
 
 export async function findStepPosition(
