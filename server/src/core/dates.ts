@@ -1,10 +1,12 @@
 import { DateTime } from 'luxon';
+import { LruMap } from 'toad-cache';
 
 // A date is `YYYY-MM-DD` and a clock time is `HH:mm`, so both compare correctly as strings.
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+const CONVERSION_CACHE_SIZE = 4096;
 
 /** Both bounds are inclusive. */
 export interface DateRange {
@@ -12,17 +14,44 @@ export interface DateRange {
   to: string;
 }
 
+// A zone conversion goes through Intl and is slow, and concurrent requests repeat the same few.
+const localMinuteCache = new LruMap<string>(CONVERSION_CACHE_SIZE);
+const instantCache = new LruMap<number>(CONVERSION_CACHE_SIZE);
+
+function readThroughCache<Value>(
+  cache: LruMap<Value>,
+  key: string,
+  computeValue: () => Value,
+): Value {
+  const value = cache.get(key) ?? computeValue();
+  cache.set(key, value);
+  return value;
+}
+
+function formatLocalMinute(instant: Date, timeZone: string): string {
+  return readThroughCache(
+    localMinuteCache,
+    `${Math.floor(instant.getTime() / MINUTE_MS)} ${timeZone}`,
+    () => DateTime.fromJSDate(instant, { zone: timeZone }).toFormat('yyyy-MM-dd HH:mm'),
+  );
+}
+
 export function getLocalDate(instant: Date, timeZone: string): string {
-  return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat('yyyy-MM-dd');
+  return formatLocalMinute(instant, timeZone).slice(0, 10);
 }
 
 /** Truncates seconds: 07:30:59 gives `07:30`. */
 export function getLocalTime(instant: Date, timeZone: string): string {
-  return DateTime.fromJSDate(instant, { zone: timeZone }).toFormat('HH:mm');
+  return formatLocalMinute(instant, timeZone).slice(11);
 }
 
 export function getInstant(date: string, clockTime: string, timeZone: string): Date {
-  return DateTime.fromISO(`${date}T${clockTime}`, { zone: timeZone }).toJSDate();
+  const localTime = `${date}T${clockTime}`;
+  return new Date(
+    readThroughCache(instantCache, `${localTime} ${timeZone}`, () =>
+      DateTime.fromISO(localTime, { zone: timeZone }).toMillis(),
+    ),
+  );
 }
 
 export function addMilliseconds(instant: Date, durationMs: number): Date {

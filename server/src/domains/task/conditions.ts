@@ -1,14 +1,4 @@
-import {
-  and,
-  type AnyColumn,
-  arrayOverlaps,
-  gte,
-  lt,
-  or,
-  type Placeholder,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
+import { and, type AnyColumn, gte, lt, or, type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 import { tasks } from '../../database/schema/task.ts';
 import type { DueBounds, InstantRange } from './deadlines.ts';
@@ -26,8 +16,8 @@ export interface ScopeIds {
 /** Null for a task that is not done. */
 export const onTimeCondition = sql<boolean | null>`${tasks.completedAt} <= ${tasks.deadline}`;
 
-export function matchSenderUnits(unitIds: string[]): SQL {
-  return unitIds.length > 0 ? arrayOverlaps(tasks.senderUnitIds, unitIds) : sql`false`;
+export function matchSenderUnits(unitIds: string[] | Placeholder): SQL {
+  return sql`${tasks.senderUnitIds} && ${sql.param(unitIds)}::uuid[]`;
 }
 
 export function matchScope({ assigneeIds, unitIds }: ScopeIds): SQL | undefined {

@@ -7,6 +7,7 @@ import { canRemoveAttachment, listAllowedActions, requireAccess } from './access
 import { resolveScopeIds } from './assignee-service.ts';
 import { listAttachments } from './attachment-repository.ts';
 import { addUrgency, getDueBounds, getInstantRange } from './deadlines.ts';
+import * as listRepository from './list-repository.ts';
 import * as repository from './repository.ts';
 import type { Task, TaskDetail, TaskQuery } from './schemas.ts';
 
@@ -27,7 +28,7 @@ export async function listTasks(
     if (rowCount === 0) break;
     const options = { ...filters, scopeIds, bounds, period, isOpen, rowCount };
     const sectionCursor = isOpen === startsWithOpenTasks ? cursor : undefined;
-    rows.push(...(await repository.listTasks(database, { ...options, cursor: sectionCursor })));
+    rows.push(...(await listRepository.listTasks(database, { ...options, cursor: sectionCursor })));
   }
   const items = rows.map((row) => addUrgency(row, bounds));
   return buildPage(items, limit, ({ isOpen, deadline, id }) => [isOpen, deadline, id]);

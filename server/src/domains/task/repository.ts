@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, getTableColumns, lt, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, lt, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { Person } from '../../core/person.ts';
@@ -7,17 +7,8 @@ import { selectOptionalPerson, selectPerson } from '../../database/person.ts';
 import { definePreparedQuery, splitIntoBatches } from '../../database/queries.ts';
 import { staff, units } from '../../database/schema/staff.ts';
 import { type NewTaskRow, type TaskRow, tasks } from '../../database/schema/task.ts';
-import { matchSearchWords } from '../../database/search.ts';
-import {
-  matchDueFilter,
-  matchOverdue,
-  matchPeriod,
-  matchSenderUnits,
-  onTimeCondition,
-  type ScopeIds,
-} from './conditions.ts';
-import type { DueBounds, InstantRange } from './deadlines.ts';
-import type { TaskQuery } from './schemas.ts';
+import { matchOverdue, onTimeCondition } from './conditions.ts';
+import type { DueBounds } from './deadlines.ts';
 import type { TaskSummary } from './statistics-schemas.ts';
 
 export interface TaskListRow extends TaskRow {
@@ -33,65 +24,14 @@ export interface TaskDetailRow extends TaskListRow {
   isOnTime: boolean | null;
 }
 
-export interface TaskListOptions extends Pick<
-  TaskQuery,
-  'status' | 'due' | 'assigneeId' | 'search' | 'cursor'
-> {
-  scopeIds: ScopeIds;
-  bounds: DueBounds;
-  period: InstantRange;
-  isOpen: boolean;
-  rowCount: number;
-}
-
 const creator = alias(staff, 'creator');
-const assigneeJoin = eq(staff.id, tasks.assigneeStaffId);
-const unitJoin = eq(units.id, sql`coalesce(${tasks.assigneeUnitId}, ${staff.unitId})`);
-const listColumns = {
+export const assigneeJoin = eq(staff.id, tasks.assigneeStaffId);
+export const unitJoin = eq(units.id, sql`coalesce(${tasks.assigneeUnitId}, ${staff.unitId})`);
+export const listColumns = {
   ...getTableColumns(tasks),
   assigneeName: sql<string>`coalesce(${staff.fullName}, ${units.name})`,
   assigneeStaff: selectOptionalPerson(staff),
 };
-
-/** Open tasks come by earliest deadline, and closed tasks by latest. */
-export function listTasks(executor: Executor, options: TaskListOptions): Promise<TaskListRow[]> {
-  const { scopeIds, isOpen, status, due, assigneeId, cursor, rowCount } = options;
-  const applyDirection = isOpen ? asc : desc;
-  const sortKeys = [applyDirection(tasks.deadline), applyDirection(tasks.id)];
-  const filter = and(
-    eq(tasks.isOpen, isOpen),
-    status && eq(tasks.status, status),
-    due && matchDueFilter(due, options.bounds),
-    assigneeId ? eq(tasks.assigneeId, assigneeId) : undefined,
-    matchPeriod(options.period),
-    matchSearchWords(tasks.title, options.search),
-    cursor && sql`(${tasks.deadline}, ${tasks.id}) ${isOpen ? sql`>` : sql`<`} ${cursor.slice(1)}`,
-  );
-  const selectFirstKeys = (source: SQL): SQL =>
-    sql`${executor
-      .select({ id: tasks.id, deadline: tasks.deadline })
-      .from(tasks)
-      .where(and(source, filter))
-      .orderBy(...sortKeys)
-      .limit(rowCount)}`;
-
-  // Reads one page per assignee from tasks_list_index and merges them, so the cost does not grow
-  // with the number of tasks. The alias `tasks` lets `sortKeys` order the merged keys too.
-  const pageIds = sql`
-    select id from (
-      select assigned.* from unnest(${sql.param(scopeIds.assigneeIds)}::uuid[]) as scope_id
-      cross join lateral ${selectFirstKeys(sql`${tasks.assigneeId} = scope_id`)} as assigned
-      union ${selectFirstKeys(matchSenderUnits(scopeIds.unitIds))}
-    ) as tasks order by ${sql.join(sortKeys, sql`, `)} limit ${rowCount}`;
-
-  return executor
-    .select(listColumns)
-    .from(tasks)
-    .leftJoin(staff, assigneeJoin)
-    .innerJoin(units, unitJoin)
-    .where(sql`${tasks.id} in (${pageIds})`)
-    .orderBy(...sortKeys);
-}
 
 const prepareSummaryQuery = definePreparedQuery((executor) => {
   const countOverAllRows = (condition: SQL = sql`true`): SQL<number> =>
