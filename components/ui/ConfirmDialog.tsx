@@ -6,7 +6,7 @@ import {
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { useRequiredContext } from '@/core/hooks/useRequiredContext';
@@ -54,24 +54,26 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactNode
       {pending && (
         <Portal>
           <Dialog visible onDismiss={() => closeDialog(false)} style={styles.dialog}>
-            <Column role="alertdialog" aria-label={pending.title} gap="sm" style={styles.content}>
-              <Text role="heading" variant="title">
-                {pending.title}
-              </Text>
-              <Text color="secondaryText" style={styles.message}>
-                {pending.message}
-              </Text>
-              <Button
-                variant={pending.isDestructive ? 'danger' : 'primary'}
-                label={pending.confirmLabel}
-                onPress={() => closeDialog(true)}
-              />
-              <Button
-                variant="secondary"
-                label={pending.cancelLabel ?? t('actions.cancel')}
-                onPress={() => closeDialog(false)}
-              />
-            </Column>
+            <ScrollView>
+              <Column role="alertdialog" aria-label={pending.title} gap="sm" style={styles.content}>
+                <Text role="heading" variant="title">
+                  {pending.title}
+                </Text>
+                <Text color="secondaryText" style={styles.message}>
+                  {pending.message}
+                </Text>
+                <Button
+                  variant={pending.isDestructive ? 'danger' : 'primary'}
+                  label={pending.confirmLabel}
+                  onPress={() => closeDialog(true)}
+                />
+                <Button
+                  variant="secondary"
+                  label={pending.cancelLabel ?? t('actions.cancel')}
+                  onPress={() => closeDialog(false)}
+                />
+              </Column>
+            </ScrollView>
           </Dialog>
         </Portal>
       )}
@@ -84,7 +86,7 @@ export function useConfirmation(): RequestConfirmation {
 }
 
 const styles = StyleSheet.create({
-  dialog: { borderRadius: radii.sheet },
+  dialog: { maxHeight: '90%', borderRadius: radii.sheet },
   content: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
   message: { marginBottom: spacing.md },
 });
