@@ -14,7 +14,7 @@ import { Card, RowCard } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { ApprovalCardHeader } from './ApprovalCardHeader';
 
-const ABSENCE_LIMIT = 3;
+const CONTEXT_ROW_LIMIT = 3;
 const NOTE_LINE_LIMIT = 4;
 
 export function RequestApprovalCard({ request }: { request: StaffRequest }): ReactNode {
@@ -33,7 +33,7 @@ export function RequestApprovalCard({ request }: { request: StaffRequest }): Rea
         onPress={() => router.push(`/requests/${id}`)}
       />
       {note !== '' && <Text numberOfLines={NOTE_LINE_LIMIT}>{note}</Text>}
-      <RequestContext request={request} absenceLimit={ABSENCE_LIMIT} />
+      <RequestContext request={request} rowLimit={CONTEXT_ROW_LIMIT} />
       {attachment && (
         <RowCard>
           <FileRow file={attachment} path={`/requests/${id}/attachment`} />

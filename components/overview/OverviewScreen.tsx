@@ -14,7 +14,8 @@ import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import { SectionHeader } from '../ui/SectionHeader';
 import { SemesterTasks } from './SemesterTasks';
-import { TeachingHours } from './TeachingHours';
+import { CourseLoads, TeachingHours } from './TeachingHours';
+import { WorkloadCard } from './WorkloadCard';
 
 export function OverviewScreen({ semesters, defaultSemester }: SemesterOptions): ReactNode {
   const { t } = useTranslation();
@@ -49,6 +50,8 @@ export function OverviewScreen({ semesters, defaultSemester }: SemesterOptions):
                 />
               </RowCard>
             )}
+            <WorkloadCard semesterId={semester.id} workload={overview.workload} />
+            {overview.courses.length > 0 && <CourseLoads courses={overview.courses} />}
             <SemesterTasks semester={semester} tasks={overview.tasks} />
             <SectionHeader title={t('overview.leave')} />
             <RowCard>

@@ -73,6 +73,14 @@ export function TeachingHours({
         />
         <StatTile label={t('overview.classCounts.upcoming')} value={upcomingCount} />
       </StatTileRow>
+    </>
+  );
+}
+
+export function CourseLoads({ courses }: { courses: CourseLoad[] }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
       <SectionHeader title={t('overview.courses')} />
       <RowCard>
         {courses.map((load) => (

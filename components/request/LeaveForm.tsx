@@ -20,6 +20,8 @@ import { ChoiceField } from '../ui/form/ChoiceField';
 import { FormScreen } from '../ui/form/FormScreen';
 import { TextField } from '../ui/form/TextField';
 import { SegmentedTabs } from '../ui/SegmentedTabs';
+import { Text } from '../ui/Text';
+import { CoveredSessions } from './CoveredSessions';
 import { LeavePeriodFields } from './LeavePeriodFields';
 import { LeaveSummary } from './LeaveSummary';
 import { ProjectionBar } from './ProjectionBar';
@@ -61,6 +63,7 @@ export function LeaveForm({ leaveTypes, source }: LeaveFormProps): ReactNode {
     period,
     isPeriodComplete && !isSubmitting && !isSubmitSuccessful,
   );
+  const preview = previewQuery.data;
   const isRefusalShown =
     previewQuery.isError && Boolean(errors.leaveType ?? errors.from ?? errors.to);
   const balance = useLeaveBalancesQuery().data?.items.find(
@@ -103,6 +106,17 @@ export function LeaveForm({ leaveTypes, source }: LeaveFormProps): ReactNode {
         choices={listGroupTypes(group).map(({ code, name }) => ({ value: code, label: name }))}
       />
       <LeavePeriodFields form={form} category={category} />
+      {preview && preview.coveredSessionCount > 0 && (
+        <Card>
+          <CoveredSessions
+            sessions={preview.coveredSessions}
+            sessionCount={preview.coveredSessionCount}
+          />
+          <Text variant="detail" color="secondaryText">
+            {t('teaching.change.covered.hint')}
+          </Text>
+        </Card>
+      )}
       <TextField
         control={control}
         name="reason"
@@ -116,7 +130,7 @@ export function LeaveForm({ leaveTypes, source }: LeaveFormProps): ReactNode {
         label={t('request.fields.attachment')}
         isOptional={!leaveType?.requiresAttachment}
       />
-      {previewQuery.data?.balances.map((projection) => (
+      {preview?.balances.map((projection) => (
         <Card key={projection.year}>
           <ProjectionBar projection={projection} />
         </Card>

@@ -20,7 +20,9 @@ export function NewRequestSheet({ onClose }: { onClose: () => void }): ReactNode
             subtitle={t(`request.kindHints.${kind}`)}
             onPress={() => {
               onClose();
-              router.push(`/requests/${kind}`);
+              router.push(
+                kind === 'class_change' ? '/sessions?figure=upcoming' : `/requests/${kind}`,
+              );
             }}
           />
         ))}

@@ -10,6 +10,7 @@ import { useDecideRequest } from '@/domains/approval/queries';
 import { useWithdrawRequest } from '@/domains/request/queries';
 
 import { DecisionButtons } from '../approval/DecisionButtons';
+import { openClassChangeForm } from '../teaching/classChangeActions';
 import { Button, type ButtonProps } from '../ui/Button';
 import { useConfirmation } from '../ui/ConfirmDialog';
 import { useToast } from '../ui/Toast';
@@ -24,7 +25,8 @@ export function RequestActions({ request, size = 'large' }: RequestActionsProps)
   const { t } = useTranslation();
   const toast = useToast();
   const requestConfirmation = useConfirmation();
-  const { id, kind, requester, allowedActions } = request;
+  const { id, requester, allowedActions } = request;
+  const isSubstitute = request.waitingFor === 'substitute';
   const { mutateAsync: decideRequest } = useDecideRequest(id);
   const { mutateAsync: withdrawRequest, isPending: isWithdrawing } = useWithdrawRequest(id);
 
@@ -41,14 +43,27 @@ export function RequestActions({ request, size = 'large' }: RequestActionsProps)
     toast.showSuccess(t('request.withdraw.done'));
   }
 
+  function openCopy(): void {
+    if (request.kind === 'class_change') {
+      openClassChangeForm(request.payload.sessionId, request.payload.type);
+    } else {
+      router.push(`/requests/${request.kind}?sourceId=${id}`);
+    }
+  }
+
   return (
     <>
       {allowedActions.includes('decide') && (
         <DecisionButtons
           size={size}
+          approveLabel={isSubstitute ? t('teaching.change.accept') : undefined}
           onDecide={async (body) => {
             await decideRequest(body);
-            toast.showSuccess(t(`approval.results.${body.decision}`, { name: requester.fullName }));
+            toast.showSuccess(
+              isSubstitute && body.decision === 'approved'
+                ? t('teaching.change.acceptedResult')
+                : t(`approval.results.${body.decision}`, { name: requester.fullName }),
+            );
           }}
         />
       )}
@@ -72,12 +87,7 @@ export function RequestActions({ request, size = 'large' }: RequestActionsProps)
         />
       )}
       {allowedActions.includes('copy') && (
-        <Button
-          size={size}
-          icon={Copy}
-          label={t('request.copy')}
-          onPress={() => router.push(`/requests/${kind}?sourceId=${id}`)}
-        />
+        <Button size={size} icon={Copy} label={t('request.copy')} onPress={openCopy} />
       )}
     </>
   );

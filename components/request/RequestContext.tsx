@@ -14,6 +14,8 @@ import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { StatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
+import { ClassChangeContext } from './ClassChangeContext';
+import { CoveredSessions } from './CoveredSessions';
 import { ProjectionBar } from './ProjectionBar';
 
 interface AbsenceListProps {
@@ -86,23 +88,26 @@ function ExplainedDay({
 
 interface RequestContextProps {
   request: StaffRequest;
-  absenceLimit?: number;
+  /** The most classes, and the most colleagues, to list. */
+  rowLimit?: number;
 }
 
 /** What a decision needs beyond the request itself. */
-export function RequestContext({
-  request,
-  absenceLimit = Infinity,
-}: RequestContextProps): ReactNode {
+export function RequestContext({ request, rowLimit = Infinity }: RequestContextProps): ReactNode {
   if (request.kind === 'explanation') return <ExplainedDay request={request} />;
+  if (request.kind === 'class_change') return <ClassChangeContext request={request} />;
   if (request.kind !== 'leave') return null;
   return (
     <>
       {request.balances.map((projection) => (
         <ProjectionBar key={projection.year} projection={projection} />
       ))}
+      <CoveredSessions
+        sessions={request.coveredSessions.slice(0, rowLimit)}
+        sessionCount={request.coveredSessionCount}
+      />
       {request.colleagueAbsences && (
-        <AbsenceList absences={request.colleagueAbsences} limit={absenceLimit} />
+        <AbsenceList absences={request.colleagueAbsences} limit={rowLimit} />
       )}
     </>
   );

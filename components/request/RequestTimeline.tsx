@@ -47,5 +47,19 @@ export function RequestTimeline({ request }: { request: StaffRequest }): ReactNo
           occurredAt: request.decidedAt,
           comment: request.comment,
         };
-  return <Timeline entries={[submission, outcome]} />;
+  const awaitsSubstitute = request.waitingFor === 'substitute';
+  if (request.kind !== 'class_change' || !(awaitsSubstitute || request.acceptedAt)) {
+    return <Timeline entries={[submission, outcome]} />;
+  }
+  const acceptance: TimelineEntry = {
+    icon: Users,
+    person: request.newSlot.lecturer,
+    title: request.newSlot.lecturer.fullName,
+    subtitle: t('teaching.change.substituteRole'),
+    chip: awaitsSubstitute
+      ? outcome.chip
+      : { label: t('teaching.change.accepted'), tone: 'success' },
+    occurredAt: request.acceptedAt,
+  };
+  return <Timeline entries={[submission, acceptance, ...(awaitsSubstitute ? [] : [outcome])]} />;
 }

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Briefcase from 'lucide-react-native/icons/briefcase';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -19,13 +20,14 @@ interface Appearance {
   tone: Tone;
 }
 
-/** The kinds that start from an empty form. */
-export const REQUEST_KINDS = ['leave', 'overtime', 'explanation'] as const;
+/** The kinds that My Requests offers to create. */
+export const REQUEST_KINDS = ['leave', 'overtime', 'explanation', 'class_change'] as const;
 
 export const KIND_APPEARANCES: Record<StaffRequest['kind'], Appearance> = {
   leave: { icon: TreePalm, tone: 'leave' },
   overtime: { icon: Timer, tone: 'work' },
   explanation: { icon: MessageSquareText, tone: 'pink' },
+  class_change: { icon: CalendarClock, tone: 'lecturers' },
   leave_cancellation: { icon: CalendarX, tone: 'danger' },
 };
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { CalendarDay, Schedule } from '@/core/api/generated';
 import { getDayOfMonth } from '@/core/dates';
@@ -8,6 +9,7 @@ import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { createThemedStyles } from '@/core/theme';
 import { getHourRange } from '@/domains/teaching/scheduleLayout';
+import { isChanged } from '@/domains/teaching/sessionChange';
 import { radii, sizes, spacing } from '@/tokens';
 
 import { Card } from '../ui/Card';
@@ -45,6 +47,7 @@ export function MiniatureWeek({
     const sessions = schedule.items.filter(({ startsAt }) => getLocalDate(startsAt) === date);
     const isToday = date === today;
     const isSelected = date === selectedDate;
+    const hasChange = sessions.some(isChanged);
     return (
       <Touchable
         key={date}
@@ -54,6 +57,7 @@ export function MiniatureWeek({
           isToday && t('dates.today'),
           holidayName,
           formatLoad(sessions),
+          hasChange && t('teaching.change.title'),
         )}
         aria-selected={isSelected}
         onPress={() => onSelectDate(date)}
@@ -72,6 +76,7 @@ export function MiniatureWeek({
           </Text>
         </Column>
         <DayTrack sessions={sessions} hourRange={hourRange} isHoliday={holidayName !== null} />
+        <View style={styles.dotSlot}>{hasChange && <View style={styles.dot} />}</View>
       </Touchable>
     );
   }
@@ -82,9 +87,18 @@ export function MiniatureWeek({
         {schedule.days.map(renderDay)}
       </Row>
       <Row wrap justify="space-between" style={styles.legend}>
-        <Text variant="time" color="secondaryText">
-          {`${formatHour(hourRange.firstHour)}–${formatHour(hourRange.lastHour)}`}
-        </Text>
+        {schedule.items.some(isChanged) ? (
+          <Row gap="xs">
+            <View style={styles.dot} />
+            <Text variant="eyebrow" color="secondaryText">
+              {t('teaching.change.title')}
+            </Text>
+          </Row>
+        ) : (
+          <Text variant="time" color="secondaryText">
+            {`${formatHour(hourRange.firstHour)}–${formatHour(hourRange.lastHour)}`}
+          </Text>
+        )}
         <Text variant="eyebrow" color="secondaryText">
           {formatLoad(schedule.items)}
         </Text>
@@ -100,5 +114,12 @@ const useStyles = createThemedStyles((colors) => ({
   selectedDay: { backgroundColor: colors.tones.primary.tint },
   date: { minWidth: sizes.largeIcon, height: sizes.largeIcon, borderRadius: radii.pill },
   today: { backgroundColor: colors.tones.primary.fill },
+  dotSlot: { height: sizes.dot, marginTop: spacing.xs },
+  dot: {
+    width: sizes.dot,
+    height: sizes.dot,
+    borderRadius: radii.pill,
+    backgroundColor: colors.tones.warning.fill,
+  },
   legend: { paddingHorizontal: spacing.sm },
 }));

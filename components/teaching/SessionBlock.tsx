@@ -57,11 +57,7 @@ export function SessionBlock({ session, isNarrow, style }: SessionBlockProps): R
           </Text>
         </Column>
       </Row>
-      {isCurrent ? (
-        <SessionProgress session={session} />
-      ) : (
-        <SessionStatusLabel status={session.status} />
-      )}
+      {isCurrent ? <SessionProgress session={session} /> : <SessionStatusLabel session={session} />}
     </Touchable>
   );
 }

@@ -28,7 +28,7 @@ export function SessionRow({
       <Text variant="time" color="secondaryText">
         {joinMetadata(formatTimeRange(session), formatRoom(session))}
       </Text>
-      <SessionStatusLabel status={session.status} />
+      <SessionStatusLabel session={session} />
     </ListRow>
   );
 }

@@ -48,8 +48,8 @@ export function SessionSummary({ session }: { session: TeachingSessionDetail }):
         {isCurrent ? (
           <SessionProgress session={session} />
         ) : (
-          <Row>
-            <SessionStatusChip status={session.status} />
+          <Row wrap>
+            <SessionStatusChip session={session} />
           </Row>
         )}
       </Card>

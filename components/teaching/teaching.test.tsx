@@ -66,6 +66,7 @@ test('the overview shows the hours of each course', async () => {
         overdueCount: 0,
         onTimeRate: null,
       },
+      workload: { unit: 'hours', quota: null, done: 4.5, upcoming: 25.5, toMakeUp: 0 },
       leaveDaysUsed: 0.5,
     },
   });

@@ -13,13 +13,17 @@ interface SessionFormatters {
   formatDuration: (minuteCount: number) => string;
   formatTimeRange: (interval: Interval) => string;
   formatRoom: (session: TeachingSessionBrief) => string;
+  /** The date, times and room. */
+  formatSlot: (session: Interval & { room: string }) => string;
   /** The number and total duration of the sessions that are not cancelled. */
   formatLoad: (sessions: TeachingSession[]) => string;
 }
 
 export function useSessionFormatters(): SessionFormatters {
   const { t } = useTranslation();
-  const { formatTime, formatNumber } = useFormatters();
+  const { formatDate, formatTime, formatNumber, getLocalDate } = useFormatters();
+  const formatTimeRange = ({ startsAt, endsAt }: Interval): string =>
+    `${formatTime(startsAt)}–${formatTime(endsAt)}`;
   return {
     formatDuration: (minuteCount) => {
       const hours = Math.floor(minuteCount / MINUTES_PER_HOUR);
@@ -28,7 +32,13 @@ export function useSessionFormatters(): SessionFormatters {
       const hoursText = t('teaching.hours', { hours });
       return minutes === 0 ? hoursText : `${hoursText} ${t('teaching.minutes', { minutes })}`;
     },
-    formatTimeRange: ({ startsAt, endsAt }) => `${formatTime(startsAt)}–${formatTime(endsAt)}`,
+    formatTimeRange,
+    formatSlot: (session) =>
+      joinMetadata(
+        formatDate(getLocalDate(session.startsAt)),
+        formatTimeRange(session),
+        session.room,
+      ),
     formatRoom: ({ room }) => room || t('teaching.noRoom'),
     formatLoad: (sessions) => {
       const planned = sessions.filter(({ status }) => status !== 'cancelled');

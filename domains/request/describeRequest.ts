@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type {
   BalanceProjection,
+  ClassChangeRequest,
   ExplanationRequest,
   LeaveBalance,
   LeaveCancellationRequest,
@@ -131,6 +132,22 @@ function describeExplanation(
   };
 }
 
+function describeClassChange(
+  t: TFunction,
+  { formatDate, getLocalDate }: Formatters,
+  { payload, course, sectionCode, oldSlot }: ClassChangeRequest,
+): RequestDescription {
+  return {
+    title: t(`teaching.change.types.${payload.type}`),
+    summary: joinMetadata(course, formatDate(getLocalDate(oldSlot.startsAt), 'short')),
+    note: payload.reason,
+    fields: [
+      { label: t('teaching.fields.course'), value: course },
+      ...(sectionCode ? [{ label: t('teaching.fields.sectionCode'), value: sectionCode }] : []),
+    ],
+  };
+}
+
 export function describeRequest(
   t: TFunction,
   formatters: Formatters,
@@ -144,6 +161,8 @@ export function describeRequest(
         ...describeLeave(t, formatters, request),
         title: t('request.kinds.leave_cancellation'),
       };
+    case 'class_change':
+      return describeClassChange(t, formatters, request);
     case 'overtime':
       return describeOvertime(t, formatters, request);
     case 'explanation':

@@ -11,8 +11,8 @@ import { numberTextSchema } from '@/core/formSchemas';
 import { isTimedCategory } from './leaveTypes';
 import type { LeavePeriod } from './queries';
 
-const requiredValueSchema = z.string().min(1);
-const reasonSchema = z.string().trim().max(2000);
+export const requiredValueSchema = z.string().min(1);
+export const reasonSchema = z.string().trim().max(2000);
 const attachmentIdSchema = z.custom<StoredFile | null>().transform((file) => file?.id ?? null);
 
 export const leaveFormSchema = z.object({

@@ -5,12 +5,13 @@ CREATE TYPE "public"."quota_unit" AS ENUM('hours', 'periods');--> statement-brea
 CREATE TYPE "public"."profile_change_status" AS ENUM('pending', 'verified', 'rejected', 'withdrawn');--> statement-breakpoint
 CREATE TYPE "public"."half_day_period" AS ENUM('morning', 'afternoon');--> statement-breakpoint
 CREATE TYPE "public"."leave_category" AS ENUM('leave', 'arrive_late', 'leave_early', 'official_business');--> statement-breakpoint
-CREATE TYPE "public"."request_kind" AS ENUM('leave', 'overtime', 'explanation', 'leave_cancellation');--> statement-breakpoint
+CREATE TYPE "public"."request_kind" AS ENUM('leave', 'overtime', 'explanation', 'leave_cancellation', 'class_change');--> statement-breakpoint
 CREATE TYPE "public"."request_status" AS ENUM('pending', 'approved', 'rejected', 'withdrawn');--> statement-breakpoint
 CREATE TYPE "public"."attendance_mode" AS ENUM('fixed', 'timetable');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('lecturer', 'approver', 'hr_admin');--> statement-breakpoint
 CREATE TYPE "public"."task_priority" AS ENUM('low', 'normal', 'high');--> statement-breakpoint
 CREATE TYPE "public"."task_status" AS ENUM('todo', 'in_progress', 'done', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."make_up_status" AS ENUM('pending', 'scheduled');--> statement-breakpoint
 CREATE TABLE "acting_heads" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"unit_id" uuid NOT NULL,
@@ -292,6 +293,8 @@ CREATE TABLE "requests" (
 	"status" "request_status" DEFAULT 'pending' NOT NULL,
 	"approver_id" uuid,
 	"on_behalf_of_id" uuid,
+	"substitute_id" uuid,
+	"accepted_at" timestamp (3) with time zone,
 	"comment" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"decided_at" timestamp (3) with time zone
@@ -380,6 +383,15 @@ CREATE TABLE "tasks" (
 	CONSTRAINT "tasks_completion" CHECK (("tasks"."status" = 'done') = ("tasks"."completed_at" is not null))
 );
 --> statement-breakpoint
+CREATE TABLE "overridden_slots" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"semester_id" uuid NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"course" text NOT NULL,
+	"section_code" text,
+	"starts_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "semesters" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -387,6 +399,13 @@ CREATE TABLE "semesters" (
 	"end" date NOT NULL,
 	CONSTRAINT "semesters_name_unique" UNIQUE("name"),
 	CONSTRAINT "semesters_date_order" CHECK ("semesters"."start" <= "semesters"."end")
+);
+--> statement-breakpoint
+CREATE TABLE "teaching_quotas" (
+	"semester_id" uuid NOT NULL,
+	"staff_id" uuid NOT NULL,
+	"amount" double precision NOT NULL,
+	CONSTRAINT "teaching_quotas_semester_id_staff_id_pk" PRIMARY KEY("semester_id","staff_id")
 );
 --> statement-breakpoint
 CREATE TABLE "teaching_sessions" (
@@ -399,9 +418,12 @@ CREATE TABLE "teaching_sessions" (
 	"starts_at" timestamp (3) with time zone NOT NULL,
 	"ends_at" timestamp (3) with time zone NOT NULL,
 	"cancelled" boolean DEFAULT false NOT NULL,
+	"make_up_status" "make_up_status",
+	"original_id" uuid,
 	"held_override" boolean,
 	"series_id" uuid,
 	"is_imported" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "teaching_sessions_make_up" CHECK ("teaching_sessions"."make_up_status" is null or "teaching_sessions"."cancelled"),
 	CONSTRAINT "teaching_sessions_duration" CHECK ("teaching_sessions"."ends_at" > "teaching_sessions"."starts_at" and "teaching_sessions"."ends_at" - "teaching_sessions"."starts_at" <= interval '24 hours')
 );
 --> statement-breakpoint
@@ -445,6 +467,7 @@ ALTER TABLE "requests" ADD CONSTRAINT "requests_staff_id_staff_id_fk" FOREIGN KE
 ALTER TABLE "requests" ADD CONSTRAINT "requests_attachment_file_id_files_id_fk" FOREIGN KEY ("attachment_file_id") REFERENCES "public"."files"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_approver_id_staff_id_fk" FOREIGN KEY ("approver_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_on_behalf_of_id_staff_id_fk" FOREIGN KEY ("on_behalf_of_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_substitute_id_staff_id_fk" FOREIGN KEY ("substitute_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inactive_periods" ADD CONSTRAINT "inactive_periods_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff" ADD CONSTRAINT "staff_unit_id_units_id_fk" FOREIGN KEY ("unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "units" ADD CONSTRAINT "units_head_staff_id_staff_id_fk" FOREIGN KEY ("head_staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -455,8 +478,12 @@ ALTER TABLE "task_comments" ADD CONSTRAINT "task_comments_author_id_staff_id_fk"
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_assignee_staff_id_staff_id_fk" FOREIGN KEY ("assignee_staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_assignee_unit_id_units_id_fk" FOREIGN KEY ("assignee_unit_id") REFERENCES "public"."units"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_creator_id_staff_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "overridden_slots" ADD CONSTRAINT "overridden_slots_session_id_teaching_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."teaching_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "teaching_quotas" ADD CONSTRAINT "teaching_quotas_semester_id_semesters_id_fk" FOREIGN KEY ("semester_id") REFERENCES "public"."semesters"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "teaching_quotas" ADD CONSTRAINT "teaching_quotas_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teaching_sessions" ADD CONSTRAINT "teaching_sessions_staff_id_staff_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."staff"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "teaching_sessions" ADD CONSTRAINT "teaching_sessions_semester_id_semesters_id_fk" FOREIGN KEY ("semester_id") REFERENCES "public"."semesters"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "teaching_sessions" ADD CONSTRAINT "teaching_sessions_original_id_teaching_sessions_id_fk" FOREIGN KEY ("original_id") REFERENCES "public"."teaching_sessions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "acting_heads_unit_index" ON "acting_heads" USING btree ("unit_id","to_date");--> statement-breakpoint
 CREATE INDEX "acting_heads_staff_index" ON "acting_heads" USING btree ("staff_id","to_date");--> statement-breakpoint
 CREATE INDEX "acting_heads_head_index" ON "acting_heads" USING btree ("head_staff_id","to_date");--> statement-breakpoint
@@ -494,6 +521,7 @@ CREATE INDEX "leave_intervals_staff_index" ON "leave_intervals" USING btree ("st
 CREATE INDEX "requests_staff_index" ON "requests" USING btree ("staff_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "requests_staff_date_index" ON "requests" USING btree ("staff_id","kind","date");--> statement-breakpoint
 CREATE INDEX "requests_pending_index" ON "requests" USING btree ("staff_id") WHERE "requests"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "requests_substitute_index" ON "requests" USING btree ("substitute_id") WHERE "requests"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "requests_approver_index" ON "requests" USING btree ("approver_id","decided_at","id");--> statement-breakpoint
 CREATE INDEX "requests_attachment_index" ON "requests" USING btree ("attachment_file_id") WHERE "requests"."attachment_file_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "requests_pending_explanation_unique" ON "requests" USING btree ("staff_id","date") WHERE "requests"."kind" = 'explanation' and "requests"."status" = 'pending';--> statement-breakpoint
@@ -509,6 +537,12 @@ CREATE INDEX "task_comments_task_index" ON "task_comments" USING btree ("task_id
 CREATE INDEX "tasks_list_index" ON "tasks" USING btree ("assignee_id","is_open","deadline","id");--> statement-breakpoint
 CREATE INDEX "tasks_completion_index" ON "tasks" USING btree ("assignee_id","completed_at");--> statement-breakpoint
 CREATE INDEX "tasks_sender_index" ON "tasks" USING gin ("sender_unit_ids");--> statement-breakpoint
+CREATE INDEX "overridden_slots_staff_index" ON "overridden_slots" USING btree ("semester_id","staff_id");--> statement-breakpoint
 CREATE INDEX "teaching_sessions_staff_index" ON "teaching_sessions" USING btree ("staff_id","starts_at");--> statement-breakpoint
 CREATE INDEX "teaching_sessions_semester_index" ON "teaching_sessions" USING btree ("semester_id","starts_at");--> statement-breakpoint
-CREATE INDEX "teaching_sessions_start_index" ON "teaching_sessions" USING btree ("starts_at");
+CREATE INDEX "teaching_sessions_start_index" ON "teaching_sessions" USING btree ("starts_at");--> statement-breakpoint
+CREATE INDEX "teaching_sessions_course_index" ON "teaching_sessions" USING btree ("semester_id","course");--> statement-breakpoint
+CREATE INDEX "teaching_sessions_room_index" ON "teaching_sessions" USING btree (lower("room"),"starts_at");--> statement-breakpoint
+CREATE INDEX "teaching_sessions_section_index" ON "teaching_sessions" USING btree ("section_code","starts_at");--> statement-breakpoint
+CREATE INDEX "teaching_sessions_make_up_index" ON "teaching_sessions" USING btree ("staff_id") WHERE "teaching_sessions"."make_up_status" = 'pending';--> statement-breakpoint
+CREATE UNIQUE INDEX "teaching_sessions_original_unique" ON "teaching_sessions" USING btree ("original_id") WHERE "teaching_sessions"."original_id" is not null;

@@ -6,6 +6,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MakeUpReminder } from '@/components/teaching/MakeUpReminder';
 import { MiniatureWeek } from '@/components/teaching/MiniatureWeek';
 import { WeekAgenda } from '@/components/teaching/WeekAgenda';
 import { Button } from '@/components/ui/Button';
@@ -89,6 +90,7 @@ export default function ScheduleRoute(): ReactNode {
                 onPress={() => router.push('/semester-overview')}
               />
             </Row>
+            <MakeUpReminder sessionCount={schedule.pendingMakeUpCount} />
             <WeekAgenda schedule={schedule} selectedDate={selectedDate} onSelectDate={selectDate} />
           </>
         )}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CourseDocuments } from '@/components/document/CourseDocuments';
 import { HeldSwitch } from '@/components/teaching/HeldSwitch';
 import { SessionAdminActions } from '@/components/teaching/SessionAdminActions';
+import { SessionChanges } from '@/components/teaching/SessionChanges';
 import { SessionSummary } from '@/components/teaching/SessionSummary';
 import { QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
@@ -36,6 +37,7 @@ export default function SessionRoute(): ReactNode {
           <>
             <SessionSummary session={session} />
             {session.allowedActions.includes('override_held') && <HeldSwitch session={session} />}
+            <SessionChanges session={session} />
             {session.staffId === account.id && <CourseDocuments course={session.course} />}
           </>
         )}

@@ -14,6 +14,7 @@ import {
   decideRequest,
   withdrawRequest,
 } from '../../src/domains/request/service.ts';
+import { seedClassChanges } from './class-change.ts';
 import { createActor, createPastContext, type Demo } from './demo.ts';
 import { buildPdf, uploadSampleFile } from './sample-files.ts';
 
@@ -211,4 +212,5 @@ async function applySeed(context: AppContext, demo: Demo, seed: RequestSeed): Pr
 
 export async function seedRequests(context: AppContext, demo: Demo): Promise<void> {
   for (const seed of await buildSeeds(context, demo)) await applySeed(context, demo, seed);
+  await seedClassChanges(context, demo);
 }

@@ -12,8 +12,9 @@ export function setUpUnit(server: TestServer) {
     members.head = await createUnitHead(server.database);
     members.lecturer = await createStaff(server.database, { unitId: members.head.unitId });
     members.hrAdmin = await createHrAdmin(server.database);
-    for (const [role, member] of Object.entries(members))
-      clients[role] = await server.signIn(member);
+    for (const role of ['head', 'lecturer', 'hrAdmin']) {
+      clients[role] = await server.signIn(members[role]);
+    }
   });
   return { members, clients };
 }

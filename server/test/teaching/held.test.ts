@@ -50,8 +50,8 @@ test('a cancelled session was not held', async () => {
   expect(await getSession()).toMatchObject({ held: false, status: 'cancelled' });
 });
 
-test('a session during approved leave was not held', async () => {
-  await createApprovedRequest(buildLeaveBody({ from: DATE }));
+test('an uncancelled session during approved leave was not held', async () => {
+  await createLeave(server.database, teaching.lecturer, { from: DATE, status: 'approved' });
   const { body } = await teaching.lecturerApi.get('/schedule');
   expect(body.items).toMatchObject([{ held: false, status: 'on_leave' }]);
 });

@@ -16,11 +16,13 @@ export const request = {
     overtime: 'Overtime',
     explanation: 'Explanation',
     leave_cancellation: 'Leave cancellation',
+    class_change: 'Class change',
   },
   kindHints: {
     leave: 'Days off, arriving late, leaving early, official business',
     overtime: 'Hours outside your working day',
     explanation: 'A late or missing day, and added work',
+    class_change: 'Move a class or hand it to a colleague',
   },
   statuses: {
     pending: 'Pending',

@@ -1,4 +1,8 @@
+import { classChange, classChangeErrors, workload } from './classChange';
+
 export const teaching = {
+  change: classChange,
+  workload,
   classCount_one: '{{count}} class',
   classCount_other: '{{count}} classes',
   hours: '{{hours}}\u00A0h',
@@ -123,6 +127,7 @@ export const teaching = {
 };
 
 export const teachingErrors = {
+  ...classChangeErrors,
   semester_name_duplicate: 'Another semester has this name.',
   semester_dates_invalid: 'The last day cannot be before the first day.',
   semester_too_long: 'A semester can last two years at most.',

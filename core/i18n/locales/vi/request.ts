@@ -16,11 +16,13 @@ export const request = {
     overtime: 'Làm thêm giờ',
     explanation: 'Giải trình',
     leave_cancellation: 'Hủy nghỉ',
+    class_change: 'Đổi lịch dạy',
   },
   kindHints: {
     leave: 'Nghỉ phép, đi muộn, về sớm, đi công tác',
     overtime: 'Thời gian làm ngoài giờ hành chính',
     explanation: 'Ngày đi muộn, thiếu công và bổ sung công',
+    class_change: 'Dời buổi dạy hoặc nhờ đồng nghiệp dạy thay',
   },
   statuses: {
     pending: 'Chờ duyệt',

@@ -1,4 +1,8 @@
+import { classChange, classChangeErrors, workload } from './classChange';
+
 export const teaching = {
+  change: classChange,
+  workload,
   classCount: '{{count}} buổi',
   hours: '{{hours}}\u00A0giờ',
   minutes: '{{minutes}}\u00A0phút',
@@ -118,6 +122,7 @@ export const teaching = {
 };
 
 export const teachingErrors = {
+  ...classChangeErrors,
   semester_name_duplicate: 'Đã có học kỳ khác mang tên này.',
   semester_dates_invalid: 'Ngày kết thúc không được trước ngày bắt đầu.',
   semester_too_long: 'Một học kỳ kéo dài tối đa hai năm.',

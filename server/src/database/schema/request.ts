@@ -22,6 +22,7 @@ export const requestKindEnum = pgEnum('request_kind', [
   'overtime',
   'explanation',
   'leave_cancellation',
+  'class_change',
 ]);
 export const requestStatusEnum = pgEnum('request_status', [
   'pending',
@@ -76,6 +77,9 @@ export const requests = pgTable(
     approverId: uuid().references(() => staff.id),
     /** The head, when an acting head decided it. */
     onBehalfOfId: uuid().references(() => staff.id),
+    /** The colleague who is asked to teach a class. They accept before an approver decides. */
+    substituteId: uuid().references(() => staff.id),
+    acceptedAt: timestampWithZone(),
     comment: text(),
     createdAt: timestampWithZone().notNull(),
     /** When it was approved, rejected or withdrawn. */
@@ -86,6 +90,9 @@ export const requests = pgTable(
     index('requests_staff_date_index').on(table.staffId, table.kind, table.date),
     index('requests_pending_index')
       .on(table.staffId)
+      .where(sql`${table.status} = 'pending'`),
+    index('requests_substitute_index')
+      .on(table.substituteId)
       .where(sql`${table.status} = 'pending'`),
     index('requests_approver_index').on(table.approverId, table.decidedAt, table.id),
     index('requests_attachment_index')

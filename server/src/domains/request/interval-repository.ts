@@ -4,7 +4,11 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { Executor } from '../../database/client.ts';
 import { selectPerson } from '../../database/person.ts';
 import { getSingleRow } from '../../database/queries.ts';
-import { leaveIntervals, type NewLeaveIntervalRow } from '../../database/schema/request.ts';
+import {
+  type LeaveIntervalRow,
+  leaveIntervals,
+  type NewLeaveIntervalRow,
+} from '../../database/schema/request.ts';
 import { staff, units } from '../../database/schema/staff.ts';
 import type { TimeInterval, UnitTimes } from './leave-rules.ts';
 import type { ColleagueAbsence } from './leave-schemas.ts';
@@ -35,11 +39,25 @@ export async function insertInterval(executor: Executor, row: NewLeaveIntervalRo
   await executor.insert(leaveIntervals).values(row);
 }
 
-export async function approveIntervals(executor: Executor, requestId: string): Promise<void> {
-  await executor
+export function listIntervals(
+  executor: Executor,
+  requestIds: string[],
+): Promise<LeaveIntervalRow[]> {
+  return executor
+    .select()
+    .from(leaveIntervals)
+    .where(inArray(leaveIntervals.requestId, requestIds));
+}
+
+export function approveIntervals(
+  executor: Executor,
+  requestId: string,
+): Promise<LeaveIntervalRow[]> {
+  return executor
     .update(leaveIntervals)
     .set({ isApproved: true })
-    .where(eq(leaveIntervals.requestId, requestId));
+    .where(eq(leaveIntervals.requestId, requestId))
+    .returning();
 }
 
 export async function deleteIntervals(executor: Executor, requestId: string): Promise<void> {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { personSchema } from '../../core/person.ts';
 import { clockTimeSchema, createTextSchema, dateSchema } from '../../core/schemas.ts';
 import { halfDayPeriodSchema } from '../attendance/schemas.ts';
+import { coveredSessionSchema } from '../teaching/schedule-schemas.ts';
 import { leaveCategorySchema } from './leave-type-schemas.ts';
 
 export const reasonSchema = createTextSchema(2000);
@@ -53,6 +54,8 @@ const balanceProjectionSchema = z
 export const leavePreviewSchema = z
   .object({
     workingDayCount: z.number().describe('0 for arriving late and leaving early'),
+    coveredSessionCount: z.int().describe('The number of classes that the leave covers'),
+    coveredSessions: z.array(coveredSessionSchema).describe('The earliest of those classes'),
     balances: z
       .array(balanceProjectionSchema)
       .describe('One per year, for a type with an allowance, until the request is closed'),

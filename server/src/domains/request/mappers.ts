@@ -15,10 +15,12 @@ function listAllowedActions(
 function getWaitingFor({
   status,
   head,
+  awaitsSubstitute,
   eligibleApproverIds,
 }: RequestViewRow): BaseRequest['waitingFor'] {
   if (status !== 'pending') return null;
   if (eligibleApproverIds.length === 0) return 'nobody';
+  if (awaitsSubstitute) return 'substitute';
   return head ? 'head' : 'hr_admin';
 }
 

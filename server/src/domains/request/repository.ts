@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 
 import type { Executor } from '../../database/client.ts';
 import { getSingleRow } from '../../database/queries.ts';
@@ -55,4 +55,31 @@ export function listActiveRequests(
         inArray(requests.status, ['pending', 'approved']),
       ),
     );
+}
+
+export function listPendingRequests(
+  executor: Executor,
+  staffId: string,
+  kind: RequestRow['kind'],
+): Promise<RequestRow[]> {
+  return executor
+    .select()
+    .from(requests)
+    .where(
+      and(eq(requests.staffId, staffId), eq(requests.kind, kind), eq(requests.status, 'pending')),
+    );
+}
+
+/** Returns false when the request is no longer pending, or has already been accepted. */
+export async function acceptPendingRequest(
+  executor: Executor,
+  id: string,
+  acceptedAt: Date,
+): Promise<boolean> {
+  const rows = await executor
+    .update(requests)
+    .set({ acceptedAt })
+    .where(and(eq(requests.id, id), eq(requests.status, 'pending'), isNull(requests.acceptedAt)))
+    .returning({ id: requests.id });
+  return rows.length > 0;
 }

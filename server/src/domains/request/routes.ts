@@ -4,6 +4,7 @@ import type { Router } from '../../core/routing.ts';
 import { idParamsSchema } from '../../core/schemas.ts';
 import { sendDownload } from '../file/transfer.ts';
 import { registerAdjustmentRoutes } from './adjustment-routes.ts';
+import { classChangeSuggestionsSchema } from './class-change-schemas.ts';
 import { registerLeaveRoutes } from './leave-routes.ts';
 import {
   newRequestSchema,
@@ -12,11 +13,24 @@ import {
   requestSchema,
 } from './schemas.ts';
 import { createRequest, decideRequest, withdrawRequest } from './service.ts';
+import { suggestClassChanges } from './suggestion-service.ts';
 import { getRequest, listOwnRequests, openAttachment } from './view-service.ts';
 
 export function registerRequestRoutes(router: Router, context: AppContext): void {
   registerLeaveRoutes(router, context);
   registerAdjustmentRoutes(router, context);
+
+  router.get(
+    '/teaching-sessions/:id/suggestions',
+    {
+      schema: {
+        operationId: 'suggestClassChanges',
+        params: idParamsSchema,
+        response: { 200: classChangeSuggestionsSchema },
+      },
+    },
+    ({ actor, params }) => suggestClassChanges(context, actor, params.id),
+  );
 
   router.get(
     '/requests',

@@ -13,6 +13,7 @@ import { requestKindEnum, requestStatusEnum } from '../../database/schema/reques
 import { attendanceRecordSchema, explanationIssueSchema } from '../attendance/schemas.ts';
 import { storedFileSchema } from '../file/schemas.ts';
 import { cancellationDetailsSchema, cancellationInputSchema } from './cancellation-schemas.ts';
+import { classChangeDetailsSchema, classChangePayloadSchema } from './class-change-schemas.ts';
 import { leaveDetailsSchema, leavePayloadSchema, reasonSchema } from './leave-schemas.ts';
 
 export const overtimePayloadSchema = z.object({
@@ -33,6 +34,7 @@ export const explanationPayloadSchema = z.object({
 const leaveShape = { kind: z.literal('leave'), payload: leavePayloadSchema };
 const overtimeShape = { kind: z.literal('overtime'), payload: overtimePayloadSchema };
 const explanationShape = { kind: z.literal('explanation'), payload: explanationPayloadSchema };
+const classChangeShape = { kind: z.literal('class_change'), payload: classChangePayloadSchema };
 const cancellationKindSchema = z.literal('leave_cancellation');
 
 const submissionSchema = z.object({
@@ -44,6 +46,7 @@ export const newRequestSchema = z.discriminatedUnion('kind', [
   submissionSchema.extend(leaveShape),
   submissionSchema.extend(overtimeShape),
   submissionSchema.extend(explanationShape),
+  submissionSchema.extend(classChangeShape),
   submissionSchema.extend({ kind: cancellationKindSchema, payload: cancellationInputSchema }),
 ]);
 
@@ -58,7 +61,10 @@ const commonFieldsSchema = z.object({
   approverId: z.uuid().nullable().describe('Who decided it'),
   approver: personSchema.nullable().describe('Who decided it, or the person for whom it waits'),
   onBehalfOf: personSchema.nullable().describe('The head, when `approver` is an acting head'),
-  waitingFor: z.enum(['head', 'hr_admin', 'nobody']).nullable().describe('Null unless pending'),
+  waitingFor: z
+    .enum(['substitute', 'head', 'hr_admin', 'nobody'])
+    .nullable()
+    .describe('Null unless pending'),
   comment: z.string().nullable(),
   attachment: storedFileSchema.nullable(),
   createdAt: instantSchema,
@@ -80,6 +86,9 @@ export const requestSchema = z
     commonFieldsSchema
       .extend({ kind: cancellationKindSchema, ...cancellationDetailsSchema.shape })
       .meta({ id: 'LeaveCancellationRequest' }),
+    commonFieldsSchema
+      .extend({ ...classChangeShape, ...classChangeDetailsSchema.shape })
+      .meta({ id: 'ClassChangeRequest' }),
   ])
   .meta({ id: 'StaffRequest' });
 

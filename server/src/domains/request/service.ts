@@ -8,13 +8,22 @@ import { createEntityOnce } from '../../database/idempotency.ts';
 import type { RequestRow } from '../../database/schema/request.ts';
 import { attachFile } from '../file/service.ts';
 import {
+  substituteAcceptedKind,
+  substituteRequestedKind,
+} from '../notification/kinds/class-change.ts';
+import {
   requestDecidedKind,
   type RequestSubject,
   requestSubmittedKind,
 } from '../notification/kinds/request.ts';
 import { notifyStaff, refreshStaffScreens } from '../notification/service.ts';
 import { kindHandlers } from './kinds/index.ts';
-import { closePendingRequest, lockRequester, type RequestOutcome } from './repository.ts';
+import {
+  acceptPendingRequest,
+  closePendingRequest,
+  lockRequester,
+  type RequestOutcome,
+} from './repository.ts';
 import type { NewRequest, StaffRequest } from './schemas.ts';
 import type { RequestViewRow } from './view-repository.ts';
 import { getRequest, getRequestRow } from './view-service.ts';
@@ -23,6 +32,54 @@ async function getSubject(executor: Executor, request: RequestRow): Promise<Requ
   const { kind, date } = request;
   const subject = await kindHandlers[kind].getSubject?.(executor, request);
   return subject ?? { kind, from: date, to: date };
+}
+
+async function notifyDeciders(
+  transaction: Executor,
+  request: RequestViewRow,
+  senderId: string,
+  createdAt: Date,
+): Promise<void> {
+  const subject = await getSubject(transaction, request);
+  const requesterName = request.requester.fullName;
+  const event = {
+    senderId,
+    recipientIds: request.eligibleApproverIds,
+    refId: request.id,
+    createdAt,
+  };
+  if (request.awaitsSubstitute && subject.classChange) {
+    const parameters = { ...subject.classChange, colleagueName: requesterName };
+    await notifyStaff(transaction, substituteRequestedKind, [{ ...event, parameters }]);
+  } else {
+    const parameters = { subject, requesterName };
+    await notifyStaff(transaction, requestSubmittedKind, [{ ...event, parameters }]);
+  }
+}
+
+/** Records the substitute's acceptance, which passes the request on to its approvers. */
+async function acceptRequest(
+  transaction: Executor,
+  actor: Actor,
+  id: string,
+  now: Date,
+): Promise<void> {
+  if (!(await acceptPendingRequest(transaction, id, now))) {
+    throw new ApiError('request_locked', `Request ${id} no longer awaits its substitute`);
+  }
+  const request = await getRequestRow(transaction, id, getLocalDate(now, actor.timeZone));
+  await notifyDeciders(transaction, request, actor.staffId, now);
+  const { classChange } = await getSubject(transaction, request);
+  if (!classChange) return;
+  await notifyStaff(transaction, substituteAcceptedKind, [
+    {
+      senderId: actor.staffId,
+      recipientIds: [request.staffId],
+      refId: id,
+      parameters: { ...classChange, colleagueName: actor.fullName },
+      createdAt: now,
+    },
+  ]);
 }
 
 /** Moves a pending request to its final status. Of concurrent calls, one succeeds. */
@@ -53,18 +110,12 @@ export async function createRequest(
       if (attachmentFileId) await attachFile(transaction, actor, attachmentFileId);
       const draft = { id, staffId, kind, payload, attachmentFileId, createdAt };
       await kindHandlers[kind].storeRequest(transaction, actor, draft);
-
-      const request = await getRequestRow(transaction, id, today);
-      const subject = await getSubject(transaction, request);
-      await notifyStaff(transaction, requestSubmittedKind, [
-        {
-          senderId: staffId,
-          recipientIds: request.eligibleApproverIds,
-          refId: id,
-          parameters: { subject, requesterName: actor.fullName },
-          createdAt,
-        },
-      ]);
+      await notifyDeciders(
+        transaction,
+        await getRequestRow(transaction, id, today),
+        staffId,
+        createdAt,
+      );
     }),
   );
   return getRequest(context, actor, requestId);
@@ -85,11 +136,16 @@ export async function decideRequest(
     if (!request.eligibleApproverIds.includes(actor.staffId)) {
       throw new ApiError('forbidden', `The actor is not an eligible approver of request ${id}`);
     }
+    if (request.awaitsSubstitute && decision === 'approved') {
+      await acceptRequest(transaction, actor, id, decidedAt);
+      return;
+    }
     if (request.status === 'pending') requireRejectionComment(input);
+    const isActingHead = !request.awaitsSubstitute && request.actingHead?.id === actor.staffId;
     await closeRequest(transaction, request, {
       status: decision,
       approverId: actor.staffId,
-      onBehalfOfId: request.actingHead?.id === actor.staffId ? request.head?.id : null,
+      onBehalfOfId: isActingHead ? request.head?.id : null,
       comment,
       decidedAt,
     });

@@ -29,7 +29,10 @@ export interface RequestViewRow extends RequestRow {
   head: Person | null;
   /** Who may also decide them today, on behalf of `head`. */
   actingHead: Person | null;
-  /** Who may decide the requester's requests now. */
+  substitute: Person | null;
+  /** True while the substitute, and nobody else, may decide. */
+  awaitsSubstitute: boolean;
+  /** Who may decide the request now. */
   eligibleApproverIds: string[];
   approver: Person | null;
   onBehalfOf: Person | null;
@@ -50,24 +53,29 @@ const head = alias(staff, 'head');
 const actingHead = alias(staff, 'acting_head');
 const approver = alias(staff, 'approver');
 const onBehalfOf = alias(staff, 'on_behalf_of');
+const substitute = alias(staff, 'substitute');
 const actorId = sql.placeholder('actorId');
 const today = sql.placeholder('today');
 
-// These three expressions are the whole rule of who may decide. Access checks, queues, counts and
+// These four expressions are the whole rule of who may decide. Access checks, queues, counts and
 // notifications all read `eligibleApproverIds`.
 const isDecidingHead = sql`${head.id} = ${units.headStaffId} and ${head.active}
   and not exists (select from ${units} as headed where headed.head_staff_id = ${staff.id})`;
 const isActingHead = sql`${actingHead.id} = case when ${head.id} is not null
   then ${selectActingHeadId(units.id, staff.id, today)} end`;
+const awaitsSubstitute = sql<boolean>`(${requests.substituteId} is not null and ${requests.acceptedAt} is null)`;
 const eligibleApproverIds = sql<string[]>`case
   when not ${staff.active} then '{}'::uuid[]
+  when ${awaitsSubstitute} then array[${requests.substituteId}]
   when ${head.id} is not null then array_remove(array[${head.id}, ${actingHead.id}], null)
   else array_remove(
     array(select hr.id from ${staff} as hr where hr.role = 'hr_admin' and hr.active), ${staff.id})
   end`;
 
+const substitutedStaffIds = sql`array(select asked.staff_id from ${requests} as asked
+  where asked.substitute_id = ${actorId} and asked.status = 'pending')`;
 const isInQueue = sql`${requests.status} = 'pending'
-  and ${requests.staffId} = any(${selectQueueRequesterIds(actorId, today)})
+  and ${requests.staffId} = any(${selectQueueRequesterIds(actorId, today)} || ${substitutedStaffIds})
   and ${actorId} = any(${eligibleApproverIds})`;
 
 function defineViewQuery(
@@ -84,6 +92,8 @@ function defineViewQuery(
         unitName: units.name,
         head: selectOptionalPerson(head),
         actingHead: selectOptionalPerson(actingHead),
+        substitute: selectOptionalPerson(substitute),
+        awaitsSubstitute,
         eligibleApproverIds,
         approver: selectOptionalPerson(approver),
         onBehalfOf: selectOptionalPerson(onBehalfOf),
@@ -96,6 +106,7 @@ function defineViewQuery(
       .leftJoin(actingHead, isActingHead)
       .leftJoin(approver, eq(approver.id, requests.approverId))
       .leftJoin(onBehalfOf, eq(onBehalfOf.id, requests.onBehalfOfId))
+      .leftJoin(substitute, eq(substitute.id, requests.substituteId))
       .leftJoin(files, eq(files.id, requests.attachmentFileId))
       .where(condition)
       .orderBy(...order)

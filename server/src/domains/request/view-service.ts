@@ -50,7 +50,7 @@ async function getReadableRow(
   id: string,
 ): Promise<repository.RequestViewRow> {
   const row = await getRequestRow(database, id, getLocalDate(clock.now(), actor.timeZone));
-  if (![row.approverId, ...row.eligibleApproverIds].includes(actor.staffId)) {
+  if (![row.approverId, row.substituteId, ...row.eligibleApproverIds].includes(actor.staffId)) {
     requireOwnerOrSupervisor(actor, { id: row.staffId, unitId: row.unitId });
   }
   return row;

@@ -2,12 +2,22 @@ import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/client.ts';
 import { splitIntoBatches } from '../../database/queries.ts';
-import { type TeachingSessionRow, teachingSessions } from '../../database/schema/teaching.ts';
+import {
+  overriddenSlots,
+  type TeachingSessionRow,
+  teachingSessions,
+} from '../../database/schema/teaching.ts';
 
 const classColumns = {
   staffId: teachingSessions.staffId,
   course: teachingSessions.course,
   sectionCode: teachingSessions.sectionCode,
+};
+
+const overriddenClassColumns = {
+  staffId: overriddenSlots.staffId,
+  course: overriddenSlots.course,
+  sectionCode: overriddenSlots.sectionCode,
 };
 
 const sessionColumns = {
@@ -22,7 +32,7 @@ const sessionColumns = {
 export type TaughtClass = Pick<TeachingSessionRow, keyof typeof classColumns>;
 export type ImportedSession = Pick<TeachingSessionRow, keyof typeof sessionColumns>;
 export type UpdatedSession = ImportedSession & { id: string };
-export type StoredSession = UpdatedSession & { isReplaceable: boolean };
+export type StoredSession = UpdatedSession & { isReplaceable: boolean; isOverridden: boolean };
 
 /** The only sessions that a revised timetable may change or remove. */
 function matchReplaceableSessions(now: Date): SQL<boolean> {
@@ -36,25 +46,61 @@ export function listStoredClasses(
   return executor
     .selectDistinct({ ...classColumns, isImported: teachingSessions.isImported })
     .from(teachingSessions)
-    .where(eq(teachingSessions.semesterId, semesterId));
+    .where(eq(teachingSessions.semesterId, semesterId))
+    .union(
+      executor
+        .select({ ...overriddenClassColumns, isImported: sql<boolean>`true` })
+        .from(overriddenSlots)
+        .where(eq(overriddenSlots.semesterId, semesterId)),
+    );
 }
 
-export function listStoredSessions(
+/** An overridden session is listed twice: as it is, and then at the slot that its file gave it. */
+export async function listStoredSessions(
   executor: Executor,
   semesterId: string,
   staffIds: string[],
   now: Date,
 ): Promise<StoredSession[]> {
-  return executor
+  const sessions = await executor
     .select({
       ...sessionColumns,
       id: teachingSessions.id,
+      isOverridden: sql<boolean>`false`,
       isReplaceable: matchReplaceableSessions(now),
     })
     .from(teachingSessions)
     .where(
       and(eq(teachingSessions.semesterId, semesterId), inArray(teachingSessions.staffId, staffIds)),
     );
+  const slots = await executor
+    .select({
+      ...sessionColumns,
+      ...overriddenClassColumns,
+      id: teachingSessions.id,
+      startsAt: overriddenSlots.startsAt,
+      isOverridden: sql<boolean>`true`,
+      isReplaceable: sql<boolean>`false`,
+    })
+    .from(overriddenSlots)
+    .innerJoin(teachingSessions, eq(teachingSessions.id, overriddenSlots.sessionId))
+    .where(
+      and(eq(overriddenSlots.semesterId, semesterId), inArray(overriddenSlots.staffId, staffIds)),
+    );
+  return [...sessions, ...slots];
+}
+
+/** From now on, an import neither changes `session` nor creates its current slot again. */
+export async function detachImportedSession(
+  transaction: Executor,
+  session: TeachingSessionRow,
+): Promise<void> {
+  if (!session.isImported) return;
+  await transaction.insert(overriddenSlots).values({ ...session, sessionId: session.id });
+  await transaction
+    .update(teachingSessions)
+    .set({ isImported: false })
+    .where(eq(teachingSessions.id, session.id));
 }
 
 /** A batch is one JSON parameter, which is many times faster to build than a parameter per value. */

@@ -2,6 +2,7 @@ import type { AppContext } from '../../core/context.ts';
 import { createPageSchema } from '../../core/pagination.ts';
 import type { Router } from '../../core/routing.ts';
 import { idParamsSchema, noContentSchema } from '../../core/schemas.ts';
+import { registerQuotaRoutes } from './quota-routes.ts';
 import {
   scheduleQuerySchema,
   scheduleSchema,
@@ -17,6 +18,7 @@ const selectionSchemas = { params: idParamsSchema, querystring: schemas.scopeQue
 
 export function registerTeachingRoutes(router: Router, context: AppContext): void {
   registerSemesterRoutes(router, context);
+  registerQuotaRoutes(router, context);
 
   router.get(
     '/schedule',

@@ -1,7 +1,7 @@
 import { and, count, eq, gte, lt, not, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/client.ts';
-import { definePreparedQuery } from '../../database/queries.ts';
+import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
 import { staff } from '../../database/schema/staff.ts';
 import {
   semesters,
@@ -13,6 +13,7 @@ import type { CourseLoad, TeachingSession, TimetableEntry } from './schedule-sch
 import {
   entryColumns,
   sessionColumns,
+  sessionHours,
   sessionStatus,
   type StatusParameters,
 } from './session-columns.ts';
@@ -21,7 +22,7 @@ import {
 export type StaffWeek = { staffId: string; weekStart: Date; weekEnd: Date };
 
 export type SessionDetailRow = TeachingSessionRow &
-  TimetableEntry & { unitId: string; semesterName: string };
+  TimetableEntry & { unitId: string; semesterName: string; semesterEnd: string };
 
 const isOfStaff = eq(teachingSessions.staffId, sql.placeholder('staffId'));
 const isPlanned = and(isOfStaff, not(teachingSessions.cancelled));
@@ -71,13 +72,43 @@ export function listWeekAndNextSessions(
   return prepareWeekAndNextQuery(executor).execute(week);
 }
 
+const prepareMakeUpCountQuery = definePreparedQuery((executor) =>
+  executor
+    .select({ rowCount: count() })
+    .from(teachingSessions)
+    .innerJoin(semesters, eq(semesters.id, teachingSessions.semesterId))
+    .where(
+      and(
+        isOfStaff,
+        // A literal, so that the generic plan can use the partial index.
+        sql`${teachingSessions.makeUpStatus} = 'pending'`,
+        gte(semesters.end, sql.placeholder('today')),
+      ),
+    )
+    .prepare('count_pending_make_ups'),
+);
+
+/** Omits ended semesters, whose classes can no longer be made up. */
+export async function countPendingMakeUps(
+  executor: Executor,
+  staffId: string,
+  today: string,
+): Promise<number> {
+  return getSingleRow(await prepareMakeUpCountQuery(executor).execute({ staffId, today })).rowCount;
+}
+
 export async function findSessionDetail(
   executor: Executor,
   id: string,
   parameters: StatusParameters,
 ): Promise<SessionDetailRow | undefined> {
   const [row] = await executor
-    .select({ ...entryColumns, unitId: staff.unitId, semesterName: semesters.name })
+    .select({
+      ...entryColumns,
+      unitId: staff.unitId,
+      semesterName: semesters.name,
+      semesterEnd: semesters.end,
+    })
     .from(teachingSessions)
     .innerJoin(staff, eq(staff.id, teachingSessions.staffId))
     .innerJoin(semesters, eq(semesters.id, teachingSessions.semesterId))
@@ -90,14 +121,14 @@ export function listCourseLoads(
   executor: Executor,
   parameters: StatusParameters & { staffId: string; semesterId: string },
 ): Promise<CourseLoad[]> {
-  const hours = sql`extract(epoch from ${teachingSessions.endsAt} - ${teachingSessions.startsAt}) / 3600`;
   return executor
     .select({
       course: teachingSessions.course,
-      plannedHours: sql`sum(${hours})`.mapWith(Number),
-      doneHours: sql`coalesce(sum(${hours}) filter (where ${sessionColumns.held}), 0)`.mapWith(
-        Number,
-      ),
+      plannedHours: sql`sum(${sessionHours})`.mapWith(Number),
+      doneHours:
+        sql`coalesce(sum(${sessionHours}) filter (where ${sessionColumns.held}), 0)`.mapWith(
+          Number,
+        ),
       sessionCount: count(),
       heldCount: sql`count(*) filter (where ${sessionColumns.held})`.mapWith(Number),
       upcomingCount: sql`count(*) filter (where ${sessionStatus} = 'scheduled')`.mapWith(Number),

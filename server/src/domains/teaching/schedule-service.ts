@@ -11,6 +11,7 @@ import { ApiError, requireFound } from '../../core/errors.ts';
 import { recordAuditEntries } from '../audit/service.ts';
 import { listCalendarDays } from '../calendar/service.ts';
 import { refreshStaffScreens } from '../notification/service.ts';
+import { listAllowedChanges } from './rearrangement-rules.ts';
 import * as repository from './schedule-repository.ts';
 import type {
   Schedule,
@@ -41,16 +42,18 @@ export async function getSchedule(
   const now = clock.now();
   const week = getWeekRange(date ?? getLocalDate(now, timeZone));
   const staffWeek = getStaffWeek(actor, week);
-  const [items, plannedSessions, days, semesters] = await Promise.all([
+  const [items, plannedSessions, days, semesters, pendingMakeUpCount] = await Promise.all([
     repository.listWeekSessions(database, { ...staffWeek, now, timeZone }),
     repository.listWeekAndNextSessions(database, staffWeek),
     listCalendarDays(database, week),
     listSemesters(database),
+    repository.countPendingMakeUps(database, actor.staffId, getLocalDate(now, timeZone)),
   ]);
   const nextSession = plannedSessions.find(({ startsAt }) => startsAt >= staffWeek.weekEnd);
   return {
     items,
     days,
+    pendingMakeUpCount,
     weekNumber: findWeekNumber(semesters, week),
     nextSessionDate: nextSession ? getLocalDate(nextSession.startsAt, timeZone) : null,
   };
@@ -63,8 +66,12 @@ export async function getTeachingSummary(
   const now = clock.now();
   const today = getLocalDate(now, actor.timeZone);
   const staffWeek = getStaffWeek(actor, getWeekRange(today));
-  const sessions = await repository.listWeekAndNextSessions(database, staffWeek);
+  const [sessions, pendingMakeUpCount] = await Promise.all([
+    repository.listWeekAndNextSessions(database, staffWeek),
+    repository.countPendingMakeUps(database, actor.staffId, today),
+  ]);
   return {
+    pendingMakeUpCount,
     nextSession: sessions.find(({ endsAt }) => endsAt > now) ?? null,
     todaySessionCount: sessions.filter(
       ({ startsAt }) => getLocalDate(startsAt, actor.timeZone) === today,
@@ -99,8 +106,9 @@ export async function getSession(
   if (canOverrideHeld(actor, session) && isHeldApplicable(session))
     allowedActions.push('override_held');
   if (actor.role === 'hr_admin') allowedActions.push('edit');
+  const allowedChanges = listAllowedChanges(actor, session, clock.now());
   const followingSessions = await listFollowingSessions(database, session);
-  return { ...session, allowedActions, followingCount: followingSessions.length };
+  return { ...session, allowedActions, allowedChanges, followingCount: followingSessions.length };
 }
 
 /** A null `held` removes the override. */

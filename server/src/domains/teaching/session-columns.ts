@@ -1,28 +1,30 @@
-import { and, eq, exists, getTableColumns, isNull, sql } from 'drizzle-orm';
-import { QueryBuilder } from 'drizzle-orm/pg-core';
+import { and, eq, exists, getTableColumns, isNull, type SQL, sql } from 'drizzle-orm';
+import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 
 import { selectPerson } from '../../database/person.ts';
 import { attendanceRecords } from '../../database/schema/attendance.ts';
-import { leaveIntervals } from '../../database/schema/request.ts';
+import { leaveIntervals, requests } from '../../database/schema/request.ts';
 import { staff } from '../../database/schema/staff.ts';
 import { teachingSessions } from '../../database/schema/teaching.ts';
-import type { SessionStatus } from './schedule-schemas.ts';
+import type { LinkedSession, SessionStatus } from './schedule-schemas.ts';
 
 /** The placeholder values of every query that selects `sessionStatus`. */
 export type StatusParameters = { now: Date; timeZone: string };
 
 const { staffId, startsAt, endsAt, cancelled, heldOverride } = teachingSessions;
 
-const overlappingLeave = new QueryBuilder()
+/** Matches pending and approved leave. Each field of `interval` is a value or a column. */
+export function matchLeaveOverlap(
+  interval: Record<'staffId' | 'startsAt' | 'endsAt', unknown>,
+): SQL {
+  return sql`${leaveIntervals.staffId} = ${interval.staffId}
+    and tstzrange(${leaveIntervals.startsAt}, ${leaveIntervals.endsAt}) && tstzrange(${interval.startsAt}, ${interval.endsAt})`;
+}
+
+export const overlappingLeave = new QueryBuilder()
   .select({ id: leaveIntervals.id })
   .from(leaveIntervals)
-  .where(
-    and(
-      eq(leaveIntervals.staffId, staffId),
-      leaveIntervals.isApproved,
-      sql`tstzrange(${leaveIntervals.startsAt}, ${leaveIntervals.endsAt}) && tstzrange(${startsAt}, ${endsAt})`,
-    ),
-  );
+  .where(and(matchLeaveOverlap(teachingSessions), leaveIntervals.isApproved));
 
 // An approved explanation or an HR correction changes the status, so the day no longer matches.
 // Used as a scalar subquery: PostgreSQL can answer an EXISTS by hashing the whole table.
@@ -52,8 +54,41 @@ export const sessionStatus = sql<SessionStatus>`case
   else 'held'
 end`;
 
+export const sessionHours = sql`extract(epoch from ${endsAt} - ${startsAt}) / 3600`;
+
+const linked = alias(teachingSessions, 'linked');
+const linkedLecturer = alias(staff, 'linked_lecturer');
+
+/** JSON carries the instants as strings. */
+function decodeLinkedSession(session: LinkedSession): LinkedSession | null {
+  return { ...session, startsAt: new Date(session.startsAt), endsAt: new Date(session.endsAt) };
+}
+
+function selectLinkedSession(condition: SQL): SQL<LinkedSession | null> {
+  const subquery = new QueryBuilder()
+    .select({
+      session: sql`json_build_object('id', ${linked.id}, 'room', ${linked.room}, 'startsAt', ${linked.startsAt},
+        'endsAt', ${linked.endsAt}, 'lecturer', ${selectPerson(linkedLecturer)})`,
+    })
+    .from(linked)
+    .innerJoin(linkedLecturer, eq(linkedLecturer.id, linked.staffId))
+    .where(condition);
+  return sql`${subquery}`.mapWith(decodeLinkedSession);
+}
+
+const pendingRequestId = new QueryBuilder()
+  .select({ id: requests.id })
+  .from(requests)
+  .where(
+    sql`${requests.staffId} = ${staffId} and ${requests.status} = 'pending'
+      and ${requests.payload} ->> 'sessionId' = ${teachingSessions.id}::text`,
+  );
+
 export const sessionColumns = {
   ...getTableColumns(teachingSessions),
+  original: selectLinkedSession(eq(linked.id, teachingSessions.originalId)),
+  replacement: selectLinkedSession(eq(linked.originalId, teachingSessions.id)),
+  pendingRequestId: sql<string | null>`${pendingRequestId}`,
   status: sessionStatus,
   held: sql<boolean>`${sessionStatus} = 'held'`,
 };

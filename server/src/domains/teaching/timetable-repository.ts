@@ -133,10 +133,18 @@ export async function updateSession(
   await executor.update(teachingSessions).set(values).where(eq(teachingSessions.id, id));
 }
 
+/** The original of a deleted replacement awaits a make-up again. */
 export async function deleteSessions(
   executor: Executor,
   sessions: TeachingSessionRow[],
 ): Promise<void> {
   const ids = sessions.map(({ id }) => id);
+  const originalIds = sessions
+    .filter(({ makeUpStatus }) => makeUpStatus !== 'scheduled')
+    .flatMap(({ originalId }) => originalId ?? []);
   await executor.delete(teachingSessions).where(inArray(teachingSessions.id, ids));
+  await executor
+    .update(teachingSessions)
+    .set({ makeUpStatus: 'pending' })
+    .where(inArray(teachingSessions.id, originalIds));
 }

@@ -16,7 +16,7 @@ import type { SessionPatch } from './timetable-schemas.ts';
 
 const DAYS_PER_WEEK = 7;
 
-type Interval = Pick<TeachingSessionRow, 'startsAt' | 'endsAt'>;
+export type Interval = Pick<TeachingSessionRow, 'startsAt' | 'endsAt'>;
 
 /** A session's date and clock times in the university's time zone. */
 export interface LocalSlot {
@@ -25,7 +25,7 @@ export interface LocalSlot {
   endTime: string;
 }
 
-function countDaysBetween(from: string, to: string): number {
+export function countDaysBetween(from: string, to: string): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
@@ -100,6 +100,14 @@ export function applySessionPatch(
   }: { anchor: TeachingSessionRow; semester: SemesterRow; timeZone: string },
 ): TeachingSessionRow {
   const patchedSession = { ...session, ...fields };
+  // Restoring a replaced session would schedule its class twice.
+  if (session.makeUpStatus === 'scheduled') patchedSession.cancelled = true;
+  if (
+    session.makeUpStatus === 'pending' &&
+    (!patchedSession.cancelled || patchedSession.staffId !== session.staffId)
+  ) {
+    Object.assign(patchedSession, { cancelled: false, makeUpStatus: null });
+  }
   if (startsAt === undefined && endsAt === undefined) return patchedSession;
 
   const slot = parseLocalSlot(

@@ -9,6 +9,7 @@ import type { Executor } from '../../database/client.ts';
 import { createEntityOnce } from '../../database/idempotency.ts';
 import type { SemesterRow, TeachingSessionRow } from '../../database/schema/teaching.ts';
 import { listHolidays } from '../calendar/service.ts';
+import { detachImportedSession } from './import-repository.ts';
 import type { SessionDetail, TimetableEntry } from './schedule-schemas.ts';
 import { getSession } from './schedule-service.ts';
 import { lockSemester } from './semester-repository.ts';
@@ -72,6 +73,8 @@ async function planCreation(
     room,
     ...rules.buildInterval({ ...slot, date }, timeZone),
     cancelled: false,
+    makeUpStatus: null,
+    originalId: null,
     heldOverride: null,
     seriesId: dates.length > 1 ? firstId : null,
     isImported: false,
@@ -100,6 +103,11 @@ async function planUpdates(
   timeZone: string,
 ): Promise<SessionUpdate[]> {
   const { semester, anchor, sessions } = await lockSelection(transaction, selection);
+  if (patch.cancelled === false && anchor.makeUpStatus === 'scheduled') {
+    throw new ApiError('session_replaced', `Teaching session ${anchor.id} has a replacement`, {
+      field: 'cancelled',
+    });
+  }
   if (patch.staffId && patch.staffId !== anchor.staffId) {
     await requireActiveLecturer(transaction, patch.staffId);
   }
@@ -214,8 +222,8 @@ export async function updateSessions(
       await repository.updateSession(transaction, oldSession.id, {
         ...newSession,
         heldOverride: keepsOverride ? undefined : null,
-        isImported: false,
       });
+      await detachImportedSession(transaction, oldSession);
     }
     await reportTimetableChange(transaction, actor, context.clock.now(), {
       ...firstUpdate,

@@ -64,10 +64,12 @@ export class SessionPlanner {
     const unlistedSessions = pairSessions(fileSessions, storedSessions, pairs, (session) =>
       this.getStartKey(session),
     );
-    // A session that moves within its day is the same session, also if it has already been held.
+    // A session that moves within its day is the same session, also if it was held or overridden.
     const removed = pairSessions(
       fileSessions,
-      unlistedSessions.filter((session) => session.isReplaceable || !this.isFuture(session)),
+      unlistedSessions.filter(
+        (session) => session.isReplaceable || session.isOverridden || !this.isFuture(session),
+      ),
       pairs,
       (session) => this.getDayKey(session),
     ).filter((session) => session.isReplaceable && this.namedClasses.hasClass(session));

@@ -4,6 +4,11 @@ import { type Language, languageSchema } from '../../../core/language.ts';
 import { type RequestKind, requestKindEnum } from '../../../database/schema/request.ts';
 import { actingHeadChangedKind } from './acting-head.ts';
 import {
+  classChangeNotificationKinds,
+  classChangeSubjectSchema,
+  formatClassChange,
+} from './class-change.ts';
+import {
   defineNotificationKind,
   formatDate,
   type NotificationKind,
@@ -15,6 +20,7 @@ const KIND_NAMES: Record<RequestKind, Record<Language, string>> = {
   leave: { en: 'Leave request', vi: 'Đơn xin nghỉ' },
   overtime: { en: 'Overtime request', vi: 'Đăng ký làm thêm giờ' },
   explanation: { en: 'Explanation', vi: 'Giải trình' },
+  class_change: { en: 'Class change', vi: 'Đơn đổi lịch dạy' },
   leave_cancellation: { en: 'Leave cancellation', vi: 'Đơn hủy nghỉ' },
 };
 const DECISION_TEXTS = {
@@ -25,6 +31,7 @@ const DECISION_TEXTS = {
 const subjectSchema = z.object({
   kind: z.enum(requestKindEnum.enumValues),
   leaveTypeNames: z.record(languageSchema, z.string()).optional(),
+  classChange: classChangeSubjectSchema.optional(),
   from: z.iso.date(),
   to: z.iso.date(),
 });
@@ -32,7 +39,11 @@ const subjectSchema = z.object({
 /** What a notification says about a request. */
 export type RequestSubject = z.infer<typeof subjectSchema>;
 
-function formatSubject({ leaveTypeNames, from, to }: RequestSubject, reader: Reader): string {
+function formatSubject(
+  { leaveTypeNames, classChange, from, to }: RequestSubject,
+  reader: Reader,
+): string {
+  if (classChange) return formatClassChange(classChange, reader);
   const dates = [...new Set([from, to])].map((date) => formatDate(date, reader)).join(' – ');
   return leaveTypeNames ? `${leaveTypeNames[reader.language]} · ${dates}` : dates;
 }
@@ -77,4 +88,5 @@ export const requestNotificationKinds: NotificationKind[] = [
   requestDecidedKind,
   leaveBalanceAdjustedKind,
   actingHeadChangedKind,
+  ...classChangeNotificationKinds,
 ];

@@ -1,8 +1,9 @@
-import { getInstant } from '../../../core/dates.ts';
+import { addDays, getInstant } from '../../../core/dates.ts';
 import { ApiError, requireFound } from '../../../core/errors.ts';
 import type { Executor } from '../../../database/client.ts';
 import { recomputeStaffDays } from '../../attendance/recompute-service.ts';
 import { getUniversity } from '../../calendar/service.ts';
+import { restoreUncoveredSessions } from '../../teaching/leave-cover-repository.ts';
 import { getLeaveUsage } from '../balance-repository.ts';
 import * as repository from '../cancellation-repository.ts';
 import { getCancellableRange } from '../cancellation-rules.ts';
@@ -64,6 +65,8 @@ export const cancellationHandler: RequestKindHandler = {
     const { timeZone } = await getUniversity(transaction);
     const dayStart = getInstant(from, '00:00', timeZone);
     await repository.truncateIntervals(transaction, leaveRequestId, from, dayStart);
+    const endsAt = getInstant(addDays(to, 1), '00:00', timeZone);
+    await restoreUncoveredSessions(transaction, { staffId, startsAt: dayStart, endsAt });
     await recomputeStaffDays(transaction, staffId, { from, to }, now);
   },
 

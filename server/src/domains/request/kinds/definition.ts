@@ -3,6 +3,7 @@ import type { Executor } from '../../../database/client.ts';
 import type { RequestRow } from '../../../database/schema/request.ts';
 import type { RequestSubject } from '../../notification/kinds/request.ts';
 import type { CommonRequestFields, StaffRequest } from '../schemas.ts';
+import type { RequestViewRow } from '../view-repository.ts';
 
 export type RequestDraft = Pick<
   RequestRow,
@@ -10,7 +11,8 @@ export type RequestDraft = Pick<
 >;
 
 /** A response before its kind has parsed the payload and added its own fields. */
-export type BaseRequest = CommonRequestFields & Pick<RequestRow, 'kind' | 'payload' | 'date'>;
+export type BaseRequest = CommonRequestFields &
+  Pick<RequestViewRow, 'kind' | 'payload' | 'date' | 'substitute' | 'acceptedAt'>;
 
 /** Everything that differs between request kinds. The requester is locked during each write. */
 export interface RequestKindHandler {

@@ -1,5 +1,6 @@
 import type { RequestKind } from '../../../database/schema/request.ts';
 import { cancellationHandler } from './cancellation-service.ts';
+import { classChangeHandler } from './class-change-service.ts';
 import type { RequestKindHandler } from './definition.ts';
 import { explanationHandler } from './explanation-service.ts';
 import { leaveHandler } from './leave-service.ts';
@@ -10,4 +11,5 @@ export const kindHandlers: Record<RequestKind, RequestKindHandler> = {
   overtime: overtimeHandler,
   explanation: explanationHandler,
   leave_cancellation: cancellationHandler,
+  class_change: classChangeHandler,
 };

@@ -1,6 +1,7 @@
 import { addDays, getLocalDate } from '../../../core/dates.ts';
 import { ApiError } from '../../../core/errors.ts';
 import type { RequestRow } from '../../../database/schema/request.ts';
+import { parseMinutes } from '../../teaching/slot-rules.ts';
 import { insertRequest, listActiveRequests } from '../repository.ts';
 import { type OvertimePayload, overtimePayloadSchema } from '../schemas.ts';
 import type { RequestKindHandler } from './definition.ts';
@@ -9,8 +10,6 @@ const MAX_DURATION_HOURS = 8;
 const MAX_AGE_DAYS = 30;
 
 export function getDurationMinutes({ start, end }: Pick<OvertimePayload, 'start' | 'end'>): number {
-  const parseMinutes = (time: string): number =>
-    Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
   return parseMinutes(end) - parseMinutes(start);
 }
 

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { Column, Row } from '../ui/Flex';
+import { Text } from '../ui/Text';
+import { CourseTile } from './CourseTile';
+
+/** The first row of a card about one class. */
+export function CourseHeading({
+  course,
+  detail,
+}: {
+  course: string;
+  detail: string | null;
+}): ReactNode {
+  return (
+    <Row gap="md">
+      <CourseTile course={course} />
+      <Column fill>
+        <Text variant="rowTitle">{course}</Text>
+        {Boolean(detail) && (
+          <Text variant="detail" color="secondaryText">
+            {detail}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,56 @@
+import { expect, test } from 'vitest';
+
+import { teachingSessions } from '../../src/database/schema/teaching.ts';
+import { replaceSession } from '../../src/domains/teaching/rearrangement-service.ts';
+import { createLeave } from '../factories/request.ts';
+import { createHrAdmin } from '../factories/staff.ts';
+import { parseCampusTime } from '../support/time.ts';
+import { setUpTimetableImport, WEEKLY_HEADER } from './timetable-fixture.ts';
+
+const { server, state, importTimetable } = setUpTimetableImport();
+
+/** One session, on Monday 8 March. */
+const buildRows = (time = '0800-0900') => [
+  WEEKLY_HEADER,
+  ['L1', 'Optics', '01', 'B2', 'Mon', time, '4'],
+];
+const listRows = () =>
+  server.database.select().from(teachingSessions).orderBy(teachingSessions.startsAt);
+
+test.each(['0800-0900', '1000-1100'])(
+  'a re-import with the class at %s keeps its move',
+  async (time) => {
+    await importTimetable(buildRows());
+    const [session] = await listRows();
+    await replaceSession(server.database, session, {
+      ...session,
+      startsAt: parseCampusTime('2027-03-10 13:00'),
+      endsAt: parseCampusTime('2027-03-10 14:00'),
+    });
+    const expectedRows = await listRows();
+    await importTimetable(buildRows(time));
+    expect(await listRows()).toEqual(expectedRows);
+  },
+);
+
+test('a session imported into approved leave awaits a make-up, also after a re-import', async () => {
+  await createLeave(server.database, state.lecturers.L1, { status: 'approved' });
+  await importTimetable(buildRows());
+  await importTimetable(buildRows());
+  expect(await listRows()).toMatchObject([{ cancelled: true, makeUpStatus: 'pending' }]);
+});
+
+test.each([
+  ['date', () => ({ startsAt: '2027-03-10T13:00', endsAt: '2027-03-10T14:00' })],
+  ['lecturer', () => ({ staffId: state.lecturers.L2.id })],
+])(
+  'a re-import does not recreate a session whose %s HR has changed',
+  async (_field, buildPatch) => {
+    await importTimetable(buildRows());
+    const [{ id }] = await listRows();
+    const hrApi = await server.signIn(await createHrAdmin(server.database));
+    await hrApi.patch(`/teaching-sessions/${id}`, buildPatch());
+    await importTimetable(buildRows());
+    expect(await listRows()).toMatchObject([{ id, isImported: false }]);
+  },
+);
