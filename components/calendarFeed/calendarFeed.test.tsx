@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '@/testing/createTestDevice';
 import { getCampusInstant } from '@/testing/fixtures/account';
@@ -31,27 +31,29 @@ test.each([
 test('without a calendar app that subscribes, the screen says what to do', async () => {
   device.services.links.openUrl.mockRejectedValue(new Error('No activity handles the intent'));
   await createLink();
-  await pressControl('Add to my calendar');
-  expect(await screen.findByText('No app on this phone can add it')).toBeOnTheScreen();
+  const button = await screen.findByRole('button', { name: 'Add to my calendar' });
+  await act(async () => fireEvent.press(button));
+  expect(screen.getByText('No app on this phone can add it')).toBeOnTheScreen();
 });
 
 describe('with an active link', () => {
-  beforeEach(async () => {
+  beforeEach(() => {
     const instant = getCampusInstant('2027-03-01 06:00');
     device.api.setReply('GET /calendar-feed', { createdAt: instant, lastUsedAt: instant });
     device.api.setReply('DELETE /calendar-feed', () =>
       device.api.setReply('GET /calendar-feed', INACTIVE_STATUS),
     );
-    await renderApp(device, '/settings/calendar');
   });
 
   test('turning it off returns to the offer to create one', async () => {
+    await renderApp(device, '/settings/calendar');
     await pressControl('Turn off the link');
     await pressControl('Turn off');
     expect(await screen.findByRole('button', { name: 'Create my link' })).toBeOnTheScreen();
   });
 
   test('a cancelled replacement sends nothing', async () => {
+    await renderApp(device, '/settings/calendar');
     await pressControl('Create a new link');
     await pressControl('Cancel');
     expect(device.api.listRequests('POST /calendar-feed')).toEqual([]);

@@ -21,6 +21,7 @@ import { spreadsheetImport, spreadsheetImportErrors } from './spreadsheetImport'
 import { staff, staffErrors } from './staff';
 import { task, taskErrors } from './task';
 import { teaching, teachingErrors } from './teaching';
+import { timesheet } from './timesheet';
 import { unit, unitErrors } from './unit';
 
 export const en = {
@@ -46,6 +47,7 @@ export const en = {
   staff,
   task,
   teaching,
+  timesheet,
   unit,
   errors: {
     ...commonErrors,

@@ -22,6 +22,7 @@ import { staff, staffErrors } from './staff';
 import { task, taskErrors } from './task';
 import { teaching, teachingErrors } from './teaching';
 import type { Translation } from './types';
+import { timesheet } from './timesheet';
 import { unit, unitErrors } from './unit';
 
 export const vi: Translation<typeof en> = {
@@ -47,6 +48,7 @@ export const vi: Translation<typeof en> = {
   staff,
   task,
   teaching,
+  timesheet,
   unit,
   errors: {
     ...commonErrors,

@@ -1,0 +1,113 @@
+import type { Language } from '../../../core/language.ts';
+
+const en = {
+  title: 'Timesheet for',
+  exportedAt: 'Exported',
+  sheets: { days: 'Days', summary: 'Summary', legend: 'Legend' },
+  weekdays: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
+  headers: {
+    staffCode: 'Staff code',
+    fullName: 'Full name',
+    unitName: 'Unit',
+    requiredDays: 'Required days',
+    workedDays: 'Worked days',
+    absentDays: 'Absent days',
+    incompleteDays: 'Incomplete days',
+    lateCount: 'Late arrivals',
+    extraDays: 'Extra days',
+    addedHours: 'Added hours',
+    teachingHours: 'Teaching hours',
+    unexplainedDayCount: 'Unexplained days',
+    pendingRequestCount: 'Pending requests',
+    code: 'Code',
+    meaning: 'Meaning',
+  },
+  overtimeHeaders: {
+    working: 'Overtime hours, working days',
+    rest: 'Overtime hours, rest days',
+    holiday: 'Overtime hours, holidays',
+  },
+  marks: {
+    present: { code: 'X', meaning: 'Present' },
+    late: { code: 'L', meaning: 'Late; counts as worked' },
+    absent: { code: 'A', meaning: 'Absent: no check-in' },
+    incomplete: { code: 'I', meaning: 'Incomplete: no check-out, or left early' },
+    extra: { code: 'E', meaning: 'Extra: present on a day that was not required' },
+    holiday: { code: 'H', meaning: 'Holiday' },
+    none: { code: '·', meaning: 'Not required, or not recorded yet' },
+  },
+  presetLeaveCodes: new Map([
+    ['annual', 'AL'],
+    ['sick', 'SL'],
+    ['personal', 'PL'],
+    ['parental', 'ML'],
+    ['study', 'ST'],
+    ['unpaid', 'UL'],
+    ['official_business', 'OB'],
+  ]),
+  customLeavePrefix: 'T',
+  notes: [
+    'Two codes with a slash share a day, as when half of it is leave. Each half counts 0.5.',
+    'Required days = worked + absent + incomplete days. Leave and holidays are not required.',
+    'Only approved requests and classes that were held are counted.',
+    'Unexplained days and pending requests can still change the figures.',
+  ],
+};
+
+export type WorkbookTexts = typeof en;
+
+const vi: WorkbookTexts = {
+  title: 'Bảng chấm công',
+  exportedAt: 'Xuất lúc',
+  sheets: { days: 'Theo ngày', summary: 'Tổng hợp', legend: 'Ký hiệu' },
+  weekdays: ['T2', 'T3', 'T4', 'T5', 'T6', 'T7', 'CN'],
+  headers: {
+    staffCode: 'Mã cán bộ',
+    fullName: 'Họ và tên',
+    unitName: 'Đơn vị',
+    requiredDays: 'Công phải làm',
+    workedDays: 'Công đã làm',
+    absentDays: 'Ngày vắng',
+    incompleteDays: 'Ngày chưa đủ công',
+    lateCount: 'Số lần đi muộn',
+    extraDays: 'Ngày làm ngoài lịch',
+    addedHours: 'Giờ bổ sung',
+    teachingHours: 'Giờ giảng dạy',
+    unexplainedDayCount: 'Ngày chưa giải trình',
+    pendingRequestCount: 'Đơn chờ duyệt',
+    code: 'Ký hiệu',
+    meaning: 'Ý nghĩa',
+  },
+  overtimeHeaders: {
+    working: 'Giờ làm thêm ngày thường',
+    rest: 'Giờ làm thêm ngày nghỉ',
+    holiday: 'Giờ làm thêm ngày lễ',
+  },
+  marks: {
+    present: { code: 'X', meaning: 'Có mặt' },
+    late: { code: 'M', meaning: 'Đi muộn; vẫn tính công' },
+    absent: { code: 'V', meaning: 'Vắng: không chấm công vào' },
+    incomplete: { code: 'T', meaning: 'Chưa đủ công: không chấm công ra hoặc về sớm' },
+    extra: { code: 'NL', meaning: 'Có mặt vào ngày không bắt buộc' },
+    holiday: { code: 'L', meaning: 'Nghỉ lễ' },
+    none: { code: '·', meaning: 'Không bắt buộc hoặc chưa ghi nhận' },
+  },
+  presetLeaveCodes: new Map([
+    ['annual', 'P'],
+    ['sick', 'Ô'],
+    ['personal', 'R'],
+    ['parental', 'TS'],
+    ['study', 'H'],
+    ['unpaid', 'KL'],
+    ['official_business', 'CT'],
+  ]),
+  customLeavePrefix: 'N',
+  notes: [
+    'Hai ký hiệu cách nhau bằng gạch chéo là cùng một ngày, như khi nghỉ nửa ngày. Mỗi nửa tính 0,5.',
+    'Công phải làm = đã làm + vắng + chưa đủ công, không gồm ngày nghỉ có đơn và ngày lễ.',
+    'Chỉ tính các đơn đã duyệt và các buổi đã dạy.',
+    'Ngày chưa giải trình và đơn chờ duyệt có thể làm thay đổi số liệu.',
+  ],
+};
+
+export const WORKBOOK_TEXTS: Record<Language, WorkbookTexts> = { en, vi };
