@@ -3,7 +3,9 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import FileText from 'lucide-react-native/icons/file-text';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
 import User from 'lucide-react-native/icons/user';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import Workflow from 'lucide-react-native/icons/workflow';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,6 +29,8 @@ const APPEARANCES: Record<NotificationRefType, { icon: LucideIcon; tone: Tone }>
   profile_change: { icon: User, tone: 'hr' },
   teaching_session: { icon: CalendarClock, tone: 'lecturers' },
   semester: { icon: CalendarClock, tone: 'lecturers' },
+  acting_head: { icon: UserCheck, tone: 'hr' },
+  leave_balance: { icon: TreePalm, tone: 'leave' },
 };
 
 export function NotificationRow({

@@ -28,14 +28,15 @@ export function CancellationForm({ leave }: { leave: LeaveRequest }): ReactNode 
   const today = useToday();
   const submitRequest = useSubmitRequest();
   const range = leave.cancellableRange ?? leave.payload;
+  const secondDate = shiftDate(range.from, 1);
   const isInProgress = range.from < today && today <= range.to;
   const form = useForm({
     resolver: zodResolver(cancellationFormSchema),
-    defaultValues: { isPartial: isInProgress, from: isInProgress ? today : range.to, reason: '' },
+    defaultValues: { isPartial: isInProgress, from: isInProgress ? today : secondDate, reason: '' },
   });
   const { control } = form;
-  const [isPartial, returnDate] = useWatch({ control, name: ['isPartial', 'from'] });
-  const from = isPartial ? returnDate : range.from;
+  const [isPartial, selectedDate] = useWatch({ control, name: ['isPartial', 'from'] });
+  const from = isPartial ? selectedDate : range.from;
   const { title, summary } = describeRequest(t, formatters, leave);
   const dates = formatters.formatDateRange(from, range.to);
 
@@ -73,7 +74,7 @@ export function CancellationForm({ leave }: { leave: LeaveRequest }): ReactNode 
           control={control}
           name="from"
           label={t('request.cancellation.from')}
-          minimumDate={shiftDate(range.from, 1)}
+          minimumDate={secondDate}
           maximumDate={range.to}
         />
       )}

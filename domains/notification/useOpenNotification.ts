@@ -15,6 +15,8 @@ function getLinkedRoute({ refType, refId }: NotificationLink): Href {
     profile_change: '/admin/profile-changes',
     teaching_session: `/sessions/${refId}`,
     semester: '/schedule',
+    acting_head: '/acting-head',
+    leave_balance: '/leave-balance',
   };
   // A server that is newer than the app can send an unknown refType.
   return routes[refType] ?? '/notifications';

@@ -55,7 +55,9 @@ test('adjusting a balance', async ({ openApp, text, captureScreen }) => {
   const page = await openApp(accounts.lecturer, '/leave-balance');
   await page.getByRole('heading', { name: adjustment.listTitle }).waitFor();
   await captureScreen(page, 'approval-balance');
-  const hrPage = await openApp(accounts.hr, '/leave-balance');
+  const hrPage = await openApp(accounts.hr, '/admin/staff');
+  await getRow(hrPage, 'Bùi Anh Tuấn').click();
+  await getButton(hrPage, adjustment.title).click();
   await getButton(hrPage, adjustment.create).waitFor();
   await captureScreen(hrPage, 'approval-balance-empty');
   await getButton(hrPage, adjustment.create).click();

@@ -111,7 +111,7 @@ describe('an acting head', () => {
     expect(await listNotifications(colleague)).toMatchObject([
       { refType: 'process' },
       { refType: 'request' },
-      { title: 'You are named acting head' },
+      { refType: 'acting_head', title: 'You are named acting head' },
     ]);
   });
 

@@ -43,7 +43,7 @@ test('an adjustment applies to one person and one year', async () => {
 test('the person is notified, and sees the reason and the author', async () => {
   await sendAdjustment();
   expect(await fetchItems(clients.lecturer, '/notifications')).toMatchObject([
-    { body: 'Annual leave 2027 · +2.5 days · Carried over' },
+    { refType: 'leave_balance', body: 'Annual leave 2027 · +2.5 days · Carried over' },
   ]);
   expect((await fetchStatement()).body).toMatchObject({
     adjustments: [{ days: 2.5, reason: 'Carried over', author: { id: members.hrAdmin.id } }],
@@ -95,6 +95,14 @@ test('an unknown staff id is not found', async () => {
 
 test.each(['lecturer', 'head'])('the %s cannot adjust a balance', async (role) => {
   expect((await sendAdjustment({}, clients[role])).status).toBe(403);
+});
+
+test('an HR administrator cannot adjust their own balance', async () => {
+  const id = members.hrAdmin.id.toUpperCase();
+  expect((await sendAdjustment({}, clients.hrAdmin, id)).status).toBe(403);
+  expect((await clients.hrAdmin.get(`/staff/${id}/leave-statement`)).body.allowedActions).toEqual(
+    [],
+  );
 });
 
 test('the head can read a statement, and a colleague cannot', async () => {

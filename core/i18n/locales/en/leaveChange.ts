@@ -3,7 +3,7 @@ export const cancellation = {
   action: 'Cancel this leave',
   scope: 'Days to cancel',
   scopes: { whole: 'All of them', partial: 'From a date on' },
-  from: 'First day back at work',
+  from: 'First day to cancel',
   hint: 'The leave stays in force until your approver accepts the cancellation.',
   summary: 'Cancels {{dates}}',
   notes: {

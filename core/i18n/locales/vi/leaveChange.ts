@@ -3,7 +3,7 @@ export const cancellation = {
   action: 'Hủy kỳ nghỉ này',
   scope: 'Ngày cần hủy',
   scopes: { whole: 'Toàn bộ', partial: 'Từ một ngày trở đi' },
-  from: 'Ngày đi làm lại',
+  from: 'Hủy từ ngày',
   hint: 'Kỳ nghỉ vẫn có hiệu lực cho đến khi đơn hủy được duyệt.',
   summary: 'Hủy nghỉ {{dates}}',
   notes: {

@@ -15,6 +15,8 @@ export const notificationRefTypes = [
   'teaching_session',
   'semester',
   'attendance',
+  'acting_head',
+  'leave_balance',
 ] as const;
 export const devicePlatforms = ['ios', 'android', 'other'] as const;
 

@@ -1,4 +1,4 @@
-import { type Actor, requireHrAdmin, requireOwnerOrSupervisor } from '../../core/actor.ts';
+import { type Actor, requireOwnerOrSupervisor } from '../../core/actor.ts';
 import type { AppContext } from '../../core/context.ts';
 import { getLocalDate } from '../../core/dates.ts';
 import { ApiError, requireFound } from '../../core/errors.ts';
@@ -16,6 +16,10 @@ import { listStaffBalances } from './balance-service.ts';
 import { getYear, getYearRange } from './leave-days.ts';
 import { findLeaveTypeByCode } from './leave-type-repository.ts';
 import { lockRequester } from './repository.ts';
+
+function canAdjustBalance(actor: Actor, ownerId: string): boolean {
+  return actor.role === 'hr_admin' && actor.staffId !== ownerId.toLowerCase();
+}
 
 async function getOwner(executor: Executor, staffId: string): Promise<repository.BalanceOwner> {
   return requireFound(await repository.findBalanceOwner(executor, staffId), `Staff ${staffId}`);
@@ -60,7 +64,8 @@ export async function getLeaveStatement(
     repository.listAdjustments(database, staffId, year, actor.language),
   ]);
   const canAdjust =
-    actor.role === 'hr_admin' && balances.some(({ allowanceDays }) => allowanceDays !== null);
+    canAdjustBalance(actor, staffId) &&
+    balances.some(({ allowanceDays }) => allowanceDays !== null);
   return { person, year, balances, adjustments, allowedActions: canAdjust ? ['adjust'] : [] };
 }
 
@@ -70,7 +75,9 @@ export async function adjustLeaveBalance(
   staffId: string,
   input: NewLeaveAdjustment,
 ): Promise<LeaveStatement> {
-  requireHrAdmin(actor);
+  if (!canAdjustBalance(actor, staffId)) {
+    throw new ApiError('forbidden', 'Only an hr_admin other than the owner can adjust a balance');
+  }
   const { year, days, reason, idempotencyKey } = input;
   const authorId = actor.staffId;
   const createdAt = context.clock.now();

@@ -4,7 +4,7 @@ import { defineNotificationKind, formatDate } from './definition.ts';
 
 export const actingHeadChangedKind = defineNotificationKind({
   name: 'acting_head_changed',
-  refType: 'profile',
+  refType: 'acting_head',
   isMailed: true,
   parametersSchema: z.object({
     change: z.enum(['appointed', 'ended']),

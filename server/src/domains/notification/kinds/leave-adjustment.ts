@@ -5,7 +5,7 @@ import { defineNotificationKind } from './definition.ts';
 
 export const leaveBalanceAdjustedKind = defineNotificationKind({
   name: 'leave_balance_adjusted',
-  refType: 'profile',
+  refType: 'leave_balance',
   isMailed: false,
   parametersSchema: z.object({
     leaveTypeNames: z.record(languageSchema, z.string()),
