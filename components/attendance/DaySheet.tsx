@@ -40,7 +40,9 @@ export function DaySheet({ period, date, onClose, children }: DaySheetProps): Re
   if (!day) return null;
   const { holidayName, leaves, explanation, addedWorkHours: hours } = day;
   const { checkIn, receivedAt, checkOutReceivedAt, campusName, correction } = record ?? {};
+  const expectedTimes = [record?.expectedStartTime, record?.expectedEndTime].filter(Boolean);
   const details = [
+    ['expected', expectedTimes.join(' – ')],
     ['campus', campusName],
     ['deviceTime', receivedAt && checkIn && formatDateTime(checkIn)],
     ['receivedAt', receivedAt && formatDateTime(receivedAt)],

@@ -19,6 +19,9 @@ import { StatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
 import { ACTION_TONES } from './entityAppearance';
 
+/** Logged without an old value, these describe a change and are not part of it. */
+const CONTEXT_FIELDS = ['date', 'year', 'leaveType', 'reason', 'sessionCount'];
+
 function ChangeRow({ label, oldText, newText }: ChangeDescription): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -75,7 +78,8 @@ export function AuditEntrySheet({
       <RowCard>
         {entry.changes.map((change) => {
           const description = describeChange(formatters, change);
-          return action === 'updated' ? (
+          const isContext = change.oldValue === null && CONTEXT_FIELDS.includes(change.field);
+          return action === 'updated' && !isContext ? (
             <ChangeRow key={change.field} {...description} />
           ) : (
             <ValueRow

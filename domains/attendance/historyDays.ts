@@ -35,13 +35,23 @@ export function describeDayLeave(
   );
 }
 
+/** HR can count a day as absent even though it has a check-in. */
+export function describeMissingReason(
+  t: TFunction,
+  missingReason: NonNullable<AttendanceRecord['missingReason']>,
+  isCorrected: boolean,
+): string {
+  if (isCorrected && missingReason === 'no_check_in') return t('attendance.correction.absent');
+  return t(`attendance.missingReasons.${missingReason}`);
+}
+
 export function describeRecordNotes(
   t: TFunction,
   { campusName, missingReason, flags, correction }: AttendanceRecord,
 ): string {
   return joinMetadata(
     campusName,
-    missingReason && t(`attendance.missingReasons.${missingReason}`),
+    missingReason && describeMissingReason(t, missingReason, correction !== null),
     ...flags.map((flag) => t(`attendance.flags.${flag}`)),
     correction && t('attendance.correction.label'),
   );

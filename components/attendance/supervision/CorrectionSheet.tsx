@@ -12,6 +12,7 @@ import {
   getCorrectionFormValues,
   MISSING_REASONS,
 } from '@/domains/attendance/correctionForm';
+import { describeMissingReason } from '@/domains/attendance/historyDays';
 import { useCorrectDay } from '@/domains/attendance/supervisionQueries';
 
 import { ChoiceField } from '../../ui/form/ChoiceField';
@@ -81,7 +82,7 @@ export function CorrectionSheet({
           label={t('attendance.correction.missingReason')}
           choices={MISSING_REASONS.map((value) => ({
             value,
-            label: t(`attendance.missingReasons.${value}`),
+            label: describeMissingReason(t, value, true),
           }))}
         />
       )}

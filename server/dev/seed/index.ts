@@ -5,6 +5,7 @@ import { seedAttendance } from './attendance.ts';
 import { seedCalendar } from './calendar.ts';
 import type { Demo } from './demo.ts';
 import { seedDocuments } from './document.ts';
+import { seedLeaveChanges } from './leave-changes.ts';
 import { finalizeSeededNotifications } from './notification.ts';
 import { seedProcesses } from './process.ts';
 import { seedProfiles } from './profile.ts';
@@ -25,6 +26,7 @@ export async function seedDemoUniversity(context: AppContext, timeZone: string):
   await seedProfiles(context, demo);
   await seedDocuments(context, demo);
   await seedRequests(context, demo);
+  await seedLeaveChanges(context, demo);
   await seedTasks(context, demo);
   await seedProcesses(context, demo);
   await seedAdministration(context, demo);

@@ -65,7 +65,7 @@ async function insertClasses({ database }: AppContext, demo: Demo): Promise<void
 }
 
 /** `variant` spreads the times, and makes about one day in eleven late. */
-function buildRecord(day: StaffDay, variant: number): NewAttendanceRow | null {
+function buildRecord(day: StaffDay, variant: number, now: Date): NewAttendanceRow | null {
   const { staffId, date, timeZone, settings, classes } = day;
   const requirement = getDayRequirement(day);
   if (!requirement?.expectedEndTime) return null;
@@ -75,6 +75,8 @@ function buildRecord(day: StaffDay, variant: number): NewAttendanceRow | null {
     requirement.lateThreshold,
     variant % 11 === 0 ? 9 : -6 - (variant % 17),
   );
+  if (checkIn > now) return null;
+  const checkOut = getOffsetInstant(requirement.expectedEndTime, 4 + (variant % 23));
   const statusResult = computeStaffDayStatus(day, checkIn, checkIn);
   const campus =
     classes?.[0]?.room === LABORATORY_ROOM
@@ -91,7 +93,7 @@ function buildRecord(day: StaffDay, variant: number): NewAttendanceRow | null {
       campusName: campus.name,
       inLat: campus.lat,
       inLng: campus.lng,
-      checkOut: getOffsetInstant(requirement.expectedEndTime, 4 + (variant % 23)),
+      checkOut: checkOut <= now ? checkOut : null,
     }
   );
 }
@@ -107,11 +109,15 @@ export async function seedTimetableUnit(context: AppContext, demo: Demo): Promis
   await database.insert(unitCampuses).values({ unitId, campusId: campus.id });
   await insertClasses(context, demo);
 
-  const range = { from: addDays(demo.today, -HISTORY_DAY_COUNT), to: addDays(demo.today, -1) };
+  const from = addDays(demo.today, -HISTORY_DAY_COUNT);
   for (const member of Object.values(demo.staff)) {
     if (member.unitId !== unitId) continue;
-    const days = await listStaffDaysInRange(database, member.id, range);
-    const records = days.flatMap((day, index) => buildRecord(day, index) ?? []);
+    // The test login has not checked in today.
+    const to = addDays(demo.today, member === demo.staff.timetable ? -1 : 0);
+    const days = await listStaffDaysInRange(database, member.id, { from, to });
+    const records = days.flatMap(
+      (day, index) => buildRecord(day, index, context.clock.now()) ?? [],
+    );
     if (records.length > 0) await database.insert(attendanceRecords).values(records);
   }
 }

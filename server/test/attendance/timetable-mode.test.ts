@@ -106,7 +106,7 @@ describe('requirement', () => {
     await createClass('08:00', '11:00', { date: SATURDAY });
     await finalizeDaysAt(server, '2027-03-08 00:15');
     expect(await fetchRecords(clients.lecturer)).toMatchObject([
-      { date: SATURDAY, status: 'missing' },
+      { date: SATURDAY, status: 'missing', expectedStartTime: '08:00', expectedEndTime: '11:00' },
     ]);
   });
 

@@ -70,6 +70,9 @@ export const attendanceRecords = pgTable(
     flags: text({ enum: attendanceFlags }).array().notNull().default([]),
     /** Whether the day counts as required before leave is subtracted. */
     isScheduled: boolean().notNull().default(true),
+    /** The requirement that gave `status`. Null when the day is not required. */
+    expectedStartTime: clockTime(),
+    expectedEndTime: clockTime(),
     /** Already applied to `status` and `missingReason`. */
     correction: jsonb().$type<AttendanceCorrection>(),
 

@@ -13,6 +13,8 @@ export function mapAttendanceRecord(row: AttendanceRow): AttendanceRecord {
     missingReason: row.missingReason,
     correction: row.correction,
     flags: row.flags,
+    expectedStartTime: row.expectedStartTime,
+    expectedEndTime: row.expectedEndTime,
     checkIn: row.checkIn,
     checkOut: row.checkOut,
     receivedAt: row.checkInReceivedAt,

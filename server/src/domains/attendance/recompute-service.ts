@@ -4,7 +4,7 @@ import type { Executor } from '../../database/client.ts';
 import type { NewAttendanceRow } from '../../database/schema/attendance.ts';
 import { findUniversity, getUniversity } from '../calendar/service.ts';
 import * as repository from './repository.ts';
-import { computeStaffDayStatus, type StaffDay } from './staff-day.ts';
+import { computeStaffDayStatus, getDayRequirement, type StaffDay } from './staff-day.ts';
 import {
   getStaffDay,
   listStaffDays,
@@ -49,6 +49,8 @@ async function saveComputedStatuses(
       result.status !== record?.status ||
       result.missingReason !== record.missingReason ||
       result.isScheduled !== record.isScheduled ||
+      result.expectedStartTime !== record.expectedStartTime ||
+      result.expectedEndTime !== record.expectedEndTime ||
       settings.dayType !== record.dayType
     ) {
       changedRows.push({ id: record?.id, staffId, date, ...settings, ...result });
@@ -102,7 +104,11 @@ export async function applyTimetableChanges({ database, clock }: AppContext): Pr
   const now = clock.now();
   const today = getLocalDate(now, university.timeZone);
   for (const day of await listTimetableCheckInDays(database, today)) {
-    if (computeStaffDayStatus(day, now)?.status === day.record?.status) continue;
+    const requirement = getDayRequirement(day);
+    const isUnchanged =
+      (requirement?.lateThreshold ?? null) === day.record?.expectedStartTime &&
+      (requirement?.expectedEndTime ?? null) === day.record.expectedEndTime;
+    if (isUnchanged) continue;
     await database.transaction((transaction) =>
       recomputeStaffDays(transaction, day.staffId, { from: today, to: today }, clock.now()),
     );

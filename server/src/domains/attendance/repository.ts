@@ -16,6 +16,8 @@ const checkInPlaceholders = {
   date: sql.placeholder('date'),
   status: sql.placeholder('status'),
   isScheduled: sql.placeholder('isScheduled'),
+  expectedStartTime: sql.placeholder('expectedStartTime'),
+  expectedEndTime: sql.placeholder('expectedEndTime'),
   flags: sql.placeholder('flags'),
   checkIn: sql.placeholder('checkIn'),
   // Wrapped in `sql` to bypass Drizzle's timestamp encoder, which throws on a null placeholder.
@@ -197,6 +199,8 @@ export async function upsertStatuses(executor: Executor, rows: NewAttendanceRow[
           status: sql`excluded.status`,
           missingReason: sql`excluded.missing_reason`,
           isScheduled: sql`excluded.is_scheduled`,
+          expectedStartTime: sql`excluded.expected_start_time`,
+          expectedEndTime: sql`excluded.expected_end_time`,
           dayType: sql`excluded.day_type`,
         },
         setWhere: sql`${attendanceRecords.id} = excluded.id`,

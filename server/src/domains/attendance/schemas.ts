@@ -50,6 +50,8 @@ export const attendanceRecordSchema = z
     missingReason: missingReasonSchema.nullable(),
     correction: correctionSchema.nullable(),
     flags: z.array(z.enum(attendanceFlags).meta({ id: 'AttendanceFlag' })),
+    expectedStartTime: clockTimeSchema.nullable().describe('Null when the day was not required'),
+    expectedEndTime: clockTimeSchema.nullable(),
     checkIn: instantSchema.nullable(),
     checkOut: instantSchema.nullable(),
     receivedAt: instantSchema.nullable().describe('When a queued check-in reached the server'),

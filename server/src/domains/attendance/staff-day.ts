@@ -31,6 +31,8 @@ export interface StaffDay {
   isExplained: boolean;
 }
 
+type StatusColumns = StatusResult &
+  Pick<AttendanceRow, 'isScheduled' | 'expectedStartTime' | 'expectedEndTime'>;
 type RequirementInput = Pick<StaffDay, 'isTracked' | 'settings' | 'classes' | 'leaves'>;
 
 export function getAttendanceMode({ classes }: StaffDay): UnitRow['attendanceMode'] {
@@ -60,7 +62,7 @@ export function computeStaffDayStatus(
   day: StaffDay,
   now: Date,
   checkIn = day.record?.checkIn,
-): (StatusResult & Pick<AttendanceRow, 'isScheduled'>) | null {
+): StatusColumns | null {
   if (!day.isTracked && !checkIn && !day.isExplained) return null;
   const requirement = getDayRequirement(day);
   const isOnLeave = !requirement && isWorkingDay(day) && !subtractLeaves(day.settings, day.leaves);
@@ -78,5 +80,10 @@ export function computeStaffDayStatus(
   if (!result) return null;
   // A correction to late or missing states that the day was required.
   const isLateOrMissing = result.status === 'late' || result.status === 'missing';
-  return { ...result, isScheduled: requirement !== null || isOnLeave || isLateOrMissing };
+  return {
+    ...result,
+    isScheduled: requirement !== null || isOnLeave || isLateOrMissing,
+    expectedStartTime: requirement?.lateThreshold ?? null,
+    expectedEndTime: requirement?.expectedEndTime ?? null,
+  };
 }
