@@ -29,6 +29,8 @@ CREATE TABLE "attendance_records" (
 	"missing_reason" "missing_reason",
 	"flags" text[] DEFAULT '{}' NOT NULL,
 	"is_scheduled" boolean DEFAULT true NOT NULL,
+	"expected_start_time" time,
+	"expected_end_time" time,
 	"correction" jsonb,
 	"check_in" timestamp (3) with time zone,
 	"check_in_received_at" timestamp (3) with time zone,

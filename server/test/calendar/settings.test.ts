@@ -67,3 +67,12 @@ test.each(['2027-02-04', '2028-02-07'])('the endDate %s is refused', async (endD
   const { body } = await api.post('/holidays', { ...HOLIDAY_RANGE, endDate });
   expect(body.code).toBe('holiday_range_invalid');
 });
+
+test.each([
+  [[FIRST_PERIOD], { quotaUnit: 'periods' }],
+  [[], { code: 'quota_unit_needs_periods' }],
+])('counting quotas in the periods %j answers %j', async (periods, expectedBody) => {
+  expect((await api.patch('/university', { quotaUnit: 'periods', periods })).body).toMatchObject(
+    expectedBody,
+  );
+});
