@@ -7,7 +7,7 @@ import { ListRow } from '../ui/ListRow';
 import type { GroupName } from './groups';
 import { useGroupLinks } from './useGroupLinks';
 
-export function GroupRows({ name }: { name: GroupName }): ReactNode {
+export function GroupRows({ name }: { name: GroupName | 'unit' }): ReactNode {
   const links = useGroupLinks()[name];
   return (
     <RowCard>
@@ -17,7 +17,7 @@ export function GroupRows({ name }: { name: GroupName }): ReactNode {
             <ListRow
               key={rowProps.title}
               {...rowProps}
-              tone={name}
+              tone={name === 'unit' ? 'leave' : name}
               onPress={() => openRoute(href)}
             />
           ),

@@ -4,12 +4,15 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Inbox from 'lucide-react-native/icons/inbox';
 import LibraryBig from 'lucide-react-native/icons/library-big';
 import Route from 'lucide-react-native/icons/route';
 import Send from 'lucide-react-native/icons/send';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
@@ -25,7 +28,7 @@ interface GroupLink extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle' | '
   isHidden?: boolean;
 }
 
-export function useGroupLinks(): Record<GroupName, GroupLink[]> {
+export function useGroupLinks(): Record<GroupName | 'unit', GroupLink[]> {
   const { t } = useTranslation();
   const { role, unitName } = useAccount();
   const figures = useHomeFigures();
@@ -49,10 +52,36 @@ export function useGroupLinks(): Record<GroupName, GroupLink[]> {
         isHidden: role === 'lecturer' && approvalCount === 0,
       },
       {
+        href: '/leave-balance',
+        icon: TreePalm,
+        title: t('request.adjustment.title'),
+        subtitle: figures.hr,
+      },
+      {
         href: '/profile',
         icon: IdCard,
         title: t('profile.title'),
         subtitle: t('home.hints.profile'),
+      },
+    ],
+    unit: [
+      {
+        href: '/unit-today',
+        icon: Users,
+        title: t('attendance.unitToday.title'),
+        subtitle: t('attendance.unitToday.hint'),
+      },
+      {
+        href: '/timesheet',
+        icon: FileSpreadsheet,
+        title: t('timesheet.title'),
+        subtitle: t('timesheet.summary'),
+      },
+      {
+        href: '/acting-head',
+        icon: UserCheck,
+        title: t('approval.actingHead.title'),
+        subtitle: t('home.hints.actingHead'),
       },
     ],
     work: [

@@ -9,6 +9,7 @@ import { RefusedCheckNotices } from '@/components/attendance/RefusedCheckNotices
 import { GroupTiles } from '@/components/home/GroupTiles';
 import { PendingCounts } from '@/components/home/PendingCounts';
 import { DueTasks } from '@/components/task/DueTasks';
+import { MakeUpReminder } from '@/components/teaching/MakeUpReminder';
 import { NextClassCard } from '@/components/teaching/NextClassCard';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryState } from '@/components/ui/QueryState';
@@ -48,6 +49,7 @@ export default function HomeRoute(): ReactNode {
             {day && <AttendanceHeroCard day={day} />}
             <PendingCounts home={home} />
             <NextClassCard summary={home.teaching} />
+            <MakeUpReminder sessionCount={home.teaching.pendingMakeUpCount} />
             <GroupTiles />
             <DueTasks summary={home.tasks} />
             <RecentAttendance period={home.recentAttendance} />

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GroupRows } from '@/components/home/GroupRows';
 import { GROUP_NAMES } from '@/components/home/groups';
+import { UnitSection } from '@/components/home/UnitSection';
 import { Avatar } from '@/components/ui/Avatar';
 import { RowCard } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
@@ -50,6 +51,7 @@ export default function MoreRoute(): ReactNode {
           />
         </RowCard>
       )}
+      <UnitSection />
       {GROUP_NAMES.map((name) => (
         <Fragment key={name}>
           <SectionHeader title={t(`home.groups.${name}`)} />

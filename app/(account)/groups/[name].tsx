@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { RecentAttendance } from '@/components/attendance/RecentAttendance';
 import { GroupRows } from '@/components/home/GroupRows';
 import { GROUP_NAMES } from '@/components/home/groups';
+import { UnitSection } from '@/components/home/UnitSection';
 import { useHomeFigures } from '@/components/home/useHomeFigures';
 import { DueTasks } from '@/components/task/DueTasks';
 import { NextClassCard } from '@/components/teaching/NextClassCard';
@@ -23,6 +24,7 @@ export default function GroupRoute(): ReactNode {
     <Screen eyebrow={figures[name]} title={t(`home.groups.${name}`)} onRefresh={refetch}>
       {home && name === 'lecturers' && <NextClassCard summary={home.teaching} />}
       <GroupRows name={name} />
+      {name === 'hr' && <UnitSection />}
       {home && name === 'hr' && <RecentAttendance period={home.recentAttendance} />}
       {home && name === 'work' && <DueTasks summary={home.tasks} />}
     </Screen>

@@ -5,6 +5,8 @@ export const home = {
   waitingForYou: 'Waiting for you',
   yourRequests: 'Your requests',
   appSection: 'App',
+  yourUnit: 'Your unit',
+  allUnits: 'Units',
   myTasks: 'My tasks',
   unitTasks: 'Unit tasks',
   figures: {
@@ -19,6 +21,7 @@ export const home = {
     inProgress: '{{count, number}} in progress',
   },
   hints: {
+    actingHead: 'Who decides during an absence',
     attendance: 'Check-in and monthly history',
     profile: 'Your personnel record',
     statistics: 'Counts and on-time rate',

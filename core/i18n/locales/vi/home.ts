@@ -5,6 +5,8 @@ export const home = {
   waitingForYou: 'Chờ bạn duyệt',
   yourRequests: 'Đơn của bạn',
   appSection: 'Ứng dụng',
+  yourUnit: 'Đơn vị của bạn',
+  allUnits: 'Các đơn vị',
   myTasks: 'Việc của tôi',
   unitTasks: 'Việc của đơn vị',
   figures: {
@@ -16,6 +18,7 @@ export const home = {
     inProgress: '{{count, number}} đang xử lý',
   },
   hints: {
+    actingHead: 'Người duyệt thay khi vắng mặt',
     attendance: 'Chấm công và lịch sử theo tháng',
     profile: 'Hồ sơ cán bộ của bạn',
     statistics: 'Số lượng và tỷ lệ đúng hạn',
