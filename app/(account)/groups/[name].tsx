@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { RecentAttendance } from '@/components/attendance/RecentAttendance';
 import { GroupRows } from '@/components/home/GroupRows';
 import { GROUP_NAMES } from '@/components/home/groups';
+import { OpenProcesses } from '@/components/home/OpenProcesses';
 import { UnitSection } from '@/components/home/UnitSection';
 import { useHomeFigures } from '@/components/home/useHomeFigures';
 import { DueTasks } from '@/components/task/DueTasks';
@@ -27,6 +28,7 @@ export default function GroupRoute(): ReactNode {
       {name === 'hr' && <UnitSection />}
       {home && name === 'hr' && <RecentAttendance period={home.recentAttendance} />}
       {home && name === 'work' && <DueTasks summary={home.tasks} />}
+      {name === 'processes' && <OpenProcesses />}
     </Screen>
   );
 }
