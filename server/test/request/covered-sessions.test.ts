@@ -49,6 +49,58 @@ test('an approved morning of leave cancels only the morning session', async () =
   expect(await fetchMakeUpCount()).toBe(1);
 });
 
+test.each([
+  ['07:45', 0, SCHEDULED],
+  ['09:00', 1, PENDING],
+])('arriving at %s covers %i sessions', async (time, expectedCount, expectedSession) => {
+  const query = new URLSearchParams({
+    leaveType: 'arrive_late',
+    from: '2027-03-08',
+    to: '2027-03-08',
+    time,
+  });
+  const { body: preview } = await clients.lecturer.get(`/leave-preview?${query}`);
+  const request = await submitAndApprove(clients, buildLeaveBody(Object.fromEntries(query)));
+  expect([preview, request].map((body) => body.coveredSessionCount)).toEqual([
+    expectedCount,
+    expectedCount,
+  ]);
+  expect(await fetchWeek()).toMatchObject([expectedSession]);
+});
+
+test('a session that awaits a make-up keeps its room', async () => {
+  await submitAndApprove(clients, buildLeaveBody());
+  const { id } = await createSession('2027-03-09 07:30', { staffId: members.colleague.id });
+  const slot = { date: '2027-03-08', startTime: '07:30', endTime: '09:30', room: 'A1-201' };
+  const { body } = await clients.colleague.post(
+    '/requests',
+    buildMoveBody({ ...slot, sessionId: id }),
+  );
+  expect(body.code).toBe('slot_room_clash');
+});
+
+test('a session that HR adds to approved leave awaits a make-up', async () => {
+  await submitAndApprove(clients, buildLeaveBody());
+  const { body } = await clients.hrAdmin.post('/teaching-sessions', {
+    staffId: members.lecturer.id,
+    semesterId: state.semesterId,
+    course: 'Optics',
+    startsAt: '2027-03-08T13:00',
+    endsAt: '2027-03-08T15:00',
+  });
+  expect(body).toMatchObject(PENDING);
+});
+
+test.each([
+  ['2027-03-08', PENDING],
+  ['2027-03-09', SCHEDULED],
+])('a covered session that HR moves to %s is %o', async (date, expectedSession) => {
+  await submitAndApprove(clients, buildLeaveBody());
+  const patch = { startsAt: `${date}T13:00`, endsAt: `${date}T15:00` };
+  await clients.hrAdmin.patch(`/teaching-sessions/${state.sessionId}`, patch);
+  expect(await fetchWeek()).toMatchObject([expectedSession]);
+});
+
 test('rejected leave cancels nothing', async () => {
   const { id } = await submitRequest(clients.lecturer, buildLeaveBody());
   await sendDecision(clients.head, id, 'rejected', 'Exam week');

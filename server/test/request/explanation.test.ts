@@ -142,3 +142,13 @@ test("the approver sees the day's times and flags", async () => {
     flags: ['camera_denied'],
   });
 });
+
+test('added work on one date is limited to 8 hours across explanations', async () => {
+  await createDay('2027-02-26');
+  await createDay();
+  await sendExplanation({ addedWorkHours: 5 });
+  const fields = { date: '2027-02-26', addedWorkDate: '2027-03-01', addedWorkHours: 4 };
+  expect(await sendExplanation(fields)).toMatchObject(
+    buildRefusal('added_work_limit_exceeded', 'payload.addedWorkHours'),
+  );
+});

@@ -74,3 +74,12 @@ test("the requester does not see their colleagues' leave", async () => {
   await createLeave(server.database, await createColleague());
   expect((await submitRequest(clients.lecturer, buildLeaveBody())).colleagueAbsences).toBeNull();
 });
+
+test('an acting head cannot read a closed request that they did not decide', async () => {
+  const { unitId } = members.head;
+  const actingHead = await createStaff(server.database, { unitId });
+  const { id } = await createLeave(server.database, members.lecturer, { status: 'approved' });
+  const appointment = { unitId, staffId: actingHead.id, from: '2027-03-01', to: '2027-03-03' };
+  expect((await clients.head.post('/acting-heads', appointment)).status).toBe(201);
+  expect((await (await server.signIn(actingHead)).get(`/requests/${id}`)).status).toBe(403);
+});

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 
 import { createLeave } from '../factories/request.ts';
+import { updateStaffRow } from '../factories/staff.ts';
 import { setUpTestServer } from '../support/server.ts';
 import { buildRefusal, fetchIds, sendDecision, submitRequest } from './calls.ts';
 import { setUpClassChange } from './class-change-setup.ts';
@@ -119,4 +120,10 @@ test('leave that the substitute takes after accepting blocks the approval', asyn
   const { id } = await submitAndAccept();
   await createLeave(server.database, members.colleague, { status: 'approved' });
   expect(await sendDecision(clients.head, id)).toMatchObject(UNAVAILABLE);
+});
+
+test('a request whose substitute is deactivated waits for nobody', async () => {
+  const { id } = await submitSubstitution();
+  await updateStaffRow(server.database, members.colleague.id, { active: false });
+  expect((await clients.lecturer.get(`/requests/${id}`)).body.waitingFor).toBe('nobody');
 });

@@ -80,6 +80,11 @@ test('an approved explanation makes the session held', async () => {
   expect((await getSession()).held).toBe(true);
 });
 
+test('a session on a day that HR corrected to absent was not held, despite a check-in', async () => {
+  await createRecord({ missingReason: 'no_check_in', checkIn: CHECK_IN });
+  expect((await getSession()).held).toBe(false);
+});
+
 test('a missing check-out does not affect held', async () => {
   await createRecord({ missingReason: 'no_check_out', checkIn: CHECK_IN });
   expect((await getSession()).held).toBe(true);

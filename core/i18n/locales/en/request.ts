@@ -160,5 +160,7 @@ export const requestErrors = {
   explanation_not_allowed: 'Only a late or missing day can be explained.',
   explanation_already_pending: 'This day already has an explanation waiting for a decision.',
   added_work_hours_invalid: 'Enter more than 0 and at most {{limit}} hours.',
+  added_work_limit_exceeded:
+    'That day already has {{claimedHours, number}} of at most {{limit}} added hours.',
   added_work_date_invalid: 'Choose today or one of the last {{limit}} days.',
 };

@@ -155,5 +155,7 @@ export const requestErrors = {
   explanation_not_allowed: 'Chỉ giải trình được ngày đi muộn hoặc thiếu công.',
   explanation_already_pending: 'Ngày này đã có giải trình đang chờ duyệt.',
   added_work_hours_invalid: 'Số giờ phải lớn hơn 0 và không quá {{limit}}.',
+  added_work_limit_exceeded:
+    'Ngày đó đã có {{claimedHours, number}} trong tối đa {{limit}} giờ bổ sung.',
   added_work_date_invalid: 'Hãy chọn hôm nay hoặc một ngày trong {{limit}} ngày qua.',
 };

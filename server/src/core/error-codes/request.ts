@@ -19,6 +19,7 @@ export const requestErrorStatuses = {
   explanation_not_allowed: 422,
   explanation_already_pending: 422,
   added_work_hours_invalid: 422,
+  added_work_limit_exceeded: 422,
   added_work_date_invalid: 422,
   leave_not_cancellable: 409,
   cancellation_date_invalid: 422,

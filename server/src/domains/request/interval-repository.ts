@@ -39,16 +39,6 @@ export async function insertInterval(executor: Executor, row: NewLeaveIntervalRo
   await executor.insert(leaveIntervals).values(row);
 }
 
-export function listIntervals(
-  executor: Executor,
-  requestIds: string[],
-): Promise<LeaveIntervalRow[]> {
-  return executor
-    .select()
-    .from(leaveIntervals)
-    .where(inArray(leaveIntervals.requestId, requestIds));
-}
-
 export function approveIntervals(
   executor: Executor,
   requestId: string,

@@ -2,10 +2,13 @@ import { addDays, getInstant } from '../../core/dates.ts';
 import { ApiError } from '../../core/errors.ts';
 import type { LeaveCategory } from '../../database/schema/request.ts';
 import type { UnitRow } from '../../database/schema/staff.ts';
-import type { LeavePayload } from './leave-schemas.ts';
+import type { CoveredSession } from '../teaching/schedule-schemas.ts';
+import type { LeavePayload, LeavePreview } from './leave-schemas.ts';
 
 const MAX_LEAVE_DAYS = 366;
+const LISTED_SESSION_COUNT = 20;
 
+export type SessionCoverage = Pick<LeavePreview, 'coveredSessionCount' | 'coveredSessions'>;
 export type UnitTimes = Pick<UnitRow, 'morningEndTime' | 'afternoonStartTime'>;
 
 export interface TimeInterval {
@@ -72,4 +75,11 @@ export function computeLeaveInterval(
   return category === 'arrive_late'
     ? { startsAt, endsAt: resolveTime(time) }
     : { startsAt: resolveTime(time), endsAt };
+}
+
+export function buildCoverage(sessions: CoveredSession[]): SessionCoverage {
+  return {
+    coveredSessionCount: sessions.length,
+    coveredSessions: sessions.slice(0, LISTED_SESSION_COUNT),
+  };
 }

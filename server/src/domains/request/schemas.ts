@@ -46,7 +46,7 @@ export const newRequestSchema = z.discriminatedUnion('kind', [
   submissionSchema.extend(leaveShape),
   submissionSchema.extend(overtimeShape),
   submissionSchema.extend(explanationShape),
-  submissionSchema.extend(classChangeShape),
+  submissionSchema.extend({ ...classChangeShape, attachmentFileId: z.null().optional() }),
   submissionSchema.extend({ kind: cancellationKindSchema, payload: cancellationInputSchema }),
 ]);
 

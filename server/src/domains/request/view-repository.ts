@@ -66,7 +66,8 @@ const isActingHead = sql`${actingHead.id} = case when ${head.id} is not null
 const awaitsSubstitute = sql<boolean>`(${requests.substituteId} is not null and ${requests.acceptedAt} is null)`;
 const eligibleApproverIds = sql<string[]>`case
   when not ${staff.active} then '{}'::uuid[]
-  when ${awaitsSubstitute} then array[${requests.substituteId}]
+  when ${awaitsSubstitute} then array(
+    select asked.id from ${staff} as asked where asked.id = ${requests.substituteId} and asked.active)
   when ${head.id} is not null then array_remove(array[${head.id}, ${actingHead.id}], null)
   else array_remove(
     array(select hr.id from ${staff} as hr where hr.role = 'hr_admin' and hr.active), ${staff.id})

@@ -44,15 +44,21 @@ export async function getRequestRow(
   return requireFound(await repository.findRequestView(executor, { id, today }), `Request ${id}`);
 }
 
+function requireRequesterOrApprover(actor: Actor, row: repository.RequestViewRow): void {
+  // An acting head is eligible for every request of the unit, but may read only those to decide.
+  const pendingApproverIds = row.status === 'pending' ? row.eligibleApproverIds : [];
+  if (![row.approverId, ...pendingApproverIds].includes(actor.staffId)) {
+    requireOwnerOrSupervisor(actor, { id: row.staffId, unitId: row.unitId });
+  }
+}
+
 async function getReadableRow(
   { database, clock }: AppContext,
   actor: Actor,
   id: string,
 ): Promise<repository.RequestViewRow> {
   const row = await getRequestRow(database, id, getLocalDate(clock.now(), actor.timeZone));
-  if (![row.approverId, row.substituteId, ...row.eligibleApproverIds].includes(actor.staffId)) {
-    requireOwnerOrSupervisor(actor, { id: row.staffId, unitId: row.unitId });
-  }
+  if (row.substituteId !== actor.staffId) requireRequesterOrApprover(actor, row);
   return row;
 }
 

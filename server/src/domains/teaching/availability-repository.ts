@@ -22,7 +22,8 @@ const { staffId, course, sectionCode, room, startsAt, endsAt } = teachingSession
 
 function matchPlannedOverlap(interval: Interval): SQL | undefined {
   return and(
-    not(teachingSessions.cancelled),
+    // A session that awaits a make-up keeps its slot: a substitute or cancelled leave restores it.
+    or(not(teachingSessions.cancelled), eq(teachingSessions.makeUpStatus, 'pending')),
     gt(startsAt, addMilliseconds(interval.startsAt, -DAY_MS)),
     lt(startsAt, interval.endsAt),
     gt(endsAt, interval.startsAt),
@@ -103,7 +104,8 @@ export function listFreeColleagues(
     .innerJoin(units, eq(units.id, staff.unitId))
     .where(
       and(
-        inArray(staff.id, candidateIds),
+        // As an array, so that PostgreSQL probes the primary key instead of scanning `staff`.
+        sql`${staff.id} = any(array(${candidateIds}))`,
         staff.active,
         ne(staff.id, session.staffId),
         notExists(overlappingSessions),

@@ -15,12 +15,18 @@ import {
 
 import { addMilliseconds, DAY_MS } from '../../core/dates.ts';
 import type { Executor } from '../../database/client.ts';
+import { leaveIntervals } from '../../database/schema/request.ts';
 import { semesters, teachingSessions } from '../../database/schema/teaching.ts';
 import type { CoveredSession } from './schedule-schemas.ts';
-import { overlappingLeave, sessionColumns } from './session-columns.ts';
+import {
+  coveringLeave,
+  isCoveringLeave,
+  matchCoverage,
+  sessionColumns,
+} from './session-columns.ts';
 import type { Interval } from './timetable-rules.ts';
 
-export type StaffInterval = Interval & { staffId: string };
+type StaffInterval = Interval & { staffId: string };
 
 const { id, staffId, course, sectionCode, room, startsAt, endsAt, cancelled, makeUpStatus } =
   teachingSessions;
@@ -36,23 +42,45 @@ function matchInterval(interval: StaffInterval): SQL | undefined {
   );
 }
 
-/** The sessions in any of `intervals`, except those that HR cancelled or that are marked held. */
-export async function listCoveredSessions(
+const { replacement } = sessionColumns;
+const coveredColumns = {
+  id,
+  staffId,
+  course,
+  sectionCode,
+  room,
+  startsAt,
+  endsAt,
+  makeUpStatus,
+  replacement,
+};
+/** Excludes the sessions that HR cancelled and those that are marked held. */
+const isAffectedByLeave = and(or(not(cancelled), isNotNull(makeUpStatus)), isNotMarkedHeld);
+
+/** The sessions that `leave`, which is not stored, would cover. */
+export function previewCoveredSessions(
   executor: Executor,
-  intervals: StaffInterval[],
+  leave: StaffInterval & { time: string | null },
 ): Promise<CoveredSession[]> {
-  if (intervals.length === 0) return [];
-  const { replacement } = sessionColumns;
   return executor
-    .select({ id, staffId, course, sectionCode, room, startsAt, endsAt, makeUpStatus, replacement })
+    .select(coveredColumns)
     .from(teachingSessions)
-    .where(
-      and(
-        or(...intervals.map(matchInterval)),
-        or(not(cancelled), isNotNull(makeUpStatus)),
-        isNotMarkedHeld,
-      ),
-    )
+    .where(and(matchInterval(leave), matchCoverage(leave), isAffectedByLeave))
+    .orderBy(startsAt, id);
+}
+
+/** Rejected, withdrawn and cancelled leave has no interval, so it covers nothing. */
+export function listCoveredSessions(
+  executor: Executor,
+  requestIds: string[],
+): Promise<(CoveredSession & { requestId: string })[]> {
+  // Implied by the overlap, but bounds the index scan.
+  const startsNearLeave = sql`${startsAt} between ${leaveIntervals.startsAt} - interval '24 hours' and ${leaveIntervals.endsAt}`;
+  return executor
+    .select({ ...coveredColumns, requestId: leaveIntervals.requestId })
+    .from(leaveIntervals)
+    .innerJoin(teachingSessions, and(isCoveringLeave, startsNearLeave))
+    .where(and(inArray(leaveIntervals.requestId, requestIds), isAffectedByLeave))
     .orderBy(startsAt, id);
 }
 
@@ -74,7 +102,7 @@ async function cancelSessionsOnLeave(transaction: Executor, scope: SQL | undefin
   await transaction
     .update(teachingSessions)
     .set({ cancelled: true, makeUpStatus: 'pending' })
-    .where(and(scope, not(cancelled), isNotMarkedHeld, exists(overlappingLeave)));
+    .where(and(scope, not(cancelled), isNotMarkedHeld, exists(coveringLeave)));
 }
 
 /** Cancels the sessions in `interval` that approved leave covers. Each then awaits a make-up. */
@@ -84,6 +112,11 @@ export async function cancelCoveredSessions(
 ): Promise<void> {
   await lockSemesters(transaction, interval);
   await cancelSessionsOnLeave(transaction, matchInterval(interval));
+}
+
+/** Applies approved leave to sessions that were just placed. The caller holds the semester's lock. */
+export function cancelCoveredSessionsById(transaction: Executor, ids: string[]): Promise<void> {
+  return cancelSessionsOnLeave(transaction, inArray(id, ids));
 }
 
 /** Applies leave that was approved before an import. The caller holds the semester's lock. */
@@ -111,5 +144,5 @@ export async function restoreUncoveredSessions(
   await transaction
     .update(teachingSessions)
     .set({ cancelled: false, makeUpStatus: null })
-    .where(and(matchInterval(interval), eq(makeUpStatus, 'pending'), notExists(overlappingLeave)));
+    .where(and(matchInterval(interval), eq(makeUpStatus, 'pending'), notExists(coveringLeave)));
 }

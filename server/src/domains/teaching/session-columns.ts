@@ -1,4 +1,4 @@
-import { and, eq, exists, getTableColumns, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, exists, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 
 import { selectPerson } from '../../database/person.ts';
@@ -21,12 +21,26 @@ export function matchLeaveOverlap(
     and tstzrange(${leaveIntervals.startsAt}, ${leaveIntervals.endsAt}) && tstzrange(${interval.startsAt}, ${interval.endsAt})`;
 }
 
-export const overlappingLeave = new QueryBuilder()
+/**
+ * Narrows the sessions that overlap `leave`: arriving late or leaving early, which have a `time`,
+ * cover a session only when they include its midpoint.
+ */
+export function matchCoverage(leave: Record<'startsAt' | 'endsAt' | 'time', unknown>): SQL {
+  return sql`(${leave.time}::time is null
+    or tstzrange(${leave.startsAt}, ${leave.endsAt}) @> ${startsAt} + (${endsAt} - ${startsAt}) / 2)`;
+}
+
+export const isCoveringLeave = and(
+  matchLeaveOverlap(teachingSessions),
+  matchCoverage(leaveIntervals),
+);
+
+export const coveringLeave = new QueryBuilder()
   .select({ id: leaveIntervals.id })
   .from(leaveIntervals)
-  .where(and(matchLeaveOverlap(teachingSessions), leaveIntervals.isApproved));
+  .where(and(isCoveringLeave, leaveIntervals.isApproved));
 
-// An approved explanation or an HR correction changes the status, so the day no longer matches.
+// An approved explanation or an HR correction replaces the reason, so both take effect here.
 // Used as a scalar subquery: PostgreSQL can answer an EXISTS by hashing the whole table.
 const unexplainedAbsenceId = new QueryBuilder()
   .select({ id: attendanceRecords.id })
@@ -38,8 +52,7 @@ const unexplainedAbsenceId = new QueryBuilder()
         attendanceRecords.date,
         sql`(${startsAt} at time zone ${sql.placeholder('timeZone')})::date`,
       ),
-      eq(attendanceRecords.status, 'missing'),
-      isNull(attendanceRecords.checkIn),
+      eq(attendanceRecords.missingReason, 'no_check_in'),
     ),
   );
 
@@ -49,7 +62,7 @@ export const sessionStatus = sql<SessionStatus>`case
   when ${endsAt} > ${sql.placeholder('now')} then 'scheduled'
   when ${heldOverride} then 'held'
   when not ${heldOverride} then 'marked_not_held'
-  when ${exists(overlappingLeave)} then 'on_leave'
+  when ${exists(coveringLeave)} then 'on_leave'
   when ${unexplainedAbsenceId} is not null then 'no_check_in'
   else 'held'
 end`;

@@ -102,10 +102,11 @@ export function applySessionPatch(
   const patchedSession = { ...session, ...fields };
   // Restoring a replaced session would schedule its class twice.
   if (session.makeUpStatus === 'scheduled') patchedSession.cancelled = true;
-  if (
-    session.makeUpStatus === 'pending' &&
-    (!patchedSession.cancelled || patchedSession.staffId !== session.staffId)
-  ) {
+  const isRearranged =
+    !patchedSession.cancelled ||
+    patchedSession.staffId !== session.staffId ||
+    startsAt !== undefined;
+  if (session.makeUpStatus === 'pending' && isRearranged) {
     Object.assign(patchedSession, { cancelled: false, makeUpStatus: null });
   }
   if (startsAt === undefined && endsAt === undefined) return patchedSession;

@@ -10,6 +10,7 @@ import { createEntityOnce } from '../../database/idempotency.ts';
 import type { SemesterRow, TeachingSessionRow } from '../../database/schema/teaching.ts';
 import { listHolidays } from '../calendar/service.ts';
 import { detachImportedSession } from './import-repository.ts';
+import { cancelCoveredSessionsById } from './leave-cover-repository.ts';
 import type { SessionDetail, TimetableEntry } from './schedule-schemas.ts';
 import { getSession } from './schedule-service.ts';
 import { lockSemester } from './semester-repository.ts';
@@ -193,6 +194,10 @@ export async function createSessions(
     createEntityOnce(transaction, scope, async (firstId) => {
       const sessions = await planCreation(transaction, input, firstId, actor.timeZone);
       await repository.insertSessions(transaction, sessions);
+      await cancelCoveredSessionsById(
+        transaction,
+        sessions.map((session) => session.id),
+      );
       await reportTimetableChange(transaction, actor, context.clock.now(), {
         oldSession: null,
         newSession: sessions[0] ?? null,
@@ -216,14 +221,15 @@ export async function updateSessions(
     if (!firstUpdate) return;
     for (const { oldSession, newSession } of updates) {
       // An override states whether one lecturer taught at one time.
-      const keepsOverride =
+      const isSameSlot =
         oldSession.staffId === newSession.staffId &&
         oldSession.startsAt.getTime() === newSession.startsAt.getTime();
       await repository.updateSession(transaction, oldSession.id, {
         ...newSession,
-        heldOverride: keepsOverride ? undefined : null,
+        heldOverride: isSameSlot ? undefined : null,
       });
       await detachImportedSession(transaction, oldSession);
+      if (!isSameSlot) await cancelCoveredSessionsById(transaction, [oldSession.id]);
     }
     await reportTimetableChange(transaction, actor, context.clock.now(), {
       ...firstUpdate,

@@ -1,5 +1,6 @@
 import { getLocalDate } from '../../../core/dates.ts';
 import { ApiError } from '../../../core/errors.ts';
+import type { Executor } from '../../../database/client.ts';
 import {
   EXPLANATION_WINDOW_DAYS,
   getExplanationWindow,
@@ -9,6 +10,7 @@ import {
   requireExplainableDay,
 } from '../../attendance/explanation-service.ts';
 import { recomputeStaffDays } from '../../attendance/recompute-service.ts';
+import { getPeriodRequests } from '../../attendance/request-repository.ts';
 import { insertRequest } from '../repository.ts';
 import { type ExplanationPayload, explanationPayloadSchema } from '../schemas.ts';
 import type { RequestKindHandler } from './definition.ts';
@@ -40,12 +42,33 @@ function resolveAddedWorkDate(
   return workDate;
 }
 
+/** The limit also holds for the sum of a date's pending and approved added work. */
+async function requireDailyLimit(
+  executor: Executor,
+  staffId: string,
+  { addedWorkDate: date, addedWorkHours }: ExplanationPayload,
+): Promise<void> {
+  if (date === null || addedWorkHours === null) return;
+  const { explanations } = await getPeriodRequests(executor, staffId, { from: date, to: date });
+  const claimedHours = explanations
+    .filter(({ addedWorkDate }) => addedWorkDate === date)
+    .reduce((sum, explanation) => sum + (explanation.addedWorkHours ?? 0), 0);
+  if (claimedHours + addedWorkHours > MAX_ADDED_WORK_HOURS) {
+    throw new ApiError(
+      'added_work_limit_exceeded',
+      `addedWorkDate ${date} already has ${claimedHours} of ${MAX_ADDED_WORK_HOURS} hours`,
+      { field: 'payload.addedWorkHours', limit: MAX_ADDED_WORK_HOURS, claimedHours },
+    );
+  }
+}
+
 export const explanationHandler: RequestKindHandler = {
   async storeRequest(transaction, actor, draft) {
     const input = explanationPayloadSchema.parse(draft.payload);
     const today = getLocalDate(draft.createdAt, actor.timeZone);
     await requireExplainableDay(transaction, actor.staffId, input.date, today);
     const payload = { ...input, addedWorkDate: resolveAddedWorkDate(input, today) };
+    await requireDailyLimit(transaction, actor.staffId, payload);
     return insertRequest(transaction, { ...draft, payload, date: payload.date });
   },
 
