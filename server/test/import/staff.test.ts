@@ -213,6 +213,13 @@ test("one person's code with another's e-mail address is refused", async () => {
   expect(body.details.errors).toMatchObject([{ code: 'email_taken' }]);
 });
 
+test('a new code that two rows share is refused when one of them matches by e-mail', async () => {
+  const { body } = await importRows([MAI.with(2, admin.email), MAI]);
+  expect(body).toMatchObject({
+    details: { errors: [{ code: 'duplicate_staff', row: 3, column: 'A' }] },
+  });
+});
+
 test('outside Vietnam, a numeric phone cell raises a question', async () => {
   await server.database.update(university).set({ timeZone: 'Europe/London' });
   const file = await buildXlsx({ Staff: [HEADER, MAI.with(4, 7700900123)] });

@@ -41,10 +41,11 @@ function registerRecord(
   recordsByKey: Map<string, StaffRecord>,
   log: IssueLog,
 ): boolean {
-  const keys = [
-    ['staffCode', member?.id ?? `code ${record.values.staffCode.toLowerCase()}`],
+  const keys: [field: 'staffCode' | 'email', key: string][] = [
+    ['staffCode', `code ${record.values.staffCode.toLowerCase()}`],
     ['email', `email ${record.values.email}`],
-  ] as const;
+  ];
+  if (member) keys.push(['staffCode', `id ${member.id}`]);
   for (const [field, key] of keys) {
     const earlierRecord = recordsByKey.get(key);
     if (!earlierRecord) continue;
