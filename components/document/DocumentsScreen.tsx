@@ -78,7 +78,6 @@ export function DocumentsScreen({ shouldOpenPicker }: { shouldOpenPicker: boolea
       actions={
         hasControls && (
           <IconButton
-            variant="primary"
             icon={Upload}
             label={t('document.uploadTitle')}
             isDisabled={upload.progress !== null}

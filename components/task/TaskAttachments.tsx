@@ -11,6 +11,7 @@ import { FileRow } from '../file/FileRow';
 import { UploadProgressCard } from '../file/UploadProgressCard';
 import { RowCard } from '../ui/Card';
 import { useConfirmation } from '../ui/ConfirmDialog';
+import { useDiscardGuard } from '../ui/form/useDiscardGuard';
 import { IconButton } from '../ui/IconButton';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
@@ -23,6 +24,7 @@ export function TaskAttachments({ task }: { task: TaskDetail }): ReactNode {
   const { progress, pickAllowedFile, startUpload, cancelUpload } = useUpload();
   const { mutateAsync: addAttachment } = useAddTaskAttachment(task.id);
   const { mutateAsync: removeAttachment } = useRemoveTaskAttachment(task.id);
+  useDiscardGuard(progress !== null);
 
   async function addFile(): Promise<void> {
     const localFile = await pickAllowedFile();

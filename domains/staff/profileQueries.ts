@@ -2,6 +2,7 @@ import {
   useMutation,
   type UseMutationResult,
   useQuery,
+  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -57,5 +58,11 @@ export function useProfileChangeQueueQuery(): PagedQuery<api.ProfileChangeQueue>
 export function useDecideProfileChange(
   id: string,
 ): UseMutationResult<unknown, Error, api.DecideProfileChangeData['body']> {
-  return useMutation({ mutationFn: (body) => api.decideProfileChange({ path: { id }, body }) });
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => api.decideProfileChange({ path: { id }, body }),
+    // The buttons stay busy until the card has left the queue.
+    onSuccess: () =>
+      queryClient.invalidateQueries({ queryKey: listPendingProfileChangesQueryKey() }),
+  });
 }
