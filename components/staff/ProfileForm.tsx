@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ProfileValues } from '@/core/api/generated';
 import { useToday } from '@/core/hooks/useNow';
+import { pickChangedFields } from '@/domains/admin/changedFields';
 import { getStaffFormValues } from '@/domains/staff/forms';
-import { getEditedFields, profileFormSchema } from '@/domains/staff/profileForm';
+import { profileFormSchema } from '@/domains/staff/profileForm';
 import { useSubmitProfileChange } from '@/domains/staff/profileQueries';
 
 import { DateField } from '../ui/form/DateField';
@@ -35,7 +36,7 @@ export function ProfileForm({ currentValues, draftValues }: ProfileFormProps): R
   const { control } = form;
 
   async function submitValues(values: ProfileValues): Promise<void> {
-    await submitChange(getEditedFields(initialValues, values));
+    await submitChange(pickChangedFields(initialValues, values));
     toast.showSuccess(t('profile.form.submitted'));
     navigateBack();
   }

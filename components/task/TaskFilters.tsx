@@ -3,7 +3,6 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TaskWorkload } from '@/core/api/generated';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import {
   ALL_FILTERS_RESET,
@@ -21,8 +20,6 @@ import { FilterSheet } from '../ui/FilterSheet';
 import { Row } from '../ui/Flex';
 import { Field } from '../ui/form/Field';
 import { PickerButton } from '../ui/form/PickerButton';
-import { StatTile, StatTileRow } from '../ui/StatTile';
-import { STATUS_APPEARANCES } from './appearance';
 import { AssigneeFilterSheet } from './AssigneeFilterSheet';
 
 export interface FilterProps {
@@ -111,39 +108,5 @@ export function ActiveFilters({ filters, onChange }: FilterProps): ReactNode {
       {assigneeName ? renderFilter(assigneeName, FILTER_RESETS.assigneeId) : null}
       {from && to ? renderFilter(formatDateRange(from, to), FILTER_RESETS.period) : null}
     </Row>
-  );
-}
-
-/** A counter replaces all filters with its own, so the list has as many rows as it counts. */
-export function FilterCounters({
-  workload,
-  filters,
-  onChange,
-}: FilterProps & { workload: TaskWorkload }): ReactNode {
-  const { t } = useTranslation();
-  const statusCounts = { todo: workload.todoCount, in_progress: workload.inProgressCount };
-  const isOverdueSelected = filters.due === 'overdue';
-  const toggleFilter = (isSelected: boolean, change: FilterChange): void =>
-    onChange(isSelected ? ALL_FILTERS_RESET : { ...ALL_FILTERS_RESET, ...change });
-  return (
-    <StatTileRow>
-      <StatTile
-        label={t('task.urgencies.overdue')}
-        value={workload.overdueCount}
-        tone="danger"
-        isSelected={isOverdueSelected}
-        onPress={() => toggleFilter(isOverdueSelected, { due: 'overdue' })}
-      />
-      {(['todo', 'in_progress'] as const).map((status) => (
-        <StatTile
-          key={status}
-          label={t(`task.statuses.${status}`)}
-          value={statusCounts[status]}
-          tone={STATUS_APPEARANCES[status].tone}
-          isSelected={filters.status === status}
-          onPress={() => toggleFilter(filters.status === status, { status })}
-        />
-      ))}
-    </StatTileRow>
   );
 }

@@ -18,8 +18,9 @@ import { NoMatches } from '../ui/NoMatches';
 import { SearchField, useSearch } from '../ui/SearchField';
 import { URGENCY_TONES } from './appearance';
 import { DeadlineStrip } from './DeadlineStrip';
+import { FilterCounters } from './FilterCounters';
 import { ScopeTabs } from './ScopeTabs';
-import { ActiveFilters, FilterCounters, type FilterProps, TaskFilterSheet } from './TaskFilters';
+import { ActiveFilters, type FilterProps, TaskFilterSheet } from './TaskFilters';
 import { TaskRow } from './TaskRow';
 
 function openTaskForm(): void {

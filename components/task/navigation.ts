@@ -1,10 +1,7 @@
-import { router } from 'expo-router';
-
+import { openRoute } from '@/core/openRoute';
 import type { TaskFilters } from '@/domains/task/filters';
 
-/** Shows the Tasks tab with exactly these filters, from a tab or from a screen above the tabs. */
+/** Replaces the list's earlier filters with `filters`. */
 export function openTaskList(filters: TaskFilters): void {
-  const href = { pathname: '/tasks', params: filters } as const;
-  if (router.canDismiss()) router.dismissTo(href);
-  else router.navigate(href);
+  openRoute({ pathname: '/tasks', params: filters });
 }

@@ -14,12 +14,3 @@ export const profileFormSchema = staffFormSchema.pick({
 export type ProfileField = keyof ProfileValues;
 
 export const PROFILE_FIELDS: ProfileField[] = profileFormSchema.keyof().options;
-
-/** Omits untouched fields, so that a correction by HR in the meantime is not proposed back. */
-export function getEditedFields(
-  initialValues: ProfileValues,
-  values: ProfileValues,
-): Partial<ProfileValues> {
-  const editedFields = PROFILE_FIELDS.filter((field) => values[field] !== initialValues[field]);
-  return Object.fromEntries(editedFields.map((field) => [field, values[field]]));
-}

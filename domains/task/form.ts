@@ -5,6 +5,7 @@ import type { Account, Person, Task, TaskPriority } from '@/core/api/generated';
 import { shiftDate } from '@/core/dates';
 import type { Formatters } from '@/core/i18n/useFormatters';
 
+import { pickChangedFields } from '../admin/changedFields';
 import type { NewTask, TaskPatch } from './mutations';
 
 export const TASK_PRIORITIES: TaskPriority[] = ['low', 'normal', 'high'];
@@ -95,10 +96,5 @@ export function buildTaskPatch(
   values: TaskFormValues,
   account: Account,
 ): TaskPatch {
-  const initialFields: Record<string, unknown> = buildNewTask(initialValues, account);
-  return Object.fromEntries(
-    Object.entries(buildNewTask(values, account)).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialFields[name]),
-    ),
-  );
+  return pickChangedFields(buildNewTask(initialValues, account), buildNewTask(values, account));
 }

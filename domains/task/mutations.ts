@@ -32,7 +32,7 @@ export function useReopenTask(id: string): Mutation<string | undefined> {
   });
 }
 
-export function useDeleteTask(id: string): UseMutationResult<unknown, Error, void> {
+export function useDeleteTask(id: string): Mutation<void> {
   return useMutation({ mutationFn: () => api.deleteTask({ path: { id } }) });
 }
 

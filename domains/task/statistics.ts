@@ -5,7 +5,6 @@ import { getWeekStart, shiftDate } from '@/core/dates';
 import { scopeParameterSchema } from './filters';
 
 export const PERIOD_KINDS = ['last_30_days', 'week', 'semester', 'custom'] as const;
-export type PeriodKind = (typeof PERIOD_KINDS)[number];
 
 /** Both dates are inclusive. */
 export interface Period {

@@ -1,9 +1,9 @@
 import type { AppContext } from '../../src/core/context.ts';
 import type { ProfileValues } from '../../src/database/schema/profile.ts';
 import type { StaffRow } from '../../src/database/schema/staff.ts';
+import { setAvatar } from '../../src/domains/staff/avatar-service.ts';
 import {
   decideProfileChange,
-  setAvatar,
   submitProfileChange,
 } from '../../src/domains/staff/profile-service.ts';
 import { createActor, createPastContext, type Demo } from './demo.ts';

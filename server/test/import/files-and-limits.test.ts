@@ -17,9 +17,12 @@ describe.each(['staff', 'timetable'])('the %s import', (kind) => {
   test('is refused to a unit head', async () => {
     const api = await server.signIn(await createUnitHead(server.database));
     const response = await sendImport(api, kind, buildCsv([]), { semesterId: state.semester.id });
-    expect([response.status, (await api.get(`/imports/${kind}/template`)).status]).toEqual([
-      403, 403,
-    ]);
+    expect(response.status).toBe(403);
+  });
+
+  test('refuses its template to a unit head', async () => {
+    const api = await server.signIn(await createUnitHead(server.database));
+    expect((await api.get(`/imports/${kind}/template`)).status).toBe(403);
   });
 
   test.each(['en', 'vi'])('reads every column of its own %s template', async (language) => {

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { auditEntries } from '../../src/database/schema/audit.ts';
 import { university } from '../../src/database/schema/calendar.ts';
@@ -103,18 +103,27 @@ test('a preview shows old and new values and writes nothing', async () => {
   expect(await listLecturers()).toMatchObject([{ fullName: 'Đỗ Thị Mai' }]);
 });
 
-test('importing a file twice changes nothing, logs once and sends no mail', async () => {
+test('importing a file twice changes nothing', async () => {
   await importRows([MAI]);
   expect((await importRows([MAI])).body).toMatchObject({
     createdCount: 0,
     updatedCount: 0,
     unchangedCount: 1,
   });
-  await server.runDelayedJobs();
-  expect(server.sentMails).toEqual([]);
+});
+
+test('an import that changes nothing is not logged', async () => {
+  await importRows([MAI]);
+  await importRows([MAI]);
   expect(await server.database.select().from(auditEntries)).toMatchObject([
     { entityType: 'staff_import' },
   ]);
+});
+
+test('an import sends no mail', async () => {
+  await importRows([MAI]);
+  await server.runDelayedJobs();
+  expect(server.sentMails).toEqual([]);
 });
 
 test('a changed person is logged with old and new values', async () => {
@@ -165,14 +174,17 @@ test('a corrected e-mail address revokes the link that went to the old one', asy
   expect(response.status).toBe(422);
 });
 
-test('a new unit is listed once, and blocks the import without a campus point', async () => {
+test('a preview lists a new unit once', async () => {
   const rows = [MAI.with(3, 'Library'), ['CB2', 'Bảo', 'bao@example.edu', 'LIBRARY']];
   expect((await importRows(rows, { dryRun: true })).body).toMatchObject({
     createdCount: 2,
     newUnits: [{ name: 'Library', staffCount: 2 }],
     errors: [{ code: 'unknown_unit', row: 2, column: 'D' }],
   });
-  expect((await importRows(rows)).status).toBe(422);
+});
+
+test('a new unit without a campus point blocks the import', async () => {
+  expect((await importRows([MAI.with(3, 'Library')])).status).toBe(422);
 });
 
 test('a campus point creates the new units', async () => {
@@ -220,13 +232,22 @@ test('a new code that two rows share is refused when one of them matches by e-ma
   });
 });
 
-test('outside Vietnam, a numeric phone cell raises a question', async () => {
-  await server.database.update(university).set({ timeZone: 'Europe/London' });
-  const file = await buildXlsx({ Staff: [HEADER, MAI.with(4, 7700900123)] });
-  const { body } = await sendImport(api, 'staff', file);
-  expect(body.details.questions).toMatchObject([
-    { name: 'phoneZero', sheet: 'Staff', row: 2, column: 'E' },
-  ]);
-  await sendImport(api, 'staff', file, { phoneZero: 'restore' });
-  expect(await listLecturers()).toMatchObject([{ phone: '07700900123' }]);
+describe('outside Vietnam', () => {
+  async function importNumericPhone(query = {}) {
+    await server.database.update(university).set({ timeZone: 'Europe/London' });
+    const file = await buildXlsx({ Staff: [HEADER, MAI.with(4, 7700900123)] });
+    return sendImport(api, 'staff', file, query);
+  }
+
+  test('a numeric phone cell raises a question', async () => {
+    const { body } = await importNumericPhone();
+    expect(body.details.questions).toMatchObject([
+      { name: 'phoneZero', sheet: 'Staff', row: 2, column: 'E' },
+    ]);
+  });
+
+  test('phoneZero=restore adds the leading zero', async () => {
+    await importNumericPhone({ phoneZero: 'restore' });
+    expect(await listLecturers()).toMatchObject([{ phone: '07700900123' }]);
+  });
 });

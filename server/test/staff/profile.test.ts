@@ -23,6 +23,8 @@ const submitChange = (fields: object = { degree: 'PhD' }, client = api) =>
   client.post('/profile-changes', { fields });
 const getProfile = async (client = api) => (await client.get('/profile')).body;
 const getQueue = async (query = '') => (await hrApi.get(`/profile-changes${query}`)).body;
+const signInUnitHead = async () =>
+  server.signIn(await createUnitHead(server.database, { unitId: lecturer.unitId }));
 const listNotifications = async (client) => (await client.get('/notifications')).body.items;
 
 describe('a submission', () => {
@@ -151,9 +153,13 @@ describe('a pending change', () => {
     expect(await getQueue()).toMatchObject({ items: [], pendingCount: 0 });
   });
 
-  test('leaves the queue and is locked when its owner is deactivated', async () => {
+  test('leaves the queue when its owner is deactivated', async () => {
     await updateStaffRow(server.database, lecturer.id, { active: false });
     expect(await getQueue()).toMatchObject({ items: [], pendingCount: 0 });
+  });
+
+  test('is locked when its owner is deactivated', async () => {
+    await updateStaffRow(server.database, lecturer.id, { active: false });
     expect((await decideChange(APPROVAL)).status).toBe(409);
   });
 
@@ -170,12 +176,13 @@ describe('a pending change', () => {
     expect((await withdrawChange(hrApi)).status).toBe(403);
   });
 
-  test('cannot be listed or decided by the unit head', async () => {
-    const headApi = await server.signIn(
-      await createUnitHead(server.database, { unitId: lecturer.unitId }),
-    );
+  test('cannot be listed by the unit head', async () => {
+    const headApi = await signInUnitHead();
     expect((await headApi.get('/profile-changes')).status).toBe(403);
-    expect((await decideChange(APPROVAL, headApi)).status).toBe(403);
+  });
+
+  test('cannot be decided by the unit head', async () => {
+    expect((await decideChange(APPROVAL, await signInUnitHead())).status).toBe(403);
   });
 });
 

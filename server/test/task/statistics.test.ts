@@ -1,11 +1,10 @@
 import { describe, expect, test } from 'vitest';
 
-import { getTaskSummary } from '../../src/domains/task/statistics-service.ts';
-import { parseCampusTime, TIME_ZONE } from '../support/time.ts';
+import { parseCampusTime } from '../support/time.ts';
 import { listTitles, setUpTaskTest } from './setup.ts';
 
 const FEBRUARY = 'from=2027-02-01&to=2027-02-28';
-const { server, people, insertTask } = setUpTaskTest();
+const { people, insertTask } = setUpTaskTest();
 
 function insertOpenTask(deadline: string, values = {}) {
   return insertTask({ deadline: parseCampusTime(deadline), ...values });
@@ -104,8 +103,7 @@ test("Home's summary lists the tasks due within 7 days, overdue first", async ()
   await insertOpenTask('2027-03-08 17:00');
   await insertOpenTask('2027-03-01 17:00');
   await insertOpenTask('2027-02-20 17:00');
-  const actor = { staffId: people.lecturer.id, timeZone: TIME_ZONE };
-  expect(await getTaskSummary(server.context, actor)).toMatchObject({
+  expect((await people.lecturer.api.get('/home')).body.tasks).toMatchObject({
     openCount: 4,
     overdueCount: 1,
     badgeCount: 2,

@@ -118,10 +118,15 @@ describe('editing', () => {
 });
 
 describe('reopening', () => {
-  test('the head reopens a done task with a comment', async () => {
+  test('a reopened task returns to its earlier progress', async () => {
     const { path } = await insertTask(DONE_VALUES);
-    const { body } = await people.head.api.post(`${path}/reopen`, { comment: 'Add week 9' });
+    const { body } = await people.head.api.post(`${path}/reopen`, {});
     expect(body).toMatchObject({ status: 'in_progress', progress: 60, completedAt: null });
+  });
+
+  test("the head's comment is added to the task", async () => {
+    const { path } = await insertTask(DONE_VALUES);
+    await people.head.api.post(`${path}/reopen`, { comment: 'Add week 9' });
     const { items } = (await people.lecturer.api.get(`${path}/comments`)).body;
     expect(items).toMatchObject([{ body: 'Add week 9' }]);
   });

@@ -69,10 +69,10 @@ export class IssueLog {
 
   constructor(readonly answers: Answers) {}
 
-  /** Returns undefined, and logs the error, when `parse` throws a CellError. */
-  catchCellError<Result>(parse: () => Result): Result | undefined {
+  /** Returns undefined, and logs the error, when `parseValue` throws a CellError. */
+  catchCellError<Result>(parseValue: () => Result): Result | undefined {
     try {
-      return parse();
+      return parseValue();
     } catch (error) {
       if (!(error instanceof CellError)) throw error;
       this.errors.addIssue(error.issue);

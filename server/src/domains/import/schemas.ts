@@ -129,7 +129,7 @@ export const staffImportReportSchema = reportSchema
   })
   .meta({ id: 'StaffImportReport' });
 
-const classChangeSchema = changeCountsSchema
+const timetableChangeSchema = changeCountsSchema
   .extend({
     lecturerName: z.string(),
     course: z.string(),
@@ -142,7 +142,7 @@ const classChangeSchema = changeCountsSchema
 
 export const timetableImportReportSchema = reportSchema
   .extend({
-    changes: z.array(classChangeSchema),
+    changes: z.array(timetableChangeSchema),
     changeCount: z.int().describe('The length of `changes` before truncation'),
     lecturerCount: z.int().describe('Lecturers whose sessions change'),
     ignoredPastCount: z.int().describe('Past sessions of the file that differ from those stored'),
@@ -161,7 +161,7 @@ export type Findings = z.infer<typeof findingsSchema>;
 export type StaffField = z.infer<typeof staffFieldSchema>;
 export type StaffChange = z.infer<typeof staffChangeSchema>;
 export type StaffImportReport = z.infer<typeof staffImportReportSchema>;
-export type ClassChange = z.infer<typeof classChangeSchema>;
+export type TimetableChange = z.infer<typeof timetableChangeSchema>;
 export type TimetableImportReport = z.infer<typeof timetableImportReportSchema>;
 
 export function listChoices(name: Exclude<keyof Answers, 'firstWeekNumber'>): string[] {

@@ -3,6 +3,7 @@ import { decisionSchema } from '../../core/decision.ts';
 import type { Router } from '../../core/routing.ts';
 import { idParamsSchema } from '../../core/schemas.ts';
 import { fileReferenceSchema } from '../file/schemas.ts';
+import { setAvatar } from './avatar-service.ts';
 import * as schemas from './profile-schemas.ts';
 import * as service from './profile-service.ts';
 
@@ -22,13 +23,13 @@ export function registerProfileRoutes(router: Router, context: AppContext): void
         response: { 200: schemas.profileSchema },
       },
     },
-    ({ actor, body }) => service.setAvatar(context, actor, body.fileId),
+    ({ actor, body }) => setAvatar(context, actor, body.fileId),
   );
 
   router.delete(
     '/profile/avatar',
     { schema: { operationId: 'removeAvatar', response: { 200: schemas.profileSchema } } },
-    ({ actor }) => service.setAvatar(context, actor, null),
+    ({ actor }) => setAvatar(context, actor, null),
   );
 
   router.get(

@@ -8,7 +8,6 @@ import type { Executor } from '../../database/client.ts';
 import { createEntityOnce } from '../../database/idempotency.ts';
 import type { ProfileValues } from '../../database/schema/profile.ts';
 import { recordAuditEntries } from '../audit/service.ts';
-import { attachImage, detachFile } from '../file/service.ts';
 import {
   profileChangeRejectedKind,
   profileChangeSubmittedKind,
@@ -46,21 +45,6 @@ export async function getProfile({ database, clock }: AppContext, actor: Actor):
     rejectedChange: change && isRecentRejection(change, clock.now()) ? change : null,
     hasEligibleVerifier: verifierIds.length > 0,
   };
-}
-
-/** A null `fileId` removes the avatar. */
-export async function setAvatar(
-  context: AppContext,
-  actor: Actor,
-  fileId: string | null,
-): Promise<Profile> {
-  await context.database.transaction(async (transaction) => {
-    const { avatarFileId } = await repository.lockProfile(transaction, actor.staffId);
-    if (fileId) await attachImage(transaction, actor, fileId);
-    if (avatarFileId) await detachFile(transaction, avatarFileId);
-    await repository.updateProfile(transaction, actor.staffId, { avatarFileId: fileId });
-  });
-  return getProfile(context, actor);
 }
 
 /** Returns the entries of `proposedValues` that differ from `currentValues`. */

@@ -1,7 +1,7 @@
-import { and, eq, inArray, not } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
 import type { Executor } from '../../database/client.ts';
-import { staff, units } from '../../database/schema/staff.ts';
+import { staff } from '../../database/schema/staff.ts';
 
 /** Includes deactivated members, whose tasks stay with the unit. */
 export async function listMemberIds(executor: Executor, unitIds: string[]): Promise<string[]> {
@@ -29,8 +29,4 @@ export async function findUnitIdOfActiveStaff(
     .from(staff)
     .where(and(eq(staff.id, staffId), staff.active));
   return row?.unitId;
-}
-
-export async function isActiveUnit(executor: Executor, unitId: string): Promise<boolean> {
-  return (await executor.$count(units, and(eq(units.id, unitId), not(units.archived)))) > 0;
 }

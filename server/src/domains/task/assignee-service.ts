@@ -2,6 +2,7 @@ import type { Actor } from '../../core/actor.ts';
 import { ApiError } from '../../core/errors.ts';
 import type { Executor } from '../../database/client.ts';
 import type { TaskRow } from '../../database/schema/task.ts';
+import { isUnitAvailable } from '../staff/repository.ts';
 import { listActorUnitIds } from './access.ts';
 import * as repository from './assignee-repository.ts';
 import type { ScopeIds } from './conditions.ts';
@@ -38,8 +39,7 @@ async function requireAssignableUnit(
   unitId: string,
 ): Promise<void> {
   if (actor.headedUnitIds.length === 0) throw createForbiddenError('assigneeUnitId');
-  const isActive = await repository.isActiveUnit(executor, unitId);
-  if (!isActive) throw createUnavailableError('assigneeUnitId');
+  if (!(await isUnitAvailable(executor, unitId))) throw createUnavailableError('assigneeUnitId');
 }
 
 /** Checks that the actor may assign to the one given assignee, and returns the columns to store. */

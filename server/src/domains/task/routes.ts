@@ -9,7 +9,7 @@ import { createComment, listComments } from './comment-service.ts';
 import { getTask, listTasks } from './read-service.ts';
 import * as schemas from './schemas.ts';
 import * as statisticsSchemas from './statistics-schemas.ts';
-import { getStatistics, getWorkload } from './statistics-service.ts';
+import { getTaskStatistics, getTaskWorkload } from './statistics-service.ts';
 import { createTask, deleteTask, reopenTask, updateTask } from './write-service.ts';
 
 function registerReadRoutes(router: Router, context: AppContext): void {
@@ -34,7 +34,7 @@ function registerReadRoutes(router: Router, context: AppContext): void {
         response: { 200: statisticsSchemas.workloadSchema },
       },
     },
-    ({ actor, query }) => getWorkload(context, actor, query.scope),
+    ({ actor, query }) => getTaskWorkload(context, actor, query.scope),
   );
 
   router.get(
@@ -46,7 +46,7 @@ function registerReadRoutes(router: Router, context: AppContext): void {
         response: { 200: statisticsSchemas.statisticsSchema },
       },
     },
-    ({ actor, query }) => getStatistics(context, actor, query),
+    ({ actor, query }) => getTaskStatistics(context, actor, query),
   );
 
   router.get(

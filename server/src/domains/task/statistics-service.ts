@@ -19,7 +19,7 @@ const DEFAULT_PERIOD_DAYS = 30;
 const WORKLOAD_DAYS = 14;
 const SUMMARY_TASK_COUNT = 5;
 
-export async function getStatistics(
+export async function getTaskStatistics(
   { database, clock }: AppContext,
   actor: Actor,
   query: StatisticsQuery,
@@ -50,7 +50,7 @@ export function getStaffTaskStatistics(
   return repository.countPeriodTasks(database, getPersonalScopeIds(staffId), period, clock.now());
 }
 
-export async function getWorkload(
+export async function getTaskWorkload(
   { database, clock }: AppContext,
   actor: Actor,
   scope: TaskScope,

@@ -73,14 +73,14 @@ function parsePhone(cell: Cell, { log, timeZone }: ParserContext): string {
 /** Logs the error of every invalid cell, and returns undefined if there is one. */
 function parseRecord(row: TableRow<StaffColumn>, context: ParserContext): StaffRecord | undefined {
   let isValid = true;
-  const parseCell = (cell: Cell, parse: (cell: Cell) => string): string => {
-    const value = context.log.catchCellError(() => parse(requireValue(cell)));
+  const parseCell = (cell: Cell, parseValue: (cell: Cell) => string): string => {
+    const value = context.log.catchCellError(() => parseValue(requireValue(cell)));
     isValid &&= value !== undefined;
     return value ?? '';
   };
-  const parseOptional = (field: StaffColumn, parse: (cell: Cell) => string): string => {
+  const parseOptional = (field: StaffColumn, parseValue: (cell: Cell) => string): string => {
     const cell = row.getCell(field);
-    return cell.value === '' ? '' : parseCell(cell, parse);
+    return cell.value === '' ? '' : parseCell(cell, parseValue);
   };
   const values = {
     staffCode: parseCell(row.getCell('staffCode'), (cell) =>

@@ -1,6 +1,6 @@
 import { getOrInsert } from '../collections.ts';
 import { MAX_LISTED_ITEM_COUNT } from '../limits.ts';
-import type { ClassChange, Findings, TimetableImportReport } from '../schemas.ts';
+import type { Findings, TimetableChange, TimetableImportReport } from '../schemas.ts';
 import type { SessionPlan } from './plan.ts';
 
 export type TimetableSummary = Omit<TimetableImportReport, keyof Findings>;
@@ -23,8 +23,8 @@ export function hasChanges(plan: SessionPlan): boolean {
   return ACTIONS.some((action) => plan[action].length > 0);
 }
 
-function listClassChanges(plan: SessionPlan, lecturerName: string): ClassChange[] {
-  const changes = new Map<string, ClassChange>();
+function listTimetableChanges(plan: SessionPlan, lecturerName: string): TimetableChange[] {
+  const changes = new Map<string, TimetableChange>();
   for (const action of ACTIONS) {
     const countField = `${action}Count` as const;
     for (const { course, sectionCode, startsAt, endsAt, room } of plan[action]) {
@@ -46,7 +46,7 @@ function listClassChanges(plan: SessionPlan, lecturerName: string): ClassChange[
 }
 
 /** Removals, then changes, come first: they are what an administrator must check. */
-function compareChanges(first: ClassChange, second: ClassChange): number {
+function compareChanges(first: TimetableChange, second: TimetableChange): number {
   return second.removedCount - first.removedCount || second.updatedCount - first.updatedCount;
 }
 
@@ -60,7 +60,7 @@ export function addToSummary(
   if (!hasChanges(plan)) return;
   for (const action of ACTIONS) summary[`${action}Count`] += plan[action].length;
   summary.lecturerCount += 1;
-  const changes = listClassChanges(plan, lecturerName);
+  const changes = listTimetableChanges(plan, lecturerName);
   summary.changeCount += changes.length;
   summary.changes = [...summary.changes, ...changes]
     .sort(compareChanges)
