@@ -21,6 +21,8 @@ export interface Runtime {
 function connectQueryManagers({ network }: Services): void {
   onlineManager.setEventListener((setOnline) => network.watchConnectivity(setOnline));
   focusManager.setEventListener((setFocused) => {
+    // iOS renders the whole app when it starts it for a background task, and sends no event.
+    setFocused(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', (state) =>
       setFocused(state === 'active'),
     );

@@ -3,7 +3,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { Button, Dialog, Portal } from 'react-native-paper';
 
 import { radii, spacing } from '@/tokens';
@@ -29,10 +29,17 @@ function buildNativeOptions({
   minimumDate,
   maximumDate,
 }: DatePickerProps): NativeOptions {
+  if (mode === 'time') return { mode, value: parseISO(`${TIME_REFERENCE_DATE}T${value}`) };
+  // iOS displays an out-of-range value as the nearest limit without reporting that change, and
+  // the library throws when `minimumDate` is after `maximumDate`.
+  const parseClampedDate = (date: string): Date => {
+    const raisedDate = minimumDate && date < minimumDate ? minimumDate : date;
+    return parseISO(maximumDate && raisedDate > maximumDate ? maximumDate : raisedDate);
+  };
   return {
     mode,
-    value: parseISO(mode === 'date' ? value : `${TIME_REFERENCE_DATE}T${value}`),
-    minimumDate: minimumDate ? parseISO(minimumDate) : undefined,
+    value: parseClampedDate(value),
+    minimumDate: minimumDate ? parseClampedDate(minimumDate) : undefined,
     maximumDate: maximumDate ? parseISO(maximumDate) : undefined,
   };
 }
@@ -63,6 +70,8 @@ function IosDatePicker(props: DatePickerProps): ReactNode {
   const themeName = useThemeName();
   const options = buildNativeOptions(props);
   const [selectedDate, setSelectedDate] = useState(options.value);
+  // An open keyboard would cover the dialog's buttons.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <Dialog visible onDismiss={props.onDismiss} style={styles.dialog}>

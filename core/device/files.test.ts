@@ -29,6 +29,16 @@ test('a download name cannot leave the download directory', async () => {
   expect(File).toHaveBeenCalledWith(expect.anything(), '_._.._rostra.db');
 });
 
+test('a download name has no character that java.net.URI rejects', async () => {
+  await files.downloadFile('[CNTT] Đề cương | v2.pdf', { url: '/file' });
+  expect(File).toHaveBeenCalledWith(expect.anything(), '_CNTT_ Đề cương _ v2.pdf');
+});
+
+test('a long download name fits in 255 bytes and keeps its extension', async () => {
+  await files.downloadFile(`${'ề'.repeat(200)}.pdf`, { url: '/file' });
+  expect(File).toHaveBeenCalledWith(expect.anything(), `${'ề'.repeat(81)}.pdf`);
+});
+
 test('iOS opens a file through the share sheet', async () => {
   jest.replaceProperty(Platform, 'OS', 'ios');
   await files.openFile('file:///a.pdf', 'application/pdf');

@@ -9,6 +9,19 @@ import type { FileService } from '../services';
 
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
 const DOWNLOAD_DIRECTORY_NAME = 'downloads';
+/** A file name has at most 255 bytes, and a Vietnamese letter takes up to 3. */
+const MAX_FILE_NAME_LENGTH = 85;
+
+/**
+ * `name` is another user's text, so it must not act as a path. Android also parses it with
+ * `java.net.URI`, which rejects brackets and other characters that expo-file-system leaves unescaped.
+ */
+function sanitizeFileName(name: string): string {
+  return name
+    .replace(/[\ud800-\udfff]/g, '')
+    .slice(-MAX_FILE_NAME_LENGTH)
+    .replace(/^\.|[/\\:%#?[\]|^]/g, '_');
+}
 
 function computeFraction(byteCount: number, totalBytes: number): number {
   return totalBytes > 0 ? byteCount / totalBytes : 0;
@@ -41,8 +54,7 @@ export const files: FileService = {
   async downloadFile(name, { url, headers, signal, onProgress }) {
     const directory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
     directory.create({ idempotent: true });
-    // `name` is another user's text, so it must not act as a path.
-    const destination = new File(directory, name.replace(/^\.|[/\\:%#?]/g, '_'));
+    const destination = new File(directory, sanitizeFileName(name));
     const file = await File.downloadFileAsync(url, destination, {
       idempotent: true,
       headers,

@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import { location } from './location';
 
@@ -42,4 +43,22 @@ test('a watch that is stopped before it has started is removed', async () => {
   stopWatching();
   await new Promise(setImmediate);
   expect(remove).toHaveBeenCalled();
+});
+
+test('a watch does not open the Android accuracy dialog', () => {
+  Location.watchPositionAsync.mockResolvedValue({ remove: jest.fn() });
+  location.watchPosition(jest.fn());
+  expect(Location.watchPositionAsync.mock.calls[0][0].mayShowUserSettingsDialog).toBe(false);
+});
+
+test('an Android phone whose clock is 5 minutes fast reports its second fix', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const timestamp = Date.now() - 300_000;
+  Location.watchPositionAsync.mockImplementation(async (_options, callback) => {
+    callback({ coords: { latitude: 21, longitude: 105 }, timestamp });
+    callback({ coords: { latitude: 10, longitude: 106 }, timestamp: timestamp + 1000 });
+  });
+  const listener = jest.fn();
+  location.watchPosition(listener);
+  expect(listener.mock.calls).toEqual([[{ lat: 10, lng: 106 }]]);
 });

@@ -1,8 +1,18 @@
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import type { LocationAccess, LocationService } from '../services';
 
 const MAX_POSITION_AGE_MS = 30_000;
+
+const WATCH_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.High,
+  distanceInterval: 0,
+  timeInterval: 1000,
+  // Android's accuracy dialog pauses the app. Each resume starts a new watch, which would open
+  // the dialog again for a user who has just declined it.
+  mayShowUserSettingsDialog: false,
+};
 
 async function resolveAccess(
   permission: Location.LocationPermissionResponse,
@@ -20,10 +30,14 @@ export const location: LocationService = {
   requestAccess: async () => resolveAccess(await Location.requestForegroundPermissionsAsync()),
 
   watchPosition(listener) {
+    let previousTimestamp = Infinity;
     const subscriptionPromise = Location.watchPositionAsync(
-      { accuracy: Location.Accuracy.High, distanceInterval: 0, timeInterval: 1000 },
+      WATCH_OPTIONS,
       ({ coords, timestamp, mocked }) => {
-        if (Date.now() - timestamp > MAX_POSITION_AGE_MS) return;
+        // An Android fix can carry satellite time, which a manually set clock is always ahead of.
+        const isLiveUpdate = Platform.OS === 'android' && timestamp > previousTimestamp;
+        previousTimestamp = timestamp;
+        if (!isLiveUpdate && Date.now() - timestamp > MAX_POSITION_AGE_MS) return;
         listener({
           lat: coords.latitude,
           lng: coords.longitude,
