@@ -47,3 +47,6 @@ export const typography = {
 };
 
 export type TextVariant = keyof typeof typography;
+
+/** Rows of tiles wrap from `large`. WCAG asks for 200%, while iOS goes on to 357%. */
+export const fontScales = { large: 1.3, maximum: 2 } as const;

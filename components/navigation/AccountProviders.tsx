@@ -1,7 +1,6 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Portal } from 'react-native-paper';
 
 import { createQueryClient } from '@/core/api/queryClient';
 import { TimeZoneContext } from '@/core/i18n/useFormatters';
@@ -9,9 +8,11 @@ import { useRuntime } from '@/core/runtime';
 import { createPersistOptions } from '@/core/storage/queryCache';
 import { AccountContext, useAccountQuery } from '@/domains/auth/account';
 
+import { OverlayHost } from '../ui/Overlay';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import { ToastProvider } from '../ui/Toast';
+import { NavigationThemeProvider } from './NavigationThemeProvider';
 
 /** Renders `children` once the account is known, from the cache or the server. */
 function AccountGate({ children }: PropsWithChildren): ReactNode {
@@ -51,7 +52,9 @@ export function AccountProviders({
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       <AccountGate>
         <ToastProvider>
-          <Portal.Host>{children}</Portal.Host>
+          <OverlayHost>
+            <NavigationThemeProvider>{children}</NavigationThemeProvider>
+          </OverlayHost>
         </ToastProvider>
       </AccountGate>
     </PersistQueryClientProvider>

@@ -2,11 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useHardwareBack } from '@/core/hooks/useHardwareBack';
 import { createThemedStyles } from '@/core/theme';
 import { radii, spacing } from '@/tokens';
 
@@ -14,6 +12,7 @@ import { AttendanceSuggestion } from '../attendance/AttendanceSuggestion';
 import { Row } from '../ui/Flex';
 import { IconTile } from '../ui/IconTile';
 import { slideInAnimation } from '../ui/motion';
+import { Overlay } from '../ui/Overlay';
 import { Scrim } from '../ui/Scrim';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -25,16 +24,10 @@ export function CreateMenu({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  useHardwareBack(onClose);
 
   return (
-    <Portal>
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={t('home.create.open')}
-        style={[styles.overlay, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
-      >
+    <Overlay label={t('home.create.open')} onClose={onClose}>
+      <View style={[styles.overlay, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <Scrim onPress={onClose} />
         <Animated.View entering={slideInAnimation} style={styles.menu}>
           <ScrollView contentContainerStyle={styles.content}>
@@ -60,7 +53,7 @@ export function CreateMenu({ onClose }: { onClose: () => void }): ReactNode {
         </Animated.View>
         <CreateButton isOpen onPress={onClose} />
       </View>
-    </Portal>
+    </Overlay>
   );
 }
 

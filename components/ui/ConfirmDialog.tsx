@@ -48,7 +48,8 @@ export function ConfirmationProvider({ children }: PropsWithChildren): ReactNode
 
   return (
     <ConfirmationContext value={requestConfirmation}>
-      <Column fill aria-hidden={pending !== null}>
+      {/* A collapsable view would re-parent every native screen when `aria-hidden` changes. */}
+      <Column fill collapsable={false} aria-hidden={pending !== null}>
         {children}
       </Column>
       {pending && (

@@ -1,21 +1,21 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useHardwareBack } from '@/core/hooks/useHardwareBack';
 import { createThemedStyles } from '@/core/theme';
 import { motion, radii, sizes, spacing } from '@/tokens';
 
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
 import { easing } from './motion';
+import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
+import { useRevealFocusedInput } from './useRevealFocusedInput';
 
 const ANIMATION_CONFIG = { duration: motion.entranceMs, easing };
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -43,15 +43,17 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  useHardwareBack(onClose);
+  const { scrollViewRef, contentRef } = useRevealFocusedInput();
+  const [frameHeight, setFrameHeight] = useState<number>();
+  const topInset = insets.top + spacing.xxl;
   useEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
   }, []);
 
   return (
-    <Portal>
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <Column fill role="dialog" aria-modal aria-label={title}>
+        <Column fill onLayout={({ nativeEvent }) => setFrameHeight(nativeEvent.layout.height)}>
           <Scrim onPress={onClose} />
           <BottomSheet
             accessible={false}
@@ -60,15 +62,20 @@ export function Sheet({
             enablePanDownToClose={!isSwipeDisabled}
             enableDynamicSizing={!isFullHeight}
             snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-            topInset={insets.top + spacing.xxl}
+            topInset={topInset}
+            // When the keyboard shrinks the frame, the library skips a move to position 0 and
+            // leaves the sheet's end covered. One point of clearance avoids that position.
+            maxDynamicContentSize={frameHeight && frameHeight - topInset - 1}
             animationConfigs={ANIMATION_CONFIG}
             backgroundComponent={null}
             handleComponent={null}
             style={styles.sheet}
             onClose={onClose}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
               <Column
+                ref={contentRef}
+                collapsable={false}
                 gap="md"
                 style={[styles.content, { paddingBottom: insets.bottom + spacing.page }]}
               >
@@ -87,7 +94,7 @@ export function Sheet({
           </BottomSheet>
         </Column>
       </KeyboardAvoidingView>
-    </Portal>
+    </Overlay>
   );
 }
 

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, useColors } from '@/core/theme';
-import { radii, spacing, type Tone } from '@/tokens';
+import { fontScales, radii, spacing, type Tone } from '@/tokens';
 
 import { Row } from './Flex';
 import { Text } from './Text';
@@ -17,6 +17,10 @@ interface StatTileProps {
   onPress?: () => void;
 }
 
+function useIsLargeText(): boolean {
+  return useWindowDimensions().fontScale >= fontScales.large;
+}
+
 export function StatTile({
   label,
   value,
@@ -27,6 +31,7 @@ export function StatTile({
 }: StatTileProps): ReactNode {
   const styles = useStyles();
   const { fill, tint } = useColors().tones[tone];
+  const tileStyle = [styles.tile, useIsLargeText() && styles.wideTile];
   const accessibilityLabel = `${label}: ${value}`;
   const content = (
     <>
@@ -38,7 +43,7 @@ export function StatTile({
   );
   if (!onPress) {
     return (
-      <View accessible role="group" aria-label={accessibilityLabel} style={styles.tile}>
+      <View accessible role="group" aria-label={accessibilityLabel} style={tileStyle}>
         {content}
       </View>
     );
@@ -49,7 +54,7 @@ export function StatTile({
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.tile, isSelected && { borderColor: fill, backgroundColor: tint }]}
+      style={[tileStyle, isSelected && { borderColor: fill, backgroundColor: tint }]}
     >
       {content}
     </Touchable>
@@ -57,7 +62,11 @@ export function StatTile({
 }
 
 export function StatTileRow({ children }: PropsWithChildren): ReactNode {
-  return <Row align="stretch">{children}</Row>;
+  return (
+    <Row align="stretch" wrap={useIsLargeText()}>
+      {children}
+    </Row>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -72,4 +81,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
+  wideTile: { flexBasis: '40%' },
 }));

@@ -3,7 +3,7 @@ import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { customText } from 'react-native-paper';
 
 import { useColors } from '@/core/theme';
-import type { Colors, TextVariant, Tone } from '@/tokens';
+import { type Colors, fontScales, type TextVariant, type Tone } from '@/tokens';
 
 const PaperText = customText<TextVariant>();
 
@@ -57,7 +57,7 @@ export function Text({
   return (
     <PaperText
       variant={variant}
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? fontScales.maximum}
       style={[
         { color: resolveContentColor(colors, color) },
         fill ? styles.fill : styles.shrink,

@@ -1,5 +1,6 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { ScreenHeaderProps } from '../ScreenHeader';
 import { FormLayout } from './FormLayout';
@@ -17,7 +18,7 @@ interface FormScreenProps<Values extends FieldValues, Output>
    * A thrown error is shown, and the input stays.
    */
   onSubmit: (values: Output) => Promise<unknown>;
-  /** A live summary above the button. */
+  /** A live summary above the button. It gives its space to the fields while the keyboard is open. */
   summary?: ReactNode;
 }
 
@@ -30,6 +31,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   ...header
 }: FormScreenProps<Values, Output>): ReactNode {
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const [lockCount, setLockCount] = useState(0);
   const [isSaved, setIsSaved] = useState(false);
   const submitForm = useFormSubmit(form, async (values) => {
@@ -43,7 +45,7 @@ export function FormScreen<Values extends FieldValues, Output>({
       isSubmitting={isSubmitting}
       footer={
         <>
-          {summary}
+          {!isKeyboardVisible && summary}
           <SubmitButton
             control={form.control}
             label={submitLabel}

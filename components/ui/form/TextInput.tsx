@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 
 import { createThemedStyles, useColors, useThemeName } from '@/core/theme';
-import { radii, sizes, spacing, typography } from '@/tokens';
+import { fontScales, radii, sizes, spacing, typography } from '@/tokens';
 
 import { Icon } from '../Icon';
 
@@ -38,6 +38,7 @@ export function TextInput({
       <NativeTextInput
         placeholderTextColor={colors.secondaryText}
         keyboardAppearance={themeName}
+        maxFontSizeMultiplier={fontScales.maximum}
         {...props}
         style={[styles.input, props.multiline && styles.multiline, isCompact && styles.compact]}
         onFocus={() => setIsFocused(true)}

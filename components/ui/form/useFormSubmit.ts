@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { type FieldPath, type FieldValues, get, type UseFormReturn } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 
 import { describeError, getErrorResponse } from '@/core/api/errors';
 import { playHaptic } from '@/core/device/haptics';
@@ -30,12 +31,11 @@ export function useFormSubmit<Values extends FieldValues, Output>(
       await onSubmit(values);
     } catch (error) {
       playHaptic('error');
+      const message = describeError(error);
+      // Unlike a browser, a phone does not announce a view for having the `alert` role.
+      AccessibilityInfo.announceForAccessibility(message);
       const fieldName = findErrorField(form.getValues(), error) ?? 'root';
-      form.setError(
-        fieldName,
-        { type: 'server', message: describeError(error) },
-        { shouldFocus: true },
-      );
+      form.setError(fieldName, { type: 'server', message }, { shouldFocus: true });
     }
   }
 
