@@ -7,6 +7,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import Target from 'lucide-react-native/icons/target';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
@@ -115,6 +116,12 @@ export function AdminMenu({ summary }: { summary: AdminSummary }): ReactNode {
             icon: CalendarClock,
             title: t('admin.timetable'),
             subtitle: t('admin.upcomingSessionCount', { count: summary.upcomingSessionCount }),
+          },
+          {
+            href: '/admin/quotas',
+            icon: Target,
+            title: t('teaching.workload.quotas.title'),
+            subtitle: t('teaching.workload.quotas.hint'),
           },
           {
             href: '/admin/import/timetable',

@@ -38,7 +38,6 @@ export function CalendarCell({
   ];
   const content = (
     <>
-      {' '}
       <Text
         variant={isMuted ? 'body' : 'label'}
         color={tone ?? (isMuted ? 'secondaryText' : 'text')}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { sizes, type Tone } from '@/tokens';
 
+import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Column, Row } from '../../ui/Flex';
 import { Icon } from '../../ui/Icon';
@@ -31,7 +33,7 @@ interface PresenceSummaryProps {
 }
 
 export function PresenceSummary({
-  unitToday: { counts, date, dayType, holidayName },
+  unitToday: { unit, counts, date, dayType, holidayName },
   filter,
   onFilterChange,
 }: PresenceSummaryProps): ReactNode {
@@ -54,7 +56,7 @@ export function PresenceSummary({
               <Icon icon={Sun} color="primary" size={sizes.largeIcon} />
             )}
           </ProgressRing>
-          <Column fill gap="xxs">
+          <Column fill gap="xs" align="flex-start">
             <Text variant="eyebrow" color="secondaryText">
               {joinMetadata(
                 formatDate(date, 'long'),
@@ -67,6 +69,12 @@ export function PresenceSummary({
                 ? t('attendance.unitToday.arrivedShare', { arrivedCount, expectedCount })
                 : t('attendance.unitToday.nobodyExpected')}
             </Text>
+            <Button
+              variant="secondary"
+              size="small"
+              label={t('timesheet.title')}
+              onPress={() => router.push(`/timesheet?unitId=${unit.id}`)}
+            />
           </Column>
         </Row>
       </Card>

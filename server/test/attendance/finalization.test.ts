@@ -1,6 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { finalizeAttendanceDays } from '../../src/domains/attendance/recompute-service.ts';
 import { startWorker } from '../../src/worker.ts';
 import { createHoliday } from '../factories/calendar.ts';
 import { createHrAdmin, createStaff, updateStaffRow, updateUnitRow } from '../factories/staff.ts';

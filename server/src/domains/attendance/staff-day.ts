@@ -43,12 +43,12 @@ function isWorkingDay({ isTracked, settings }: RequirementInput): boolean {
   return isTracked && settings.dayType === 'working';
 }
 
-/** In timetable mode a class makes a rest day required too, but never a holiday. */
 export function getDayRequirement(day: RequirementInput): DayRequirement | null {
-  const { isTracked, settings, classes, leaves } = day;
-  if (!classes) return isWorkingDay(day) ? subtractLeaves(settings, leaves) : null;
-  if (!isTracked || settings.dayType === 'holiday') return null;
-  return computeClassRequirement(classes, settings, leaves);
+  if (!isWorkingDay(day)) return null;
+  const { settings, classes, leaves } = day;
+  return classes
+    ? computeClassRequirement(classes, settings, leaves)
+    : subtractLeaves(settings, leaves);
 }
 
 export function isOnLeaveAt(day: StaffDay, clockTime: string): boolean {
