@@ -33,7 +33,7 @@ export function EntryRow({
       leading={<Avatar person={entry} />}
       title={entry.fullName}
       subtitle={joinMetadata(
-        t('timesheet.totals.worked', {
+        t(entry.requiredDays > 0 ? 'timesheet.totals.worked' : 'timesheet.totals.notRequired', {
           worked: formatNumber(entry.workedDays),
           required: formatNumber(entry.requiredDays),
         }),

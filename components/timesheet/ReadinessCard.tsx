@@ -17,23 +17,21 @@ export function ReadinessCard({ summary }: { summary: TimesheetSummary }): React
   return (
     <Card>
       <Row gap="lg">
-        <ProgressRing fraction={readyCount / staffCount} tone="success" size={sizes.largeAvatar}>
-          <Text variant="title" maxFontSizeMultiplier={1}>
+        <ProgressRing fraction={readyCount / staffCount} tone="success" size={sizes.largeIconTile}>
+          <Text variant="label" maxFontSizeMultiplier={1}>
             {Math.floor((100 * readyCount) / staffCount)}%
           </Text>
         </ProgressRing>
-        <Column fill gap="sm">
-          <Column>
-            <Text role="heading" variant="section">
-              {t('timesheet.ready')}
-            </Text>
-            <Text variant="detail" color="secondaryText">
-              {t('timesheet.readyCount', { readyCount, count: staffCount })}
-            </Text>
-          </Column>
-          <OpenItemChips counts={summary} />
+        <Column fill>
+          <Text role="heading" variant="section">
+            {t('timesheet.ready')}
+          </Text>
+          <Text variant="detail" color="secondaryText">
+            {t('timesheet.readyCount', { readyCount, count: staffCount })}
+          </Text>
         </Column>
       </Row>
+      <OpenItemChips counts={summary} />
     </Card>
   );
 }

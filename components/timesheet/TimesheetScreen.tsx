@@ -36,7 +36,8 @@ export function TimesheetScreen({ initialUnitId }: { initialUnitId?: string }): 
 
   const scope = { month, unitId };
   const query = useTimesheetEntriesQuery({ ...scope, filter, search: search.term });
-  const { data: summary, refetch: refetchSummary } = useTimesheetSummaryQuery(scope);
+  const summaryQuery = useTimesheetSummaryQuery(scope);
+  const summary = summaryQuery.data;
   const unitName = useUnitNamesQuery().data?.items.find(({ id }) => id === unitId)?.name;
   const entries = listPageItems(query.data);
   const selectedEntry = entries.find(({ id }) => id === selectedId);
@@ -60,7 +61,11 @@ export function TimesheetScreen({ initialUnitId }: { initialUnitId?: string }): 
       title={t('timesheet.title')}
       eyebrow={unitId ? unitName : universityName}
       actions={<ScopePicker onChange={setUnitId} />}
-      query={{ ...query, refetch: () => Promise.all([query.refetch(), refetchSummary()]) }}
+      query={{
+        ...query,
+        error: query.error ?? summaryQuery.error,
+        refetch: () => Promise.all([query.refetch(), summaryQuery.refetch()]),
+      }}
       items={entries}
       renderItem={(entry) => <EntryRow entry={entry} onPress={() => setSelectedId(entry.id)} />}
       controls={

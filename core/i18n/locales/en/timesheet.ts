@@ -22,6 +22,7 @@ export const timesheet = {
   },
   totals: {
     worked: '{{worked}} of {{required}} days',
+    notRequired: 'No required days',
     leave: '{{total}}\u00A0away',
     late: '{{total}}\u00A0late',
     absent: '{{total}}\u00A0absent',

@@ -19,6 +19,7 @@ export const timesheet = {
   },
   totals: {
     worked: '{{worked}}/{{required}} công',
+    notRequired: 'Chưa có ngày công',
     leave: '{{total}}\u00A0có\u00A0phép',
     late: '{{total}}\u00A0muộn',
     absent: '{{total}}\u00A0vắng',

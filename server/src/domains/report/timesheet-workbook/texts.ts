@@ -47,7 +47,7 @@ const en = {
   ]),
   customLeavePrefix: 'T',
   notes: [
-    'Two codes with a slash share a day, as when half of it is leave. Each half counts 0.5.',
+    'Two codes with a slash share a day. With half a day of leave, each counts 0.5.',
     'Required days = worked + absent + incomplete days. Leave and holidays are not required.',
     'Only approved requests and classes that were held are counted.',
     'Unexplained days and pending requests can still change the figures.',
@@ -103,7 +103,7 @@ const vi: WorkbookTexts = {
   ]),
   customLeavePrefix: 'N',
   notes: [
-    'Hai ký hiệu cách nhau bằng gạch chéo là cùng một ngày, như khi nghỉ nửa ngày. Mỗi nửa tính 0,5.',
+    'Hai ký hiệu cách nhau bằng gạch chéo là cùng một ngày. Khi nghỉ nửa ngày, mỗi ký hiệu tính 0,5.',
     'Công phải làm = đã làm + vắng + chưa đủ công, không gồm ngày nghỉ có đơn và ngày lễ.',
     'Chỉ tính các đơn đã duyệt và các buổi đã dạy.',
     'Ngày chưa giải trình và đơn chờ duyệt có thể làm thay đổi số liệu.',
