@@ -6,7 +6,13 @@ import { staff } from '../../src/database/schema/staff.ts';
 import { finalizeAttendanceDays } from '../../src/domains/attendance/recompute-service.ts';
 import { createAttendanceRecord } from '../factories/attendance.ts';
 import { buildExplanationBody, createLeave, createOvertime } from '../factories/request.ts';
-import { createHrAdmin, createStaff, createUnitHead, updateUnitRow } from '../factories/staff.ts';
+import {
+  createHrAdmin,
+  createStaff,
+  createUnitHead,
+  updateStaffRow,
+  updateUnitRow,
+} from '../factories/staff.ts';
 import { createSemester, createTeachingSession } from '../factories/teaching.ts';
 import { setUpTestServer } from '../support/server.ts';
 import { parseCampusTime } from '../support/time.ts';
@@ -123,6 +129,18 @@ describe('figures', () => {
     ]);
   });
 
+  test('leave before the start date or after deactivation is not counted', async () => {
+    const member = await createStaff(server.database, { unitId, fullName: 'Đỗ Bình' });
+    const period = { from: '2027-03-01', to: '2027-03-12' };
+    await createLeave(server.database, member, { status: 'approved', ...period });
+    await updateStaffRow(server.database, member.id, {
+      startDate: '2027-03-03',
+      active: false,
+      deactivationDate: '2027-03-04',
+    });
+    expect((await getEntry()).leaves).toMatchObject([{ dayCount: 2 }]);
+  });
+
   test('pending overtime adds no hours', async () => {
     await createOvertime(server.database, head);
     expect((await getEntry()).overtimeHours).toEqual({ working: 0, rest: 0, holiday: 0 });
@@ -140,7 +158,7 @@ describe('figures', () => {
   test('in timetable mode only the days with a class are required', async () => {
     await updateUnitRow(server.database, unitId, { attendanceMode: 'timetable' });
     await createSession('2027-03-02 12:30');
-    await createSession('2027-03-06 08:00');
+    await createSession('2027-03-05 08:00');
     server.setTime('2027-03-08 07:00');
     await finalizeAttendanceDays(server.context);
     expect(await getEntry()).toMatchObject({ requiredDays: 2, absentDays: 2 });

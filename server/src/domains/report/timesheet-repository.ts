@@ -81,6 +81,8 @@ export function listStaffMonthRows(
       avatarPath: selectAvatarPath(staff),
       staffCode: staff.staffCode,
       unitName: units.name,
+      startDate: staff.startDate,
+      deactivationDate: staff.deactivationDate,
       unexplainedDayCount: columns.unexplainedDayCount,
       pendingRequestCount: columns.pendingRequestCount,
       teachingHours: columns.teachingHours,

@@ -30,6 +30,8 @@ export interface StaffMonthRow extends Pick<
   | 'pendingRequestCount'
   | 'teachingHours'
 > {
+  startDate: string;
+  deactivationDate: string | null;
   recordsByDate: Record<string, DayRecord>;
   overtimes: OvertimePayload[];
   explanations: DayExplanation[];
@@ -56,6 +58,21 @@ export function isCountedInDays({ category }: { category: LeaveCategory }): bool
 
 export function isExtraDay({ outcome, requiredFraction }: TimesheetDay): boolean {
   return outcome === 'present' && requiredFraction === 0;
+}
+
+/** Keeps the approved days that fall within the person's employment. */
+function selectCountedLeaves(
+  leaves: BookedLeave[],
+  { startDate, deactivationDate }: StaffMonthRow,
+): BookedLeave[] {
+  return leaves
+    .filter((leave) => leave.isApproved && isCountedInDays(leave))
+    .map((leave) => ({
+      ...leave,
+      from: leave.from < startDate ? startDate : leave.from,
+      to: deactivationDate && deactivationDate < leave.to ? deactivationDate : leave.to,
+    }))
+    .filter(({ from, to }) => from <= to);
 }
 
 function buildDay(
@@ -105,14 +122,12 @@ function sumOvertimeHours(
 }
 
 export function computeStaffMonth(
-  { recordsByDate, overtimes, explanations, ...fields }: StaffMonthRow,
+  row: StaffMonthRow,
   bookedUsage: LeaveUsage,
   month: TimesheetMonth,
 ): StaffMonth {
-  const usage = {
-    ...bookedUsage,
-    leaves: bookedUsage.leaves.filter((leave) => leave.isApproved && isCountedInDays(leave)),
-  };
+  const { recordsByDate, overtimes, explanations, ...fields } = row;
+  const usage = { ...bookedUsage, leaves: selectCountedLeaves(bookedUsage.leaves, row) };
   const days = month.calendarDays.map((day) => buildDay(day, recordsByDate[day.date], usage));
   const workedDays = sumRequiredDays(days, 'present') + sumRequiredDays(days, 'late');
   const absentDays = sumRequiredDays(days, 'absent');
