@@ -155,7 +155,7 @@ export const attendance = {
     automatic: 'Theo chấm công',
     automaticHint: 'Bỏ điều chỉnh và tính lại theo giờ chấm công.',
     statusHint: 'Giờ vào và giờ ra vẫn giữ nguyên.',
-    missingReason: 'Do',
+    missingReason: 'Tình trạng',
     reason: 'Lý do',
     absent: 'Vắng mặt',
     reasonHint: '{{fullName}} sẽ nhận thông báo và thấy lý do này.',
