@@ -10,6 +10,7 @@ import { useNow } from '@/core/hooks/useNow';
 import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { useRelativeDate } from '@/core/i18n/useRelativeDate';
+import { openRoute } from '@/core/openRoute';
 import { isInProgress } from '@/domains/teaching/scheduleLayout';
 
 import { Card, RowCard } from '../ui/Card';
@@ -59,7 +60,7 @@ export function NextClassCard({
           tone="lecturers"
           title={t('teaching.nextClass.emptyTitle')}
           subtitle={t('teaching.nextClass.emptyMessage')}
-          onPress={() => router.navigate('/schedule')}
+          onPress={() => openRoute('/schedule')}
         />
       </RowCard>
     );

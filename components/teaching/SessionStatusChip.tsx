@@ -38,20 +38,12 @@ function BadgeLine({ icon, tone, label }: Badge): ReactNode {
   );
 }
 
-export function SessionStatusChip({
-  session: { status, makeUpStatus },
-}: {
-  session: TeachingSession;
-}): ReactNode {
+export function SessionStatusChip({ session }: { session: TeachingSession }): ReactNode {
   const { t } = useTranslation();
-  return (
-    <>
-      <StatusChip label={t(`teaching.statuses.${status}`)} {...SESSION_APPEARANCES[status]} />
-      {makeUpStatus === 'pending' && (
-        <StatusChip label={t('teaching.change.states.toMakeUp')} {...CHANGE_APPEARANCES.toMakeUp} />
-      )}
-    </>
-  );
+  const badge = useChangeBadge(session);
+  const { status, makeUpStatus } = session;
+  if (badge && makeUpStatus !== null) return <StatusChip {...badge} />;
+  return <StatusChip label={t(`teaching.statuses.${status}`)} {...SESSION_APPEARANCES[status]} />;
 }
 
 export function SessionChangeLabel({ session }: { session: ChangeableSession }): ReactNode {

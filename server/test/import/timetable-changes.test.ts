@@ -2,8 +2,9 @@ import { expect, test } from 'vitest';
 
 import { teachingSessions } from '../../src/database/schema/teaching.ts';
 import { replaceSession } from '../../src/domains/teaching/rearrangement-service.ts';
-import { createLeave } from '../factories/request.ts';
+import { buildLeaveBody, createLeave } from '../factories/request.ts';
 import { createHrAdmin } from '../factories/staff.ts';
+import { submitAndApprove } from '../request/calls.ts';
 import { parseCampusTime } from '../support/time.ts';
 import { setUpTimetableImport, WEEKLY_HEADER } from './timetable-fixture.ts';
 
@@ -54,3 +55,14 @@ test.each([
     expect(await listRows()).toMatchObject([{ id, isImported: false }]);
   },
 );
+
+test('a session that a re-import moves out of a morning off is restored', async () => {
+  await importTimetable(buildRows());
+  const clients = {
+    lecturer: await server.signIn(state.lecturers.L1),
+    head: await server.signIn(await createHrAdmin(server.database)),
+  };
+  await submitAndApprove(clients, buildLeaveBody({ halfDay: true, halfDayPeriod: 'morning' }));
+  await importTimetable(buildRows('1400-1500'));
+  expect(await listRows()).toMatchObject([{ cancelled: false, makeUpStatus: null }]);
+});

@@ -32,7 +32,7 @@ export const classChange = {
   noColleagues: 'Không ai cùng đơn vị hay học phần trống giờ đó. Hãy chọn người khác bên dưới.',
   teachesCourse: 'Đang dạy học phần này',
   otherColleague: 'Hoặc người khác trong trường',
-  substituteSummary: '{{name}} nhận lời trước, sau đó đơn được chuyển duyệt.',
+  substituteSummary: 'Gửi đến {{name}} trước',
   suggestionsFailed: 'Không tải được gợi ý. Bạn vẫn có thể tự chọn bên dưới.',
   question: 'Bạn dạy thay buổi này được không? Giờ dạy sẽ được tính cho bạn.',
   accept: 'Nhận lời',

@@ -105,6 +105,16 @@ async function cancelSessionsOnLeave(transaction: Executor, scope: SQL | undefin
     .where(and(scope, not(cancelled), isNotMarkedHeld, exists(coveringLeave)));
 }
 
+async function restoreSessionsOutsideLeave(
+  transaction: Executor,
+  scope: SQL | undefined,
+): Promise<void> {
+  await transaction
+    .update(teachingSessions)
+    .set({ cancelled: false, makeUpStatus: null })
+    .where(and(scope, eq(makeUpStatus, 'pending'), notExists(coveringLeave)));
+}
+
 /** Cancels the sessions in `interval` that approved leave covers. Each then awaits a make-up. */
 export async function cancelCoveredSessions(
   transaction: Executor,
@@ -119,20 +129,19 @@ export function cancelCoveredSessionsById(transaction: Executor, ids: string[]):
   return cancelSessionsOnLeave(transaction, inArray(id, ids));
 }
 
-/** Applies leave that was approved before an import. The caller holds the semester's lock. */
-export function cancelCoveredImportedSessions(
+/** Reconciles a semester's imported future sessions with leave. The caller holds its lock. */
+export async function applyLeaveToImportedSessions(
   transaction: Executor,
   semesterId: string,
   now: Date,
 ): Promise<void> {
-  return cancelSessionsOnLeave(
-    transaction,
-    and(
-      eq(teachingSessions.semesterId, semesterId),
-      teachingSessions.isImported,
-      gt(startsAt, now),
-    ),
+  const scope = and(
+    eq(teachingSessions.semesterId, semesterId),
+    teachingSessions.isImported,
+    gt(startsAt, now),
   );
+  await restoreSessionsOutsideLeave(transaction, scope);
+  await cancelSessionsOnLeave(transaction, scope);
 }
 
 /** Restores the sessions in `interval` that await a make-up but are no longer covered by leave. */
@@ -141,8 +150,5 @@ export async function restoreUncoveredSessions(
   interval: StaffInterval,
 ): Promise<void> {
   await lockSemesters(transaction, interval);
-  await transaction
-    .update(teachingSessions)
-    .set({ cancelled: false, makeUpStatus: null })
-    .where(and(matchInterval(interval), eq(makeUpStatus, 'pending'), notExists(coveringLeave)));
+  await restoreSessionsOutsideLeave(transaction, matchInterval(interval));
 }

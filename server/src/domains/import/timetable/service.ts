@@ -10,7 +10,7 @@ import { timetableImportedKind } from '../../notification/kinds/teaching.ts';
 import { notifyStaff } from '../../notification/service.ts';
 import { listStaffIdentities, type StaffIdentity } from '../../staff/import-repository.ts';
 import * as repository from '../../teaching/import-repository.ts';
-import { cancelCoveredImportedSessions } from '../../teaching/leave-cover-repository.ts';
+import { applyLeaveToImportedSessions } from '../../teaching/leave-cover-repository.ts';
 import { findSemester, lockSemester } from '../../teaching/semester-service.ts';
 import { forEachYielding, getOrInsert } from '../collections.ts';
 import { IssueLog } from '../issue-log.ts';
@@ -178,7 +178,7 @@ export async function importTimetable(
 
     const outcome = await reconcileSessions(context, timetable);
     if (!dryRun && outcome.affectedStaffIds.length > 0) {
-      await cancelCoveredImportedSessions(transaction, semester.id, context.now);
+      await applyLeaveToImportedSessions(transaction, semester.id, context.now);
       await announceImport(context, upload.name, outcome);
     }
     return { ...outcome.summary, ...log.getFindings() };
