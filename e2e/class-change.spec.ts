@@ -54,7 +54,7 @@ test('of two classes in approved leave, one is made up and a colleague takes the
 
   await test.step('Calculus I is made up in a suggested slot', async () => {
     await getButton(page, /^Make up · Calculus I/).click();
-    await page.getByRole('radio', { name: /3 Mar.*07:30–09:30/ }).click();
+    await page.getByRole('radio', { name: /3\sMar.*07:30–09:30/ }).click();
     await getButton(page, 'Send request').click();
     await approveOnlyRequest(headPage, 'Make-up class');
   });

@@ -3,11 +3,11 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFormatters } from '@/core/i18n/useFormatters';
 import { createThemedStyles } from '@/core/theme';
 import type { LocalSlot } from '@/domains/request/classChange';
 import { radii, sizes, spacing } from '@/tokens';
 
+import { useSessionFormatters } from '../teaching/useSessionFormatters';
 import { Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -28,7 +28,7 @@ function getSlotKey({ date, startTime, endTime }: LocalSlot): string {
 export function SlotOptions({ slots, value, onSelect }: SlotOptionsProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDate } = useFormatters();
+  const { formatTileDate } = useSessionFormatters();
 
   function renderOption(slot: LocalSlot): ReactNode {
     const isSelected = getSlotKey(slot) === getSlotKey(value);
@@ -43,7 +43,7 @@ export function SlotOptions({ slots, value, onSelect }: SlotOptionsProps): React
       >
         <Row gap="xs">
           <Text variant="label" color={isSelected ? 'onContrast' : 'text'} fill>
-            {formatDate(slot.date)}
+            {formatTileDate(slot.date)}
           </Text>
           <Icon
             icon={slot.startTime < NOON ? Sunrise : Sun}

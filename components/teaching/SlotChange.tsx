@@ -12,6 +12,7 @@ import { Avatar } from '../ui/Avatar';
 import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { useSessionFormatters } from './useSessionFormatters';
 
 interface TimeSlot {
   date: string;
@@ -38,7 +39,7 @@ export function buildTimeSlot(
 function SideTile({ side, isOld }: { side: ChangeSide; isOld: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatDate } = useFormatters();
+  const { formatTileDate } = useSessionFormatters();
   const label = t(isOld ? 'teaching.change.oldSlot' : 'teaching.change.newSlot');
   const tileStyle = [styles.tile, isOld ? styles.oldTile : styles.newTile];
   const color = isOld ? 'secondaryText' : 'text';
@@ -62,7 +63,7 @@ function SideTile({ side, isOld }: { side: ChangeSide; isOld: boolean }): ReactN
       </Column>
     );
   }
-  const date = formatDate(side.date);
+  const date = formatTileDate(side.date);
   const times = `${side.startTime}–${side.endTime}`;
   const room = side.room || t('teaching.noRoom');
   return (

@@ -13,6 +13,8 @@ interface SessionFormatters {
   formatDuration: (minuteCount: number) => string;
   formatTimeRange: (interval: Interval) => string;
   formatRoom: (session: TeachingSessionBrief) => string;
+  /** A date that can wrap only after its weekday. */
+  formatTileDate: (date: string) => string;
   /** The date, times and room. */
   formatSlot: (session: Interval & { room: string }) => string;
   /** The number and total duration of the sessions that are not cancelled. */
@@ -33,6 +35,8 @@ export function useSessionFormatters(): SessionFormatters {
       return minutes === 0 ? hoursText : `${hoursText} ${t('teaching.minutes', { minutes })}`;
     },
     formatTimeRange,
+    formatTileDate: (date) =>
+      formatDate(date).replace(formatDate(date, 'short'), (text) => text.replaceAll(' ', '\u00A0')),
     formatSlot: (session) =>
       joinMetadata(
         formatDate(getLocalDate(session.startsAt)),
