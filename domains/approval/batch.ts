@@ -28,6 +28,8 @@ function describeLeaveWarning(t: TFunction, request: api.LeaveRequest): string {
   const count = new Set(request.colleagueAbsences?.map(({ person }) => person.id)).size;
   return joinMetadata(
     exceededBalance && describeProjection(t, exceededBalance),
+    request.coveredSessionCount > 0 &&
+      t('teaching.change.covered.count', { count: request.coveredSessionCount }),
     count > 0 && t('approval.batch.absenceCount', { count }),
   );
 }
