@@ -60,18 +60,21 @@ export async function getAttendancePeriod(
     listCalendarDays(database, range),
     getPeriodRequests(database, staffId, range),
   ]);
+  const recordsByDate = new Map(records.map((record) => [record.date, record]));
 
   function buildDay(calendarDay: CalendarDay): AttendanceDay {
-    const { date } = calendarDay;
-    const record = records.find((candidate) => candidate.date === date);
+    const { date, dayType, holidayName } = calendarDay;
+    const record = recordsByDate.get(date);
     return {
-      ...calendarDay,
+      date,
+      dayType,
+      holidayName,
       leaves: mapDayLeaves(leaves, calendarDay, actor.language),
       explanation: explanations.find((explanation) => explanation.date === date) ?? null,
       addedWorkHours: sumAddedWorkHours(explanations, date),
       canExplain:
         staffId === actor.staffId &&
-        findExplanationRefusal({ ...record, date }, explanations, today) === null,
+        findExplanationRefusal(record ?? { date }, explanations, today) === null,
     };
   }
 

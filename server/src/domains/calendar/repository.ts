@@ -75,6 +75,30 @@ export function listHolidays(executor: Executor, { from, to }: DateRange): Promi
   return prepareHolidaysQuery(executor).execute({ from, to });
 }
 
+interface WorkingCalendar {
+  workingWeekdays: number[];
+  holidays: Omit<HolidayRow, 'id'>[];
+}
+
+const prepareWorkingCalendarQuery = definePreparedQuery((executor) =>
+  executor
+    .select({ workingWeekdays: university.workingWeekdays, holiday: holidays })
+    .from(university)
+    .leftJoin(holidays, between(holidays.date, sql.placeholder('from'), sql.placeholder('to')))
+    .prepare('get_working_calendar'),
+);
+
+export async function getWorkingCalendar(
+  executor: Executor,
+  { from, to }: DateRange,
+): Promise<WorkingCalendar> {
+  const rows = await prepareWorkingCalendarQuery(executor).execute({ from, to });
+  return {
+    workingWeekdays: getSingleRow(rows).workingWeekdays,
+    holidays: rows.flatMap(({ holiday }) => holiday ?? []),
+  };
+}
+
 export async function lockHoliday(
   transaction: Executor,
   id: string,

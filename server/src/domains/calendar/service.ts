@@ -33,8 +33,7 @@ export async function listCalendarDays(
   executor: Executor,
   range: DateRange,
 ): Promise<CalendarDay[]> {
-  const { workingWeekdays } = await repository.getUniversity(executor);
-  const holidays = await repository.listHolidays(executor, range);
+  const { workingWeekdays, holidays } = await repository.getWorkingCalendar(executor, range);
   const holidaysByDate = new Map(holidays.map((holiday) => [holiday.date, holiday]));
   return listDates(range).map((date) =>
     resolveCalendarDay(date, workingWeekdays, holidaysByDate.get(date) ?? null),
