@@ -2,12 +2,12 @@ import { and, eq, gte, lte, not, or, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { DateRange } from '../../core/dates.ts';
+import { isAppointmentValid, matchCurrentAppointments } from '../../database/approval-routing.ts';
 import type { Executor } from '../../database/client.ts';
 import { selectPerson } from '../../database/person.ts';
 import { actingHeads, type NewActingHeadRow } from '../../database/schema/acting-head.ts';
 import { staff, type UnitRow, units } from '../../database/schema/staff.ts';
 import type { ActingHead, ActingHeadQuery } from './acting-head-schemas.ts';
-import { isAppointmentValid, matchCurrentAppointments } from './routing-repository.ts';
 
 export type Appointment = Omit<ActingHead, 'status' | 'allowedActions'>;
 

@@ -1,17 +1,17 @@
 import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
-import type { Executor } from '../../database/client.ts';
-import { selectPerson } from '../../database/person.ts';
-import { processSteps, type TemplateStep } from '../../database/schema/process.ts';
-import { staff } from '../../database/schema/staff.ts';
 import {
   matchHrAdmin,
   selectActingHeadId,
   selectQueueRequesterIds,
   selectQueueUnitIds,
   type SqlValue,
-} from '../approval/routing-repository.ts';
+} from '../../database/approval-routing.ts';
+import type { Executor } from '../../database/client.ts';
+import { selectPerson } from '../../database/person.ts';
+import { processSteps, type TemplateStep } from '../../database/schema/process.ts';
+import { staff } from '../../database/schema/staff.ts';
 import type { StepAssignee, TemplateDetail } from './template-schemas.ts';
 
 // The only definition of who may decide a step. It is evaluated on every read, so queues follow
