@@ -14,6 +14,7 @@ import { MINUTE_MS } from './core/dates.ts';
 import { handleError } from './core/error-handler.ts';
 import { ApiError } from './core/errors.ts';
 import { registerHealthRoute } from './core/health.ts';
+import { RequestLogController } from './core/logger.ts';
 import { registerOpenApi } from './core/openapi.ts';
 import { registerApprovalRoutes } from './domains/approval/routes.ts';
 import { registerAttendanceRoutes } from './domains/attendance/routes.ts';
@@ -47,6 +48,7 @@ const REQUEST_TIMEOUT_MS = 30 * MINUTE_MS;
 export async function buildApp(context: AppContext): Promise<FastifyInstance> {
   const app = fastify({
     loggerInstance: context.logger,
+    logController: new RequestLogController(),
     frameworkErrors: handleError,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: context.config.TRUST_PROXY,

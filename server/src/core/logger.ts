@@ -1,5 +1,10 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import type { FastifyBaseLogger, FastifyRequest } from 'fastify';
+import {
+  type FastifyBaseLogger,
+  type FastifyReply,
+  type FastifyRequest,
+  LogController,
+} from 'fastify';
 import { type DestinationStream, pino, stdSerializers } from 'pino';
 
 export type Logger = FastifyBaseLogger;
@@ -28,4 +33,23 @@ export function createLogger(level: string, destination?: DestinationStream): Lo
     },
     destination,
   );
+}
+
+/** Writes one line per request, where Fastify writes two. */
+export class RequestLogController extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    const entry = {
+      req: request,
+      statusCode: reply.statusCode,
+      responseTimeMs: Math.round(reply.elapsedTime),
+    };
+    if (error) reply.log.error({ ...entry, err: error }, 'Response failed');
+    else reply.log.info(entry, 'Request completed');
+  }
 }

@@ -49,6 +49,8 @@ export function createDatabase(
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Compiling a plan takes longer than any query here runs.
+    options: '-c jit=off',
     query_timeout: responseTimeoutMs,
     idle_in_transaction_session_timeout: responseTimeoutMs,
   });

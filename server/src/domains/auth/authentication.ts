@@ -36,6 +36,14 @@ function findAccessToken({ headers }: FastifyRequest): string | undefined {
   return credentials?.match(/^bearer[, ] ?(\S+)$/i)?.[1];
 }
 
+function verifyAccessToken(app: FastifyInstance, accessToken: string): AccessTokenClaims {
+  try {
+    return app.jwt.verify<AccessTokenClaims>(accessToken);
+  } catch {
+    throw new ApiError('unauthenticated', 'accessToken is missing or invalid');
+  }
+}
+
 /** Requires an access token on every route whose schema does not declare `security: []`. */
 export async function registerAuthentication(
   app: FastifyInstance,
@@ -44,14 +52,13 @@ export async function registerAuthentication(
   // The library reads the system time, so the hook checks `exp` against the injected clock.
   await app.register(jwt, {
     secret: context.config.JWT_SECRET,
-    verify: { algorithms: ['HS256'], ignoreExpiration: true, extractToken: findAccessToken },
+    verify: { algorithms: ['HS256'], ignoreExpiration: true },
   });
   app.decorateRequest('actor');
 
   app.addHook('preParsing', async (request) => {
     if (request.is404 || request.routeOptions.schema?.security?.length === 0) return;
-    if (!findAccessToken(request)) throw new ApiError('unauthenticated', 'accessToken is missing');
-    const claims = await request.jwtVerify<AccessTokenClaims>();
+    const claims = verifyAccessToken(app, findAccessToken(request) ?? '');
     if (claims.exp * 1000 <= context.clock.now().getTime()) {
       throw new ApiError('unauthenticated', 'accessToken is expired');
     }
