@@ -54,6 +54,8 @@ export function Screen({ footer, onRefresh, children, ...header }: ScreenProps):
   return (
     <ScreenFrame header={header} footer={Boolean(footer) && <ScreenFooter>{footer}</ScreenFooter>}>
       <ScrollView
+        // A screen without controls must still scroll with a hardware keyboard.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         refreshControl={onRefresh && <RefreshControl {...refreshProps} />}

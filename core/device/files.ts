@@ -11,6 +11,8 @@ const FLAG_GRANT_READ_URI_PERMISSION = 1;
 const DOWNLOAD_DIRECTORY_NAME = 'downloads';
 /** A file name has at most 255 bytes, and a Vietnamese letter takes up to 3. */
 const MAX_FILE_NAME_LENGTH = 85;
+/** Truncation could split an emoji's surrogate pair. */
+const SURROGATE_PATTERN = /[\ud800-\udfff]/g;
 
 /**
  * `name` is another user's text, so it must not act as a path. Android also parses it with
@@ -18,7 +20,7 @@ const MAX_FILE_NAME_LENGTH = 85;
  */
 function sanitizeFileName(name: string): string {
   return name
-    .replace(/[\ud800-\udfff]/g, '')
+    .replace(SURROGATE_PATTERN, '')
     .slice(-MAX_FILE_NAME_LENGTH)
     .replace(/^\.|[/\\:%#?[\]|^]/g, '_');
 }
