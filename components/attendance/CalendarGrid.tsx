@@ -64,7 +64,7 @@ export function CalendarGrid<Day extends { date: string }>({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, padding: spacing.md },
+  card: { gap: spacing.xs, padding: spacing.md, paddingHorizontal: spacing.sm },
   labels: { paddingVertical: spacing.xs },
   column: { flex: 1 },
 });
