@@ -12,13 +12,13 @@ import {
 import { alias, type PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Person } from '../../core/person.ts';
+import { selectActingHeadId, selectQueueRequesterIds } from '../../database/approval-routing.ts';
 import type { Executor } from '../../database/client.ts';
 import { selectOptionalPerson, selectPerson } from '../../database/person.ts';
 import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
 import { type FileRow, files } from '../../database/schema/file.ts';
 import { type RequestRow, requests } from '../../database/schema/request.ts';
 import { staff, units } from '../../database/schema/staff.ts';
-import { selectActingHeadId, selectQueueRequesterIds } from '../approval/routing-repository.ts';
 import type { ChronologicalPageQuery, RequestQuery } from './schemas.ts';
 
 export interface RequestViewRow extends RequestRow {

@@ -1,1 +1,0 @@
-export { selectActingHeadId, selectQueueRequesterIds } from '../../database/approval-routing.ts';
