@@ -52,7 +52,7 @@ export function DaySheet({ period, date, onClose, children }: DaySheetProps): Re
     value ? <ValueRow key={name} label={t(`attendance.history.${name}`)} value={value} /> : [],
   );
 
-  function openRoute(href: Href): void {
+  function closeAndOpenRoute(href: Href): void {
     onClose();
     router.push(href);
   }
@@ -88,14 +88,14 @@ export function DaySheet({ period, date, onClose, children }: DaySheetProps): Re
               key={leave.requestId}
               {...KIND_APPEARANCES.leave}
               title={describeDayLeave(t, leave)}
-              onPress={() => openRoute(`/requests/${leave.requestId}`)}
+              onPress={() => closeAndOpenRoute(`/requests/${leave.requestId}`)}
             />
           ))}
           {explanation && (
             <ListRow
               {...KIND_APPEARANCES.explanation}
               title={t(`attendance.history.explanations.${explanation.status}`)}
-              onPress={() => openRoute(`/requests/${explanation.requestId}`)}
+              onPress={() => closeAndOpenRoute(`/requests/${explanation.requestId}`)}
             />
           )}
           {detailRows}
@@ -111,7 +111,7 @@ export function DaySheet({ period, date, onClose, children }: DaySheetProps): Re
       {day.canExplain && (
         <Button
           label={t('attendance.history.explain')}
-          onPress={() => openRoute(`/requests/explanation?date=${date}`)}
+          onPress={() => closeAndOpenRoute(`/requests/explanation?date=${date}`)}
         />
       )}
       {children}

@@ -2,11 +2,11 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '@/core/runtime';
 import type { LiveLocation } from '@/domains/attendance/useLiveLocation';
 
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+import { OpenSettingsButton } from '../ui/OpenSettingsButton';
 
 export function LocationNotice({
   location: { access, isBlocked, requestAccess },
@@ -14,7 +14,6 @@ export function LocationNotice({
   location: LiveLocation;
 }): ReactNode {
   const { t } = useTranslation();
-  const { openSettings } = useServices();
   if (!access || access === 'granted') return null;
   // `denied` also follows an expired "Only this time", which a new request can resolve.
   const canRequestAccess = access === 'undetermined' || access === 'denied';
@@ -32,14 +31,7 @@ export function LocationNotice({
           onPress={requestAccess}
         />
       )}
-      {isBlocked && (
-        <Button
-          variant="outlined"
-          size="small"
-          label={t('actions.openSettings')}
-          onPress={openSettings}
-        />
-      )}
+      {isBlocked && <OpenSettingsButton />}
     </Notice>
   );
 }

@@ -6,32 +6,25 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useServices } from '@/core/runtime';
 import { useSelfie } from '@/domains/attendance/useSelfie';
 import { radii, sizes } from '@/tokens';
 
-import { Button } from '../ui/Button';
 import { RowCard } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
+import { OpenSettingsButton } from '../ui/OpenSettingsButton';
 import { useToast } from '../ui/Toast';
 
 export function SelfieCard(): ReactNode {
   const { t } = useTranslation();
-  const { openSettings } = useServices();
   const toast = useToast();
   const { photo, isCameraDenied, takePhoto, removePhoto } = useSelfie();
   return (
     <>
       {isCameraDenied && (
         <Notice tone="warning" icon={CameraOff} message={t('attendance.selfie.denied')}>
-          <Button
-            variant="outlined"
-            size="small"
-            label={t('actions.openSettings')}
-            onPress={openSettings}
-          />
+          <OpenSettingsButton />
         </Notice>
       )}
       <RowCard>

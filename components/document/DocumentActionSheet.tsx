@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { describeError } from '@/core/api/errors';
 import type { Document } from '@/core/api/generated';
-import type { DocumentMetadata } from '@/domains/document/form';
+import type { DocumentMetadata } from '@/domains/document/forms';
 import { useDeleteDocument, useUpdateDocument } from '@/domains/document/queries';
 import { useOpenFile } from '@/domains/file/useOpenFile';
 

@@ -8,7 +8,7 @@ import {
   buildDocumentMetadata,
   documentFormSchema,
   type DocumentMetadata,
-} from '@/domains/document/form';
+} from '@/domains/document/forms';
 import { useDocumentCourses } from '@/domains/document/queries';
 
 import { ChoiceField } from '../ui/form/ChoiceField';

@@ -7,8 +7,9 @@ import Upload from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { XLSX_MIME_TYPE } from '@/domains/file/fileTypes';
 import { useOpenFile } from '@/domains/file/useOpenFile';
-import { type ImportKind, XLSX_MIME_TYPE } from '@/domains/import/queries';
+import type { ImportKind } from '@/domains/import/queries';
 
 import { Button } from '../ui/Button';
 import { Card, RowCard } from '../ui/Card';

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { describeError, getRefusal } from '@/core/api/errors';
 import type { LocalFile } from '@/core/services';
+import { XLSX_MIME_TYPE } from '@/domains/file/fileTypes';
 import {
   type ImportKind,
   type ImportParameters,
   type ImportReports,
   useConfirmImport,
   useImportPreviewQuery,
-  XLSX_MIME_TYPE,
 } from '@/domains/import/queries';
 import { getPreviewStatus } from '@/domains/import/report';
 

@@ -3,23 +3,21 @@ import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '@/core/runtime';
 import {
   useIsNotificationPermissionMissing,
   useNotificationPreferencesQuery,
   useUpdateNotificationPreferences,
 } from '@/domains/notification/queries';
 
-import { Button } from '../ui/Button';
 import { RowCard } from '../ui/Card';
 import { Notice } from '../ui/Notice';
+import { OpenSettingsButton } from '../ui/OpenSettingsButton';
 import { SectionHeader } from '../ui/SectionHeader';
 import { SwitchRow } from '../ui/SwitchRow';
 import { useToast } from '../ui/Toast';
 
 export function NotificationSettings(): ReactNode {
   const { t } = useTranslation();
-  const { openSettings } = useServices();
   const toast = useToast();
   const isPermissionMissing = useIsNotificationPermissionMissing();
   const { data: storedPreferences } = useNotificationPreferencesQuery();
@@ -31,12 +29,7 @@ export function NotificationSettings(): ReactNode {
       <SectionHeader variant="groupLabel" title={t('notification.title')} />
       {isPermissionMissing && (
         <Notice tone="warning" icon={BellOff} message={t('notification.permissionMissing')}>
-          <Button
-            variant="outlined"
-            size="small"
-            label={t('actions.openSettings')}
-            onPress={openSettings}
-          />
+          <OpenSettingsButton />
         </Notice>
       )}
       <RowCard>

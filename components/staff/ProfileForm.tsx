@@ -4,8 +4,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { ProfileValues } from '@/core/api/generated';
+import { pickChangedFields } from '@/core/changedFields';
 import { useToday } from '@/core/hooks/useNow';
-import { pickChangedFields } from '@/domains/admin/changedFields';
 import { getStaffFormValues } from '@/domains/staff/forms';
 import { profileFormSchema } from '@/domains/staff/profileForm';
 import { useSubmitProfileChange } from '@/domains/staff/profileQueries';

@@ -13,11 +13,11 @@ import { createThemedStyles } from '@/core/theme';
 import { radii, sizes, spacing } from '@/tokens';
 
 import { Avatar } from '../ui/Avatar';
-import { Button } from '../ui/Button';
 import { RowCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
+import { OpenSettingsButton } from '../ui/OpenSettingsButton';
 import { Sheet } from '../ui/Sheet';
 import { useToast } from '../ui/Toast';
 import { Touchable } from '../ui/Touchable';
@@ -28,7 +28,7 @@ export function ProfilePhoto({ person }: { person: Person }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const toast = useToast();
-  const { camera, openSettings } = useServices();
+  const { camera } = useServices();
   const { isSaving, savePhoto } = useProfilePhotoSave();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
@@ -76,12 +76,7 @@ export function ProfilePhoto({ person }: { person: Person }): ReactNode {
         <Sheet title={t('profile.photo.title')} onClose={closeSheet}>
           {isCameraDenied && (
             <Notice tone="warning" message={t('profile.photo.cameraDenied')}>
-              <Button
-                variant="contrast"
-                size="small"
-                label={t('actions.openSettings')}
-                onPress={openSettings}
-              />
+              <OpenSettingsButton />
             </Notice>
           )}
           <RowCard>

@@ -5,8 +5,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { StaffMember } from '@/core/api/generated';
+import { pickChangedFields } from '@/core/changedFields';
 import { useToday } from '@/core/hooks/useNow';
-import { pickChangedFields } from '@/domains/admin/changedFields';
 import {
   getStaffFormValues,
   ROLES,

@@ -3,7 +3,7 @@ import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/domains/auth/account';
-import { ASSIGNEE_KINDS, canCopyPerMember, type TaskFormValues } from '@/domains/task/form';
+import { ASSIGNEE_KINDS, canCopyPerMember, type TaskFormValues } from '@/domains/task/forms';
 
 import { StaffField } from '../staff/StaffPicker';
 import { ChoiceField } from '../ui/form/ChoiceField';

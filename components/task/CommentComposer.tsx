@@ -5,7 +5,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { commentFormSchema } from '@/domains/task/form';
+import { commentFormSchema } from '@/domains/task/forms';
 import { useCreateTaskComment } from '@/domains/task/mutations';
 
 import { Column, Row } from '../ui/Flex';

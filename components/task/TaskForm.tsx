@@ -7,7 +7,7 @@ import { shiftDate } from '@/core/dates';
 import { useNow, useToday } from '@/core/hooks/useNow';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { useAccount } from '@/domains/auth/account';
-import { TASK_PRIORITIES, taskFormSchema, type TaskFormValues } from '@/domains/task/form';
+import { TASK_PRIORITIES, taskFormSchema, type TaskFormValues } from '@/domains/task/forms';
 
 import { ChoiceField } from '../ui/form/ChoiceField';
 import { DateField } from '../ui/form/DateField';

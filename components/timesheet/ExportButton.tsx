@@ -2,8 +2,8 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { XLSX_MIME_TYPE } from '@/domains/file/fileTypes';
 import { useOpenFile } from '@/domains/file/useOpenFile';
-import { XLSX_MIME_TYPE } from '@/domains/import/queries';
 import { getWorkbookPath, type TimesheetScope } from '@/domains/timesheet/queries';
 
 import { Button } from '../ui/Button';

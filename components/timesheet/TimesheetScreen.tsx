@@ -16,12 +16,12 @@ import { ListScreen } from '../ui/ListScreen';
 import { NoMatches } from '../ui/NoMatches';
 import { SearchField, useSearch } from '../ui/SearchField';
 import { SegmentedTabs } from '../ui/SegmentedTabs';
+import { UnitSwitchButton } from '../unit/UnitSwitchButton';
 import { EntryRow } from './EntryRow';
 import { EntrySheet } from './EntrySheet';
 import { ExportButton } from './ExportButton';
 import { OutcomeLegend } from './MonthStrip';
 import { ReadinessCard } from './ReadinessCard';
-import { ScopePicker } from './ScopePicker';
 
 const FILTERS = ['all', 'open'] as const;
 
@@ -60,7 +60,13 @@ export function TimesheetScreen({ initialUnitId }: { initialUnitId?: string }): 
     <ListScreen
       title={t('timesheet.title')}
       eyebrow={unitId ? unitName : universityName}
-      actions={<ScopePicker onChange={setUnitId} />}
+      actions={
+        <UnitSwitchButton
+          label={t('pickers.chooseUnit')}
+          onSelect={setUnitId}
+          onSelectUniversity={() => setUnitId(undefined)}
+        />
+      }
       query={{
         ...query,
         error: query.error ?? summaryQuery.error,

@@ -14,6 +14,7 @@ import { Column } from '../ui/Flex';
 import type { BoundFieldProps } from '../ui/form/Field';
 import { TextField } from '../ui/form/TextField';
 import { Notice } from '../ui/Notice';
+import { OpenSettingsButton } from '../ui/OpenSettingsButton';
 
 const TARGET_ACCURACY_M = 30;
 
@@ -22,7 +23,7 @@ export function CampusPointField<Values extends FieldValues, Output>(
   props: BoundFieldProps<Values, Output>,
 ): ReactNode {
   const { t } = useTranslation();
-  const { location, openSettings } = useServices();
+  const { location } = useServices();
   const { field } = useController({ control: props.control, name: props.name });
   const point = parseCampusPoint(field.value);
   const {
@@ -67,14 +68,7 @@ export function CampusPointField<Values extends FieldValues, Output>(
               : 'attendance.location.problems.timeout',
           )}
         >
-          {isAccessMissing && (
-            <Button
-              variant="outlined"
-              size="small"
-              label={t('actions.openSettings')}
-              onPress={openSettings}
-            />
-          )}
+          {isAccessMissing && <OpenSettingsButton />}
         </Notice>
       )}
     </Column>

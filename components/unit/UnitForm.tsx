@@ -5,7 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Unit } from '@/core/api/generated';
-import { pickChangedFields } from '@/domains/admin/changedFields';
+import { pickChangedFields } from '@/core/changedFields';
 import {
   ATTENDANCE_MODES,
   getUnitFormValues,

@@ -6,6 +6,8 @@ export type FileCategory = 'pdf' | 'text' | 'spreadsheet' | 'presentation' | 'im
 const OOXML = 'application/vnd.openxmlformats-officedocument';
 const OPEN_DOCUMENT = 'application/vnd.oasis.opendocument';
 
+export const XLSX_MIME_TYPE = `${OOXML}.spreadsheetml.sheet`;
+
 export const ALLOWED_MIME_TYPES = [
   'application/pdf',
   'image/*',
@@ -17,7 +19,7 @@ export const ALLOWED_MIME_TYPES = [
   'application/vnd.ms-powerpoint.presentation.macroenabled.12',
   'application/vnd.ms-word.document.macroenabled.12',
   `${OOXML}.wordprocessingml.document`,
-  `${OOXML}.spreadsheetml.sheet`,
+  XLSX_MIME_TYPE,
   `${OOXML}.presentationml.presentation`,
   `${OOXML}.presentationml.slideshow`,
   `${OPEN_DOCUMENT}.text`,

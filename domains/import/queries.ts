@@ -11,6 +11,8 @@ import { uploadFile } from '@/core/api/transfer';
 import { useRuntime } from '@/core/runtime';
 import type { LocalFile } from '@/core/services';
 
+import { XLSX_MIME_TYPE } from '../file/fileTypes';
+
 export interface ImportReports {
   staff: api.StaffImportReport;
   timetable: api.TimetableImportReport;
@@ -29,8 +31,6 @@ interface ImportRequest<Kind> {
   file: LocalFile;
   parameters: ImportParameters;
 }
-
-export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 /** File providers disagree on the type of a CSV file. */
 const SPREADSHEET_MIME_TYPES = [

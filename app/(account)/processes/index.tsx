@@ -55,7 +55,7 @@ export default function MyProcessesRoute(): ReactNode {
         (processes.length > 0 || isFiltered) && (
           <>
             {filterSheet}
-            <IconButton variant="primary" icon={Plus} {...startAction} />
+            <IconButton icon={Plus} {...startAction} />
           </>
         )
       }

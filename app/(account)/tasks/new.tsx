@@ -7,7 +7,7 @@ import { TaskForm } from '@/components/task/TaskForm';
 import { useToast } from '@/components/ui/Toast';
 import { useToday } from '@/core/hooks/useNow';
 import { useAccount } from '@/domains/auth/account';
-import { buildDefaultValues, buildNewTask, type TaskFormValues } from '@/domains/task/form';
+import { buildDefaultValues, buildNewTask, type TaskFormValues } from '@/domains/task/forms';
 import { useCreateTask } from '@/domains/task/mutations';
 
 export default function NewTaskRoute(): ReactNode {

@@ -3,9 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PresenceScreen } from '@/components/attendance/supervision/PresenceScreen';
-import { UnitSwitchButton } from '@/components/attendance/supervision/UnitSwitchButton';
 import { UpcomingLeaveScreen } from '@/components/attendance/supervision/UpcomingLeaveScreen';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
+import { UnitSwitchButton } from '@/components/unit/UnitSwitchButton';
 import { useUnitTodayQuery } from '@/domains/attendance/supervisionQueries';
 
 const TAB_NAMES = ['today', 'upcoming'] as const;
@@ -21,7 +21,12 @@ export default function UnitTodayRoute(): ReactNode {
       key={unitId}
       eyebrow={query.data?.unit.name}
       title={t('attendance.unitToday.title')}
-      actions={<UnitSwitchButton onSelect={(id) => router.setParams({ unitId: id })} />}
+      actions={
+        <UnitSwitchButton
+          label={t('attendance.unitToday.changeUnit')}
+          onSelect={(id) => router.setParams({ unitId: id })}
+        />
+      }
       query={query}
       controls={
         <SegmentedTabs

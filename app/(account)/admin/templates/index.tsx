@@ -27,7 +27,6 @@ export default function TemplatesRoute(): ReactNode {
       searchLabel={t('process.admin.search')}
       actions={
         <IconButton
-          variant="primary"
           icon={Plus}
           label={t('process.admin.create')}
           onPress={() => router.push('/admin/templates/new')}

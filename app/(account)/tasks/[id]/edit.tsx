@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useToast } from '@/components/ui/Toast';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { useAccount } from '@/domains/auth/account';
-import { buildEditValues, buildTaskPatch, type TaskFormValues } from '@/domains/task/form';
+import { buildEditValues, buildTaskPatch, type TaskFormValues } from '@/domains/task/forms';
 import { useUpdateTask } from '@/domains/task/mutations';
 import { useTaskQuery } from '@/domains/task/queries';
 

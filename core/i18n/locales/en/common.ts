@@ -1,6 +1,5 @@
 export const common = {
   actions: {
-    add: 'Add',
     clear: 'Clear',
     delete: 'Delete',
     edit: 'Edit',

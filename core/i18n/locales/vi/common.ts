@@ -1,6 +1,5 @@
 export const common = {
   actions: {
-    add: 'Thêm',
     clear: 'Xóa nội dung',
     delete: 'Xóa',
     edit: 'Sửa',

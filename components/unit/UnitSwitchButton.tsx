@@ -9,44 +9,53 @@ import { RowCard } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
-import { UnitOptions } from '../unit/UnitPicker';
+import { UnitOptions } from './UnitPicker';
 
-/** Calls `onChange` with undefined for the whole university. A head of one unit has no choice. */
-export function ScopePicker({
-  onChange,
-}: {
-  onChange: (unitId: string | undefined) => void;
-}): ReactNode {
+interface UnitSwitchButtonProps {
+  label: string;
+  onSelect: (unitId: string) => void;
+  /** Offers HR the whole university above the units. */
+  onSelectUniversity?: () => void;
+}
+
+/** Shown to HR and to the head of several units. */
+export function UnitSwitchButton({
+  label,
+  onSelect,
+  onSelectUniversity,
+}: UnitSwitchButtonProps): ReactNode {
   const { t } = useTranslation();
   const { role, headedUnitIds } = useAccount();
   const [isOpen, setIsOpen] = useState(false);
   const isHrAdmin = role === 'hr_admin';
   if (!isHrAdmin && headedUnitIds.length < 2) return null;
 
-  function selectScope(unitId: string | undefined): void {
+  function selectUnit({ id }: { id: string }): void {
     setIsOpen(false);
-    onChange(unitId);
+    onSelect(id);
+  }
+
+  function selectUniversity(): void {
+    setIsOpen(false);
+    onSelectUniversity?.();
   }
 
   return (
     <>
-      <IconButton icon={Building} label={t('pickers.chooseUnit')} onPress={() => setIsOpen(true)} />
+      <IconButton icon={Building} label={label} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <Sheet isFullHeight title={t('pickers.chooseUnit')} onClose={() => setIsOpen(false)}>
-          {isHrAdmin && (
+        <Sheet isFullHeight title={label} onClose={() => setIsOpen(false)}>
+          {isHrAdmin && onSelectUniversity && (
             <RowCard>
               <ListRow
                 icon={University}
                 tone="primary"
                 title={t('timesheet.wholeUniversity')}
-                onPress={() => selectScope(undefined)}
+                onPress={selectUniversity}
               />
             </RowCard>
           )}
-          <UnitOptions
-            unitIds={isHrAdmin ? undefined : headedUnitIds}
-            onSelect={({ id }) => selectScope(id)}
-          />
+          <UnitOptions unitIds={isHrAdmin ? undefined : headedUnitIds} onSelect={selectUnit} />
         </Sheet>
       )}
     </>

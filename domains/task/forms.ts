@@ -2,10 +2,10 @@ import { t } from 'i18next';
 import { z } from 'zod';
 
 import type { Account, Person, Task, TaskPriority } from '@/core/api/generated';
+import { pickChangedFields } from '@/core/changedFields';
 import { shiftDate } from '@/core/dates';
 import type { Formatters } from '@/core/i18n/useFormatters';
 
-import { pickChangedFields } from '../admin/changedFields';
 import type { NewTask, TaskPatch } from './mutations';
 
 export const TASK_PRIORITIES: TaskPriority[] = ['low', 'normal', 'high'];

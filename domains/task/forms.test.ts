@@ -2,7 +2,7 @@ import { createFormatters } from '@/core/i18n/useFormatters';
 import { buildAccount, getCampusInstant } from '@/testing/fixtures/account';
 import { buildTask } from '@/testing/fixtures/task';
 
-import { buildDefaultValues, buildEditValues, buildNewTask, buildTaskPatch } from './form';
+import { buildDefaultValues, buildEditValues, buildNewTask, buildTaskPatch } from './forms';
 
 const head = buildAccount({ id: 'head-1', headedUnitIds: ['unit-1'] });
 const task = buildTask({ deadline: getCampusInstant('2027-03-05 06:30') });
