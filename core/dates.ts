@@ -5,7 +5,9 @@ import { getISODay } from 'date-fns/getISODay';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
-// Calendar arithmetic on `YYYY-MM-DD` and `YYYY-MM` strings. No function here involves a zone.
+// Calendar arithmetic on `YYYY-MM-DD`, `YYYY-MM` and `HH:mm` strings. No function involves a zone.
+
+export const MINUTES_PER_HOUR = 60;
 
 /** Reads the local getters, because `toISOString()` would shift the day. */
 export function serializeDate(date: Date): string {
@@ -44,4 +46,9 @@ export function countDaysBetween(from: string, to: string): number {
 
 export function listDatesFrom(firstDate: string, dayCount: number): string[] {
   return Array.from({ length: dayCount }, (_, index) => shiftDate(firstDate, index));
+}
+
+/** Returns the minutes from midnight to `clockTime`. */
+export function parseMinutes(clockTime: string): number {
+  return Number(clockTime.slice(0, 2)) * MINUTES_PER_HOUR + Number(clockTime.slice(3));
 }

@@ -8,7 +8,7 @@ import type { ActingHead } from '@/core/api/generated';
 import { countDaysBetween } from '@/core/dates';
 import { useToday } from '@/core/hooks/useNow';
 import { useFormatters } from '@/core/i18n/useFormatters';
-import { useEndActingHead } from '@/domains/approval/actingHeads';
+import { useEndActingHead } from '@/domains/approval/actingHeadQueries';
 import { useAccount } from '@/domains/auth/account';
 
 import { Avatar } from '../ui/Avatar';

@@ -6,11 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { shiftDate } from '@/core/dates';
 import { useToday } from '@/core/hooks/useNow';
-import {
-  actingHeadFormSchema,
-  type ActingHeadValues,
-  useAppointActingHead,
-} from '@/domains/approval/actingHeads';
+import { actingHeadFormSchema, type ActingHeadValues } from '@/domains/approval/actingHeadForm';
+import { useAppointActingHead } from '@/domains/approval/actingHeadQueries';
 import { useAccount } from '@/domains/auth/account';
 import { useUnitNamesQuery } from '@/domains/staff/directory';
 

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listPageItems } from '@/core/api/paging';
-import { canAppointActingHead, useActingHeadsQuery } from '@/domains/approval/actingHeads';
-import { useAccount } from '@/domains/auth/account';
+import { useActingHeadsQuery } from '@/domains/approval/actingHeadQueries';
+import { isSupervisor, useAccount } from '@/domains/auth/account';
 
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
@@ -15,7 +15,7 @@ import { ActingHeadCard } from './ActingHeadCard';
 
 export function ActingHeadScreen(): ReactNode {
   const { t } = useTranslation();
-  const canAppoint = canAppointActingHead(useAccount());
+  const canAppoint = isSupervisor(useAccount());
   const query = useActingHeadsQuery();
   const appointments = listPageItems(query.data);
   const createAction = {

@@ -11,7 +11,7 @@ import { createThemedStyles } from '@/core/theme';
 import { type BatchResult, describeQueueItem } from '@/domains/approval/batch';
 import { radii, sizes, spacing } from '@/tokens';
 
-import { GROUP_APPEARANCES } from '../process/appearance';
+import { GROUP_APPEARANCES } from '../process/processAppearance';
 import { getRequestAppearance } from '../request/requestAppearance';
 import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';

@@ -4,8 +4,7 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { canAppointActingHead } from '@/domains/approval/actingHeads';
-import { useAccount } from '@/domains/auth/account';
+import { isSupervisor, useAccount } from '@/domains/auth/account';
 
 import { IconButton } from '../ui/IconButton';
 
@@ -21,7 +20,7 @@ export function QueueActions({ pendingCount }: { pendingCount: number }): ReactN
           onPress={() => router.push('/approve-several')}
         />
       )}
-      {canAppointActingHead(account) && (
+      {isSupervisor(account) && (
         <IconButton
           icon={UserCheck}
           label={t('approval.actingHead.title')}

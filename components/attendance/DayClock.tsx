@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '@/core/i18n/useFormatters';
@@ -8,10 +7,8 @@ import { spacing } from '@/tokens';
 
 import { Column } from '../ui/Flex';
 import { ProgressRing } from '../ui/ProgressRing';
-import { StatTile, StatTileRow } from '../ui/StatTile';
 import { StatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
-import { EMPTY_TIME } from './statusAppearance';
 import { useDaySummary } from './useDaySummary';
 
 /** Draws a dot where the ring will start to fill. */
@@ -35,28 +32,6 @@ export function DayClock({ day }: { day: DayState }): ReactNode {
         </Text>
       )}
     </Column>
-  );
-}
-
-export function CheckTimeTiles({
-  checkIn,
-  checkOut,
-}: Pick<DayState, 'checkIn' | 'checkOut'>): ReactNode {
-  const { t } = useTranslation();
-  const { formatTime } = useFormatters();
-  return (
-    <StatTileRow>
-      <StatTile
-        isMonospace
-        label={t('attendance.today.checkInTime')}
-        value={checkIn ? formatTime(checkIn) : EMPTY_TIME}
-      />
-      <StatTile
-        isMonospace
-        label={t('attendance.today.checkOutTime')}
-        value={checkOut ? formatTime(checkOut) : EMPTY_TIME}
-      />
-    </StatTileRow>
   );
 }
 

@@ -20,7 +20,7 @@ import { RemoteImage } from '../ui/RemoteImage';
 import { Sheet } from '../ui/Sheet';
 import { StatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
-import { CheckTimeTiles } from './DayClock';
+import { CheckTimeTiles } from './CheckTimeTiles';
 import { RecordChips } from './RecordChips';
 import { STATUS_APPEARANCES } from './statusAppearance';
 

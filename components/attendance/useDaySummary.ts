@@ -4,6 +4,7 @@ import Sun from 'lucide-react-native/icons/sun';
 import { useTranslation } from 'react-i18next';
 
 import { useNow } from '@/core/hooks/useNow';
+import { formatDuration } from '@/core/i18n/duration';
 import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { computeDayProgress, type DayState } from '@/domains/attendance/dayState';
@@ -47,14 +48,9 @@ export function useDaySummary(day: DayState): DaySummary {
     return t(hasNoClass ? 'attendance.today.noClasses' : 'attendance.tabs.today');
   }
 
-  function formatDuration(elapsedMinutes: number): string {
-    const hours = Math.floor(elapsedMinutes / 60);
-    const minutes = elapsedMinutes % 60;
-    if (elapsedMinutes === 0)
-      return t(checkOut ? 'attendance.today.underMinute' : 'attendance.today.justStarted');
-    if (hours === 0) return t('attendance.today.minutes', { minutes });
-    if (minutes === 0) return t('attendance.today.hours', { hours });
-    return t('attendance.today.duration', { hours, minutes });
+  function describeElapsedTime(elapsedMinutes: number): string {
+    if (elapsedMinutes > 0) return formatDuration(elapsedMinutes);
+    return t(checkOut ? 'attendance.today.underMinute' : 'attendance.today.justStarted');
   }
 
   function getChip(): StatusChipProps {
@@ -85,7 +81,7 @@ export function useDaySummary(day: DayState): DaySummary {
       endTime,
       day.expectedEndTime,
     );
-    return { fraction, duration: formatDuration(elapsedMinutes) };
+    return { fraction, duration: describeElapsedTime(elapsedMinutes) };
   }
 
   return {

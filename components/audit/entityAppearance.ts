@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import Building from 'lucide-react-native/icons/building';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
@@ -17,7 +16,9 @@ import Workflow from 'lucide-react-native/icons/workflow';
 import type { AuditEntityType, AuditEntry } from '@/core/api/generated';
 import type { Tone } from '@/tokens';
 
-export const ENTITY_APPEARANCES: Record<AuditEntityType, { icon: LucideIcon; tone: Tone }> = {
+import type { Appearance } from '../ui/appearance';
+
+export const ENTITY_APPEARANCES: Record<AuditEntityType, Appearance> = {
   staff: { icon: User, tone: 'hr' },
   unit: { icon: Building, tone: 'hr' },
   acting_head: { icon: UserCheck, tone: 'hr' },

@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import FileType from 'lucide-react-native/icons/file-type';
@@ -6,9 +5,10 @@ import Image from 'lucide-react-native/icons/image';
 import Presentation from 'lucide-react-native/icons/presentation';
 
 import type { FileCategory } from '@/domains/file/fileTypes';
-import type { Tone } from '@/tokens';
 
-export const FILE_APPEARANCES: Record<FileCategory, { icon: LucideIcon; tone: Tone }> = {
+import type { Appearance } from '../ui/appearance';
+
+export const FILE_APPEARANCES: Record<FileCategory, Appearance> = {
   pdf: { icon: FileText, tone: 'danger' },
   text: { icon: FileType, tone: 'lecturers' },
   spreadsheet: { icon: FileSpreadsheet, tone: 'hr' },

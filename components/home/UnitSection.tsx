@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '@/domains/auth/account';
+import { isSupervisor, useAccount } from '@/domains/auth/account';
 
 import { SectionHeader } from '../ui/SectionHeader';
 import { GroupRows } from './GroupRows';
@@ -9,12 +9,11 @@ import { GroupRows } from './GroupRows';
 /** The rows that only a unit head or HR has. */
 export function UnitSection(): ReactNode {
   const { t } = useTranslation();
-  const { role, headedUnitIds } = useAccount();
-  const isHrAdmin = role === 'hr_admin';
-  if (!isHrAdmin && headedUnitIds.length === 0) return null;
+  const account = useAccount();
+  if (!isSupervisor(account)) return null;
   return (
     <>
-      <SectionHeader title={t(isHrAdmin ? 'home.allUnits' : 'home.yourUnit')} />
+      <SectionHeader title={t(account.role === 'hr_admin' ? 'home.allUnits' : 'home.yourUnit')} />
       <GroupRows name="unit" />
     </>
   );

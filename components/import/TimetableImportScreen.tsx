@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Semester } from '@/core/api/generated';
 import { useFormatters } from '@/core/i18n/useFormatters';
-import { useSemestersQuery } from '@/domains/teaching/semesters';
+import { useSemestersQuery } from '@/domains/teaching/semesterQueries';
 
 import { RowCard } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';

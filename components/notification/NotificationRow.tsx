@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
@@ -14,13 +13,14 @@ import { View } from 'react-native';
 import type { Notification, NotificationRefType } from '@/core/api/generated';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { createThemedStyles } from '@/core/theme';
-import { radii, sizes, type Tone } from '@/tokens';
+import { radii, sizes } from '@/tokens';
 
+import type { Appearance } from '../ui/appearance';
 import { Column } from '../ui/Flex';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
-const APPEARANCES: Record<NotificationRefType, { icon: LucideIcon; tone: Tone }> = {
+const APPEARANCES: Record<NotificationRefType, Appearance> = {
   attendance: { icon: CalendarCheck, tone: 'hr' },
   request: { icon: FileText, tone: 'hr' },
   task: { icon: CircleCheckBig, tone: 'work' },

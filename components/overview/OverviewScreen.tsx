@@ -13,8 +13,9 @@ import { ListRow } from '../ui/ListRow';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import { SectionHeader } from '../ui/SectionHeader';
+import { CourseLoads } from './CourseLoads';
 import { SemesterTasks } from './SemesterTasks';
-import { CourseLoads, TeachingHours } from './TeachingHours';
+import { TeachingHours } from './TeachingHours';
 import { WorkloadCard } from './WorkloadCard';
 
 export function OverviewScreen({ semesters, defaultSemester }: SemesterOptions): ReactNode {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Semester, TaskCounts } from '@/core/api/generated';
 
-import { STATUS_APPEARANCES } from '../task/appearance';
 import { openTaskList } from '../task/navigation';
+import { STATUS_APPEARANCES } from '../task/taskAppearance';
 import { SectionHeader } from '../ui/SectionHeader';
 import { StatTile, StatTileRow } from '../ui/StatTile';
 

@@ -8,7 +8,7 @@ import { joinMetadata } from '@/core/i18n/format';
 import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';
 import { StatusChip } from '../ui/StatusChip';
-import { STATUS_TONES } from './appearance';
+import { STATUS_TONES } from './processAppearance';
 
 export function DecidedStepRow({ step }: { step: DecidedStep }): ReactNode {
   const { t } = useTranslation();

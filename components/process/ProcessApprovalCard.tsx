@@ -12,7 +12,7 @@ import { Card } from '../ui/Card';
 import { Column } from '../ui/Flex';
 import { Text } from '../ui/Text';
 import { AnswerList } from './AnswerList';
-import { GROUP_APPEARANCES } from './appearance';
+import { GROUP_APPEARANCES } from './processAppearance';
 import { StepDecisionButtons } from './StepDecisionButtons';
 
 const VISIBLE_ANSWER_COUNT = 8;

@@ -9,7 +9,7 @@ import { Column, Row } from '../ui/Flex';
 import { IconTile } from '../ui/IconTile';
 import { StatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
-import { GROUP_APPEARANCES, STATUS_TONES } from './appearance';
+import { GROUP_APPEARANCES, STATUS_TONES } from './processAppearance';
 import { StepBar } from './StepBar';
 
 interface ProcessCardProps {

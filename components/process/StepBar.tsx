@@ -6,7 +6,7 @@ import { useColors } from '@/core/theme';
 import { radii, spacing } from '@/tokens';
 
 import { Row } from '../ui/Flex';
-import { STATUS_TONES } from './appearance';
+import { STATUS_TONES } from './processAppearance';
 
 /** One segment per step, coloured by its state. Decorative: text beside it states the progress. */
 export function StepBar({ steps }: { steps: ProcessStep[] }): ReactNode {

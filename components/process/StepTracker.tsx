@@ -8,7 +8,7 @@ import { joinMetadata } from '@/core/i18n/format';
 import { describeActor, describeAssignee } from '@/domains/process/descriptions';
 
 import { Timeline, type TimelineEntry } from '../ui/Timeline';
-import { ASSIGNEE_ICONS, STATUS_TONES } from './appearance';
+import { ASSIGNEE_ICONS, STATUS_TONES } from './processAppearance';
 
 export function StepTracker({ process }: { process: ProcessInstance }): ReactNode {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { NoMatches } from '../ui/NoMatches';
 import type { QueryResult } from '../ui/QueryState';
 import type { ScreenHeaderProps } from '../ui/ScreenHeader';
 import { SearchField, useSearch } from '../ui/SearchField';
-import { GROUP_APPEARANCES } from './appearance';
+import { GROUP_APPEARANCES } from './processAppearance';
 
 interface TemplateListScreenProps extends ScreenHeaderProps {
   query: QueryResult<ListProcessTemplatesResponse>;

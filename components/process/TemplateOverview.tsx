@@ -12,7 +12,7 @@ import { Notice } from '../ui/Notice';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
 import { Timeline } from '../ui/Timeline';
-import { ASSIGNEE_ICONS, FIELD_ICONS, GROUP_APPEARANCES } from './appearance';
+import { ASSIGNEE_ICONS, FIELD_ICONS, GROUP_APPEARANCES } from './processAppearance';
 
 export function TemplateOverview({ template }: { template: ProcessTemplateDetail }): ReactNode {
   const { t } = useTranslation();

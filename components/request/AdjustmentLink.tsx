@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { LeaveBalance } from '@/core/api/generated';
 import { joinMetadata } from '@/core/i18n/format';
-import { describeAdjustmentDays } from '@/domains/request/adjustments';
+import { describeAdjustmentDays } from '@/domains/request/describeRequest';
 
 import { ListRow } from '../ui/ListRow';
 
@@ -13,7 +13,7 @@ import { ListRow } from '../ui/ListRow';
 export function AdjustmentLink({ balances }: { balances: LeaveBalance[] }): ReactNode {
   const { t } = useTranslation();
   const lines = balances.map(({ leaveTypeName, adjustmentDays }) =>
-    joinMetadata(leaveTypeName, describeAdjustmentDays(adjustmentDays)),
+    joinMetadata(leaveTypeName, describeAdjustmentDays(t, adjustmentDays)),
   );
   return (
     <ListRow

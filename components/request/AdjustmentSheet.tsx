@@ -6,11 +6,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { LeaveStatement } from '@/core/api/generated';
-import {
-  adjustmentFormSchema,
-  type AdjustmentValues,
-  useAdjustLeaveBalance,
-} from '@/domains/request/adjustments';
+import { adjustmentFormSchema, type AdjustmentValues } from '@/domains/request/adjustmentForm';
+import { useAdjustLeaveBalance } from '@/domains/request/adjustmentQueries';
 import { describeBalance } from '@/domains/request/describeRequest';
 
 import { ChoiceField } from '../ui/form/ChoiceField';

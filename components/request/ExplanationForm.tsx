@@ -8,7 +8,7 @@ import { useRelativeDate } from '@/core/i18n/useRelativeDate';
 import { useDismissRefusedCheck, useQueuedChecks } from '@/domains/attendance/queries';
 import { explanationFormSchema, type ExplanationFormValues } from '@/domains/request/forms';
 
-import { CheckTimeTiles } from '../attendance/DayClock';
+import { CheckTimeTiles } from '../attendance/CheckTimeTiles';
 import { FileField } from '../file/FileField';
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { ChoiceField } from '../ui/form/ChoiceField';

@@ -6,7 +6,8 @@ import type { LeaveAdjustment } from '@/core/api/generated';
 import { useToday } from '@/core/hooks/useNow';
 import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
-import { describeAdjustmentDays, useLeaveStatementQuery } from '@/domains/request/adjustments';
+import { useLeaveStatementQuery } from '@/domains/request/adjustmentQueries';
+import { describeAdjustmentDays } from '@/domains/request/describeRequest';
 
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -21,6 +22,7 @@ import { BalanceCard } from './BalanceCard';
 const YEAR_OFFSETS = [-1, 0, 1];
 
 function AdjustmentRow({ adjustment }: { adjustment: LeaveAdjustment }): ReactNode {
+  const { t } = useTranslation();
   const { formatDate, getLocalDate } = useFormatters();
   const { days, reason, leaveTypeName, author, createdAt } = adjustment;
   return (
@@ -28,7 +30,10 @@ function AdjustmentRow({ adjustment }: { adjustment: LeaveAdjustment }): ReactNo
       title={reason}
       subtitle={leaveTypeName}
       trailing={
-        <StatusChip label={describeAdjustmentDays(days)} tone={days < 0 ? 'danger' : 'success'} />
+        <StatusChip
+          label={describeAdjustmentDays(t, days)}
+          tone={days < 0 ? 'danger' : 'success'}
+        />
       }
     >
       <Text variant="caption" color="secondaryText">

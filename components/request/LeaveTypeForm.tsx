@@ -4,11 +4,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { LeaveType } from '@/core/api/generated';
-import {
-  leaveTypeFormSchema,
-  type LeaveTypeValues,
-  useSaveLeaveType,
-} from '@/domains/request/leaveTypes';
+import { leaveTypeFormSchema, type LeaveTypeValues } from '@/domains/request/leaveTypeForm';
+import { useSaveLeaveType } from '@/domains/request/leaveTypeQueries';
 
 import { ChoiceField } from '../ui/form/ChoiceField';
 import { FormScreen } from '../ui/form/FormScreen';

@@ -4,11 +4,10 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { OvertimeRequest } from '@/core/api/generated';
-import { listDatesFrom, shiftDate } from '@/core/dates';
+import { listDatesFrom, parseMinutes, shiftDate } from '@/core/dates';
 import { useToday } from '@/core/hooks/useNow';
+import { formatDuration } from '@/core/i18n/duration';
 import { useRelativeDate } from '@/core/i18n/useRelativeDate';
-import { parseMinutes } from '@/domains/attendance/dayState';
-import { describeDuration } from '@/domains/request/describeRequest';
 import { overtimeFormSchema } from '@/domains/request/forms';
 
 import { Column, Row } from '../ui/Flex';
@@ -45,7 +44,7 @@ export function OvertimeForm({ source }: { source?: OvertimeRequest }): ReactNod
       summary={
         durationMinutes > 0 && (
           <LiveSummary
-            text={t('request.overtime.summary', { duration: describeDuration(t, durationMinutes) })}
+            text={t('request.overtime.summary', { duration: formatDuration(durationMinutes) })}
           />
         )
       }

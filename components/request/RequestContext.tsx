@@ -7,7 +7,7 @@ import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { sizes } from '@/tokens';
 
-import { CheckTimeTiles } from '../attendance/DayClock';
+import { CheckTimeTiles } from '../attendance/CheckTimeTiles';
 import { RecordChips } from '../attendance/RecordChips';
 import { Avatar } from '../ui/Avatar';
 import { Column, Row } from '../ui/Flex';

@@ -7,11 +7,8 @@ import { useTranslation } from 'react-i18next';
 import type { TeachingSessionDetail } from '@/core/api/generated';
 import { useToday } from '@/core/hooks/useNow';
 import { useFormatters } from '@/core/i18n/useFormatters';
-import {
-  type LocalSlot,
-  rescheduleFormSchema,
-  useSuggestionsQuery,
-} from '@/domains/request/classChange';
+import { rescheduleFormSchema } from '@/domains/request/classChangeForms';
+import { type LocalSlot, useSuggestionsQuery } from '@/domains/request/classChangeQueries';
 
 import { CourseHeading } from '../teaching/CourseHeading';
 import { buildTimeSlot, SlotChange } from '../teaching/SlotChange';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createThemedStyles } from '@/core/theme';
-import type { LocalSlot } from '@/domains/request/classChange';
+import type { LocalSlot } from '@/domains/request/classChangeQueries';
 import { radii, sizes, spacing } from '@/tokens';
 
 import { useSessionFormatters } from '../teaching/useSessionFormatters';

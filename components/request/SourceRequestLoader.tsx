@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { StaffRequest } from '@/core/api/generated';
 import { useRequestQuery } from '@/domains/request/queries';
 
-import { QueryForm } from '../admin/QueryForm';
+import { QueryForm } from '../ui/form/QueryForm';
 
 interface SourceRequestLoaderProps {
   title: string;

@@ -6,7 +6,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { SubstituteSuggestion, TeachingSessionDetail } from '@/core/api/generated';
-import { substituteFormSchema, useSuggestionsQuery } from '@/domains/request/classChange';
+import { substituteFormSchema } from '@/domains/request/classChangeForms';
+import { useSuggestionsQuery } from '@/domains/request/classChangeQueries';
 import { sizes } from '@/tokens';
 
 import { StaffField } from '../staff/StaffPicker';

@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
@@ -13,12 +12,8 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 
 import type { LeaveCategory, RequestStatus, StaffRequest } from '@/core/api/generated';
-import type { Tone } from '@/tokens';
 
-interface Appearance {
-  icon: LucideIcon;
-  tone: Tone;
-}
+import type { Appearance } from '../ui/appearance';
 
 /** The kinds that My Requests offers to create. */
 export const REQUEST_KINDS = ['leave', 'overtime', 'explanation', 'class_change'] as const;

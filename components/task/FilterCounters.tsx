@@ -5,7 +5,7 @@ import type { TaskWorkload } from '@/core/api/generated';
 import { ALL_FILTERS_RESET, type FilterChange } from '@/domains/task/filters';
 
 import { StatTile, StatTileRow } from '../ui/StatTile';
-import { STATUS_APPEARANCES } from './appearance';
+import { STATUS_APPEARANCES } from './taskAppearance';
 import type { FilterProps } from './TaskFilters';
 
 /** A counter replaces all filters with its own, so the list has as many rows as it counts. */

@@ -13,8 +13,8 @@ import { ChoiceChips } from '../ui/ChoiceChips';
 import { Row } from '../ui/Flex';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
-import { STATUS_APPEARANCES } from './appearance';
 import { ReopenButton } from './ReopenButton';
+import { STATUS_APPEARANCES } from './taskAppearance';
 
 const PROGRESS_STEP = 5;
 const ACCESSIBILITY_STEP = 10;

@@ -6,7 +6,7 @@ import type { TaskCounts, TaskStatus } from '@/core/api/generated';
 import { createThemedStyles, useColors } from '@/core/theme';
 import { radii, sizes, spacing } from '@/tokens';
 
-import { STATUS_APPEARANCES } from './appearance';
+import { STATUS_APPEARANCES } from './taskAppearance';
 
 const SEGMENT_ORDER: TaskStatus[] = ['done', 'in_progress', 'todo', 'cancelled'];
 

@@ -11,10 +11,10 @@ import { ProgressRing } from '../ui/ProgressRing';
 import { SectionHeader } from '../ui/SectionHeader';
 import { StatTile, StatTileRow } from '../ui/StatTile';
 import { Text } from '../ui/Text';
-import { STATUS_APPEARANCES } from './appearance';
 import { MemberBars } from './MemberBars';
 import { openTaskList } from './navigation';
 import { StackedBar } from './StackedBar';
+import { STATUS_APPEARANCES } from './taskAppearance';
 
 interface StatisticsReportProps {
   scope: TaskScope;

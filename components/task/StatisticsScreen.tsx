@@ -11,7 +11,7 @@ import {
   PERIOD_KINDS,
   type StatisticsParameters,
 } from '@/domains/task/statistics';
-import { useSemestersQuery } from '@/domains/teaching/semesters';
+import { useSemestersQuery } from '@/domains/teaching/semesterQueries';
 
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { Column, Row } from '../ui/Flex';

@@ -14,8 +14,8 @@ import { DateField } from '../ui/form/DateField';
 import { FormScreen } from '../ui/form/FormScreen';
 import { TextField } from '../ui/form/TextField';
 import { Notice } from '../ui/Notice';
-import { PRIORITY_APPEARANCES } from './appearance';
 import { AssigneeFields } from './AssigneeFields';
+import { PRIORITY_APPEARANCES } from './taskAppearance';
 
 interface TaskFormProps {
   isNewTask: boolean;

@@ -16,10 +16,10 @@ import { IconButton } from '../ui/IconButton';
 import { ListScreen } from '../ui/ListScreen';
 import { NoMatches } from '../ui/NoMatches';
 import { SearchField, useSearch } from '../ui/SearchField';
-import { URGENCY_TONES } from './appearance';
 import { DeadlineStrip } from './DeadlineStrip';
 import { FilterCounters } from './FilterCounters';
 import { ScopeTabs } from './ScopeTabs';
+import { URGENCY_TONES } from './taskAppearance';
 import { ActiveFilters, type FilterProps, TaskFilterSheet } from './TaskFilters';
 import { TaskRow } from './TaskRow';
 

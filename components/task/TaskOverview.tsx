@@ -16,7 +16,7 @@ import { Row } from '../ui/Flex';
 import { ListRow } from '../ui/ListRow';
 import { StatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
-import { PRIORITY_APPEARANCES, STATUS_APPEARANCES, URGENCY_TONES } from './appearance';
+import { PRIORITY_APPEARANCES, STATUS_APPEARANCES, URGENCY_TONES } from './taskAppearance';
 
 export function TaskOverview({ task }: { task: TaskDetail }): ReactNode {
   const { t } = useTranslation();

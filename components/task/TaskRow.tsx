@@ -11,7 +11,7 @@ import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { ProgressRing } from '../ui/ProgressRing';
 import { Text } from '../ui/Text';
-import { PRIORITY_APPEARANCES, STATUS_APPEARANCES, URGENCY_TONES } from './appearance';
+import { PRIORITY_APPEARANCES, STATUS_APPEARANCES, URGENCY_TONES } from './taskAppearance';
 
 function DeadlineColumn({ task: { deadline, urgency, status } }: { task: Task }): ReactNode {
   const { t } = useTranslation();

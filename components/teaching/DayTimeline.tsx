@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { TeachingSession } from '@/core/api/generated';
 import { useNow } from '@/core/hooks/useNow';
+import { formatDuration } from '@/core/i18n/duration';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { createThemedStyles } from '@/core/theme';
 import {
@@ -16,7 +17,6 @@ import { radii, sizes, spacing } from '@/tokens';
 import { Column, Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
 import { SessionBlock } from './SessionBlock';
-import { useSessionFormatters } from './useSessionFormatters';
 
 const HEIGHT_PER_MINUTE = 0.85;
 const MIN_COLUMN_WIDTH = 88;
@@ -79,7 +79,6 @@ function GapRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatTime, getLocalDate } = useFormatters();
-  const { formatDuration } = useSessionFormatters();
   const now = useNow().toISOString();
   const formatTimeUntilCluster = (startsAt: string): string =>
     formatDuration(getDurationMinutes({ startsAt, endsAt: cluster.startsAt }));

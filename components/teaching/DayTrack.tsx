@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { TeachingSession } from '@/core/api/generated';
+import { MINUTES_PER_HOUR, parseMinutes } from '@/core/dates';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { createThemedStyles, useColors } from '@/core/theme';
 import {
   buildClusters,
   getDurationMinutes,
-  getMinuteOfDay,
   type HourRange,
-  MINUTES_PER_HOUR,
 } from '@/domains/teaching/scheduleLayout';
 import { getCategoryTone, radii, sizes, spacing } from '@/tokens';
 
@@ -48,7 +47,7 @@ export function DayTrack({
           styles.mark,
           {
             top:
-              (getMinuteOfDay(formatTime(session.startsAt)) - firstHour * MINUTES_PER_HOUR) *
+              (parseMinutes(formatTime(session.startsAt)) - firstHour * MINUTES_PER_HOUR) *
               heightPerMinute,
             height: getDurationMinutes(session) * heightPerMinute,
             left: `${(100 * index) / columns.length}%`,

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { TeachingSessionDetail } from '@/core/api/generated';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { previewSessionUpdate, useUpdateSessions } from '@/domains/teaching/queries';
-import { useSemestersQuery } from '@/domains/teaching/semesters';
+import { useSemestersQuery } from '@/domains/teaching/semesterQueries';
 import {
   buildSessionPatch,
   editSessionFormSchema,

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Semester } from '@/core/api/generated';
 import { useToday } from '@/core/hooks/useNow';
 import { previewNewSessions, useCreateSessions } from '@/domains/teaching/queries';
-import { getSemesterPhase } from '@/domains/teaching/semesters';
+import { getSemesterPhase } from '@/domains/teaching/semesterPhase';
 import {
   buildNewSession,
   newSessionFormSchema,

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TeachingSessionBrief, TeachingSummary } from '@/core/api/generated';
 import { useNow } from '@/core/hooks/useNow';
+import { formatDuration } from '@/core/i18n/duration';
 import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { useRelativeDate } from '@/core/i18n/useRelativeDate';
@@ -28,7 +29,7 @@ export function NextClassCard({
 }): ReactNode {
   const { t } = useTranslation();
   const { getLocalDate } = useFormatters();
-  const { formatDuration, formatRoom, formatTimeRange } = useSessionFormatters();
+  const { formatRoom, formatTimeRange } = useSessionFormatters();
   const formatRelativeDate = useRelativeDate();
   const now = useNow();
 

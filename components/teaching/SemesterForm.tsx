@@ -5,12 +5,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Semester } from '@/core/api/generated';
-import {
-  semesterFormSchema,
-  type SemesterFormValues,
-  useDeleteSemester,
-  useSaveSemester,
-} from '@/domains/teaching/semesters';
+import { semesterFormSchema, type SemesterFormValues } from '@/domains/teaching/semesterForm';
+import { useDeleteSemester, useSaveSemester } from '@/domains/teaching/semesterQueries';
 
 import { useConfirmation } from '../ui/ConfirmDialog';
 import { DateField } from '../ui/form/DateField';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Semester } from '@/core/api/generated';
-import { useSemestersQuery } from '@/domains/teaching/semesters';
+import { useSemestersQuery } from '@/domains/teaching/semesterQueries';
 
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { Semester } from '@/core/api/generated';
 import { useToday } from '@/core/hooks/useNow';
 import { useFormatters } from '@/core/i18n/useFormatters';
-import { getSemesterPhase, type SemesterPhase } from '@/domains/teaching/semesters';
+import { getSemesterPhase, type SemesterPhase } from '@/domains/teaching/semesterPhase';
 import type { Tone } from '@/tokens';
 
 import { ListRow, type ListRowProps } from '../ui/ListRow';

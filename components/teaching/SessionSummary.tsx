@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TeachingSessionDetail } from '@/core/api/generated';
 import { useNow } from '@/core/hooks/useNow';
+import { formatDuration } from '@/core/i18n/duration';
 import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { useAccount } from '@/domains/auth/account';
@@ -20,7 +21,7 @@ import { useSessionFormatters } from './useSessionFormatters';
 export function SessionSummary({ session }: { session: TeachingSessionDetail }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, getLocalDate } = useFormatters();
-  const { formatDuration, formatRoom, formatTimeRange } = useSessionFormatters();
+  const { formatRoom, formatTimeRange } = useSessionFormatters();
   const isOwn = useAccount().id === session.staffId;
   const isCurrent = isInProgress(session, useNow()) && session.status !== 'cancelled';
   const color = isCurrent ? 'onFill' : 'text';

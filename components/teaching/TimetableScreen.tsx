@@ -11,7 +11,7 @@ import { useToday } from '@/core/hooks/useNow';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { useRelativeDate } from '@/core/i18n/useRelativeDate';
 import { useTimetableQuery } from '@/domains/teaching/queries';
-import { useSemestersQuery } from '@/domains/teaching/semesters';
+import { useSemestersQuery } from '@/domains/teaching/semesterQueries';
 
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';

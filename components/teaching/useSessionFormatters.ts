@@ -1,16 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import type { TeachingSession, TeachingSessionBrief } from '@/core/api/generated';
+import { MINUTES_PER_HOUR } from '@/core/dates';
 import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
-import {
-  getDurationMinutes,
-  type Interval,
-  MINUTES_PER_HOUR,
-} from '@/domains/teaching/scheduleLayout';
+import { getDurationMinutes, type Interval } from '@/domains/teaching/scheduleLayout';
 
 interface SessionFormatters {
-  formatDuration: (minuteCount: number) => string;
   formatTimeRange: (interval: Interval) => string;
   formatRoom: (session: TeachingSessionBrief) => string;
   /** A date that can wrap only after its weekday. */
@@ -27,13 +23,6 @@ export function useSessionFormatters(): SessionFormatters {
   const formatTimeRange = ({ startsAt, endsAt }: Interval): string =>
     `${formatTime(startsAt)}–${formatTime(endsAt)}`;
   return {
-    formatDuration: (minuteCount) => {
-      const hours = Math.floor(minuteCount / MINUTES_PER_HOUR);
-      const minutes = minuteCount % MINUTES_PER_HOUR;
-      if (hours === 0) return t('teaching.minutes', { minutes });
-      const hoursText = t('teaching.hours', { hours });
-      return minutes === 0 ? hoursText : `${hoursText} ${t('teaching.minutes', { minutes })}`;
-    },
     formatTimeRange,
     formatTileDate: (date) =>
       formatDate(date).replace(formatDate(date, 'short'), (text) => text.replaceAll(' ', '\u00A0')),
@@ -50,7 +39,7 @@ export function useSessionFormatters(): SessionFormatters {
       return joinMetadata(
         t('teaching.classCount', { count: planned.length }),
         minuteCount > 0 &&
-          t('teaching.hours', { hours: formatNumber(minuteCount / MINUTES_PER_HOUR) }),
+          t('duration.hours', { hours: formatNumber(minuteCount / MINUTES_PER_HOUR) }),
       );
     },
   };

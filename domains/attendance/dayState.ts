@@ -1,4 +1,5 @@
 import type { AttendanceRecord, AttendanceToday } from '@/core/api/generated';
+import { parseMinutes } from '@/core/dates';
 
 import { type CheckKind, isPendingCheck, type QueuedCheck } from './queueStore';
 
@@ -63,10 +64,6 @@ const DEFAULT_WORKDAY_MINUTES = 8 * 60;
 export interface DayProgress {
   elapsedMinutes: number;
   fraction: number;
-}
-
-export function parseMinutes(clockTime: string): number {
-  return Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3));
 }
 
 /** All arguments are `HH:mm`. */

@@ -15,3 +15,7 @@ export function useAccountQuery(): UseQueryResult<Account> {
 export function useAccount(): Account {
   return useRequiredContext(AccountContext, 'AccountContext');
 }
+
+export function isSupervisor({ role, headedUnitIds }: Account): boolean {
+  return role === 'hr_admin' || headedUnitIds.length > 0;
+}

@@ -1,11 +1,8 @@
 import type { TeachingPeriod } from '@/core/api/generated';
+import { parseMinutes } from '@/core/dates';
 
 const FIRST_PERIOD: TeachingPeriod = { number: 1, start: '07:30', end: '08:15' };
 const LAST_MINUTE_OF_DAY = 24 * 60 - 1;
-
-function parseMinutes(clockTime: string): number {
-  return Number(clockTime.slice(0, 2)) * 60 + Number(clockTime.slice(3));
-}
 
 function formatClockTime(minutes: number): string {
   const minuteOfDay = Math.min(minutes, LAST_MINUTE_OF_DAY);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { ProcessAnswer, ProcessFormField, StartProcessData } from '@/core/api/generated';
-import { numberTextSchema } from '@/core/formSchemas';
+import { numberTextSchema, requiredValueSchema } from '@/core/formSchemas';
 
 /** Each value has the type that its field component holds. */
 export interface AnswerValues {
@@ -16,8 +16,8 @@ const ANSWER_SCHEMAS: Record<ProcessFormField['type'], z.ZodType<ProcessAnswer['
   text: z.string().trim().min(1).max(300),
   multiline: z.string().trim().min(1).max(5000),
   number: numberTextSchema,
-  date: z.string().min(1),
-  select: z.string().min(1),
+  date: requiredValueSchema,
+  select: requiredValueSchema,
   boolean: z.boolean(),
   file: referenceSchema,
   staff: referenceSchema,

@@ -10,6 +10,7 @@ import type {
   OvertimeRequest,
   StaffRequest,
 } from '@/core/api/generated';
+import { formatDuration } from '@/core/i18n/duration';
 import { joinMetadata } from '@/core/i18n/format';
 import type { Formatters } from '@/core/i18n/useFormatters';
 
@@ -25,15 +26,9 @@ export interface RequestDescription {
   fields: { label: string; value: string; isMonospace?: boolean }[];
 }
 
-export function describeDuration(t: TFunction, durationMinutes: number): string {
-  const hours = Math.floor(durationMinutes / 60);
-  const minutes = durationMinutes % 60;
-  return [
-    hours > 0 && t('request.hours', { hours }),
-    minutes > 0 && t('request.minutes', { minutes }),
-  ]
-    .filter(Boolean)
-    .join(' ');
+export function describeAdjustmentDays(t: TFunction, days: number): string {
+  const key = days < 0 ? 'deductedDayCount' : 'addedDayCount';
+  return t(`request.adjustment.${key}`, { count: Math.abs(days) });
 }
 
 export function describeBalance(
@@ -110,7 +105,7 @@ function describeOvertime(
     fields: [
       { label: t('request.fields.date'), value: formatDate(payload.date, 'long') },
       { label: t('request.overtime.time'), value: times, isMonospace: true },
-      { label: t('request.fields.duration'), value: describeDuration(t, durationMinutes) },
+      { label: t('request.fields.duration'), value: formatDuration(durationMinutes) },
     ],
   };
 }

@@ -6,12 +6,11 @@ import type {
   LeaveCategory,
   StoredFile,
 } from '@/core/api/generated';
-import { numberTextSchema } from '@/core/formSchemas';
+import { numberTextSchema, requiredValueSchema } from '@/core/formSchemas';
 
 import { isTimedCategory } from './leaveTypes';
 import type { LeavePeriod } from './queries';
 
-export const requiredValueSchema = z.string().min(1);
 export const reasonSchema = z.string().trim().max(2000);
 const attachmentIdSchema = z.custom<StoredFile | null>().transform((file) => file?.id ?? null);
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Role, StaffMember } from '@/core/api/generated';
+import { requiredValueSchema } from '@/core/formSchemas';
 
 export const ROLES = ['lecturer', 'approver', 'hr_admin'] as const satisfies Role[];
 
@@ -8,9 +9,9 @@ export const staffFormSchema = z.object({
   fullName: z.string().trim().min(1).max(200),
   email: z.string().trim().toLowerCase().pipe(z.email()),
   staffCode: z.string().trim().min(1).max(50),
-  unitId: z.string().min(1),
+  unitId: requiredValueSchema,
   role: z.enum(ROLES),
-  startDate: z.string().min(1),
+  startDate: requiredValueSchema,
   title: z.string().trim().max(200),
   degree: z.string().trim().max(200),
   phone: z.string().trim().max(50),

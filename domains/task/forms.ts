@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { Account, Person, Task, TaskPriority } from '@/core/api/generated';
 import { pickChangedFields } from '@/core/changedFields';
 import { shiftDate } from '@/core/dates';
+import { requiredValueSchema } from '@/core/formSchemas';
 import type { Formatters } from '@/core/i18n/useFormatters';
 
 import type { NewTask, TaskPatch } from './mutations';
@@ -20,7 +21,7 @@ export const taskFormSchema = z
     assigneeStaff: z.custom<Person | null>(),
     assigneeUnitId: z.string(),
     copyPerMember: z.boolean(),
-    deadline: z.object({ date: z.string().min(1), time: z.string().min(1) }),
+    deadline: z.object({ date: requiredValueSchema, time: requiredValueSchema }),
     priority: z.enum(TASK_PRIORITIES),
   })
   .refine((values) => values.assigneeKind !== 'staff' || values.assigneeStaff !== null, {

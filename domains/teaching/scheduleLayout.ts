@@ -1,8 +1,7 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import type { TeachingSession, TeachingSessionBrief } from '@/core/api/generated';
-
-export const MINUTES_PER_HOUR = 60;
+import { MINUTES_PER_HOUR, parseMinutes } from '@/core/dates';
 
 /** The hours that the miniature week always spans. Early and evening classes extend them. */
 const DEFAULT_HOURS = { firstHour: 7, lastHour: 17 };
@@ -23,16 +22,12 @@ export function isInProgress({ startsAt, endsAt }: Interval, now: Date): boolean
   return new Date(startsAt) <= now && now < new Date(endsAt);
 }
 
-export function getMinuteOfDay(clockTime: string): number {
-  return Number(clockTime.slice(0, 2)) * MINUTES_PER_HOUR + Number(clockTime.slice(3));
-}
-
 export function getHourRange(
   sessions: Interval[],
   formatTime: (instant: string) => string,
 ): HourRange {
   const hours = sessions.flatMap((session) => {
-    const startMinute = getMinuteOfDay(formatTime(session.startsAt));
+    const startMinute = parseMinutes(formatTime(session.startsAt));
     return [startMinute, startMinute + getDurationMinutes(session)].map(
       (minute) => minute / MINUTES_PER_HOUR,
     );

@@ -1,19 +1,19 @@
 import { t } from 'i18next';
 import { z } from 'zod';
 
-import type { Person } from '@/core/api/generated';
+import { requiredPersonSchema, requiredValueSchema } from '@/core/formSchemas';
 
 import type { NewSession, SessionUpdate } from './queries';
 
 const sessionFieldsSchema = z
   .object({
-    lecturer: z.custom<Person | null>().pipe(z.custom<Person>(Boolean)),
+    lecturer: requiredPersonSchema,
     course: z.string().trim().min(1).max(200),
     sectionCode: z.string().trim().max(50),
     room: z.string().trim().max(100),
-    date: z.string().min(1),
-    startTime: z.string().min(1),
-    endTime: z.string().min(1),
+    date: requiredValueSchema,
+    startTime: requiredValueSchema,
+    endTime: requiredValueSchema,
   })
   .refine(({ startTime, endTime }) => endTime > startTime, {
     path: ['endTime'],
@@ -21,9 +21,9 @@ const sessionFieldsSchema = z
   });
 
 export const newSessionFormSchema = sessionFieldsSchema.safeExtend({
-  semesterId: z.string().min(1),
+  semesterId: requiredValueSchema,
   isWeekly: z.boolean(),
-  repeatUntil: z.string().min(1),
+  repeatUntil: requiredValueSchema,
   skipHolidays: z.boolean(),
 });
 

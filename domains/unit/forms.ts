@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { z } from 'zod';
 
 import type { AdditionalCampus, Person, Unit } from '@/core/api/generated';
-import { numberTextSchema } from '@/core/formSchemas';
+import { numberTextSchema, requiredValueSchema } from '@/core/formSchemas';
 
 import { formatCampusPoint, parseCampusPoint } from './campusPoint';
 
@@ -30,9 +30,9 @@ export const unitFormSchema = z
     radiusM: radiusTextSchema,
     campuses: z.custom<Unit['campuses']>(),
     attendanceMode: z.enum(ATTENDANCE_MODES),
-    lateThreshold: z.string().min(1),
-    morningEndTime: z.string().min(1),
-    afternoonStartTime: z.string().min(1),
+    lateThreshold: requiredValueSchema,
+    morningEndTime: requiredValueSchema,
+    afternoonStartTime: requiredValueSchema,
     workdayEndTime: z.string().transform((time) => time || null),
   })
   .transform(({ head, campusPoint, campuses, ...fields }) => ({

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StartForm } from '@/components/process/StartForm';
-import { type QueryResult, QueryState } from '@/components/ui/QueryState';
-import { Screen } from '@/components/ui/Screen';
+import { QueryForm } from '@/components/ui/form/QueryForm';
 import { useProcessQuery } from '@/domains/process/queries';
 import { useTemplateQuery } from '@/domains/process/templateQueries';
 
@@ -17,15 +16,18 @@ export default function StartProcessRoute(): ReactNode {
   }>();
   const templateQuery = useTemplateQuery(templateId);
   const previousQuery = useProcessQuery(previousId);
-  if (templateQuery.data && (!previousId || previousQuery.data)) {
-    return (
-      <StartForm template={templateQuery.data} previousAnswers={previousQuery.data?.answers} />
-    );
-  }
-  const pendingQuery: QueryResult<unknown> = templateQuery.data ? previousQuery : templateQuery;
+  const title = t('process.list.start');
   return (
-    <Screen variant="form" title={t('process.list.start')}>
-      <QueryState query={pendingQuery}>{() => null}</QueryState>
-    </Screen>
+    <QueryForm title={title} query={templateQuery}>
+      {(template) =>
+        previousId ? (
+          <QueryForm title={title} query={previousQuery}>
+            {({ answers }) => <StartForm template={template} previousAnswers={answers} />}
+          </QueryForm>
+        ) : (
+          <StartForm template={template} />
+        )
+      }
+    </QueryForm>
   );
 }

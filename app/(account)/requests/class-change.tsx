@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryForm } from '@/components/admin/QueryForm';
 import { RescheduleForm } from '@/components/request/RescheduleForm';
 import { SubstituteForm } from '@/components/request/SubstituteForm';
+import { QueryForm } from '@/components/ui/form/QueryForm';
 import { useSessionQuery } from '@/domains/teaching/queries';
 
 export default function ClassChangeRoute(): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryForm } from '@/components/admin/QueryForm';
 import { LeaveForm } from '@/components/request/LeaveForm';
 import { SourceRequestLoader } from '@/components/request/SourceRequestLoader';
-import { useLeaveTypesQuery } from '@/domains/request/leaveTypes';
+import { QueryForm } from '@/components/ui/form/QueryForm';
+import { useLeaveTypesQuery } from '@/domains/request/leaveTypeQueries';
 
 export default function LeaveRoute(): ReactNode {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { joinMetadata } from '@/core/i18n/format';
 import { MAX_FIELD_COUNT, type TemplateValues } from '@/domains/process/templateForm';
 
-import { FIELD_ICONS } from '../appearance';
+import { FIELD_ICONS } from '../processAppearance';
 import { FieldSheet } from './FieldSheet';
 import { OrderedList } from './OrderedList';
 

@@ -17,7 +17,7 @@ import { FormSheet } from '../../ui/form/FormSheet';
 import { SwitchField } from '../../ui/form/SwitchField';
 import { TextField } from '../../ui/form/TextField';
 import { Notice } from '../../ui/Notice';
-import { FIELD_ICONS } from '../appearance';
+import { FIELD_ICONS } from '../processAppearance';
 
 interface FieldSheetProps {
   /** Undefined for a new field. */

@@ -23,7 +23,7 @@ import { navigateBack } from '../../ui/navigateBack';
 import { Notice } from '../../ui/Notice';
 import { useToast } from '../../ui/Toast';
 import { UnitField } from '../../unit/UnitPicker';
-import { GROUP_APPEARANCES } from '../appearance';
+import { GROUP_APPEARANCES } from '../processAppearance';
 
 interface StarterTemplatesFormProps {
   starters: StarterTemplate[];

@@ -11,7 +11,7 @@ import {
 } from '@/domains/process/templateForm';
 import { useUnitNamesQuery } from '@/domains/staff/directory';
 
-import { ASSIGNEE_ICONS } from '../appearance';
+import { ASSIGNEE_ICONS } from '../processAppearance';
 import { OrderedList } from './OrderedList';
 import { StepSheet } from './StepSheet';
 

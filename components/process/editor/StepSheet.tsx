@@ -19,7 +19,7 @@ import { FormSheet } from '../../ui/form/FormSheet';
 import { SwitchField } from '../../ui/form/SwitchField';
 import { TextField } from '../../ui/form/TextField';
 import { UnitField } from '../../unit/UnitPicker';
-import { ASSIGNEE_ICONS } from '../appearance';
+import { ASSIGNEE_ICONS } from '../processAppearance';
 
 interface StepSheetProps {
   /** Undefined for a new step. */

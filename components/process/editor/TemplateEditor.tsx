@@ -20,7 +20,7 @@ import { IconButton } from '../../ui/IconButton';
 import { navigateBack } from '../../ui/navigateBack';
 import { Notice } from '../../ui/Notice';
 import { useToast } from '../../ui/Toast';
-import { GROUP_APPEARANCES } from '../appearance';
+import { GROUP_APPEARANCES } from '../processAppearance';
 import { ArchiveButton } from './ArchiveButton';
 import { FieldList } from './FieldList';
 import { FormPreviewSheet } from './FormPreviewSheet';

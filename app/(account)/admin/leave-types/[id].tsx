@@ -2,9 +2,9 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryForm } from '@/components/admin/QueryForm';
 import { LeaveTypeForm } from '@/components/request/LeaveTypeForm';
-import { useLeaveTypesQuery } from '@/domains/request/leaveTypes';
+import { QueryForm } from '@/components/ui/form/QueryForm';
+import { useLeaveTypesQuery } from '@/domains/request/leaveTypeQueries';
 
 export default function EditLeaveTypeRoute(): ReactNode {
   const { t } = useTranslation();

@@ -12,7 +12,8 @@ import { SearchField, useSearch } from '@/components/ui/SearchField';
 import type { LeaveType } from '@/core/api/generated';
 import { joinMetadata } from '@/core/i18n/format';
 import { matchesSearch } from '@/core/search';
-import { getLeaveGroup, useLeaveTypesQuery } from '@/domains/request/leaveTypes';
+import { useLeaveTypesQuery } from '@/domains/request/leaveTypeQueries';
+import { getLeaveGroup } from '@/domains/request/leaveTypes';
 
 export default function LeaveTypesRoute(): ReactNode {
   const { t } = useTranslation();

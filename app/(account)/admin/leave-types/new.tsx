@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { LeaveTypeForm } from '@/components/request/LeaveTypeForm';
-
-export default function NewLeaveTypeRoute(): ReactNode {
-  return <LeaveTypeForm />;
-}
+export { LeaveTypeForm as default } from '@/components/request/LeaveTypeForm';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SemesterForm } from '@/components/teaching/SemesterForm';
 import { QueryState, UnavailableState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
-import { useSemestersQuery } from '@/domains/teaching/semesters';
+import { useSemestersQuery } from '@/domains/teaching/semesterQueries';
 
 export default function EditSemesterRoute(): ReactNode {
   const { t } = useTranslation();

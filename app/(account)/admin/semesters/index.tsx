@@ -10,7 +10,7 @@ import { ListScreen } from '@/components/ui/ListScreen';
 import { NoMatches } from '@/components/ui/NoMatches';
 import { SearchField, useSearch } from '@/components/ui/SearchField';
 import { matchesSearch } from '@/core/search';
-import { useSemestersQuery } from '@/domains/teaching/semesters';
+import { useSemestersQuery } from '@/domains/teaching/semesterQueries';
 
 export default function SemestersRoute(): ReactNode {
   const { t } = useTranslation();

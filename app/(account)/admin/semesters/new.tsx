@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { SemesterForm } from '@/components/teaching/SemesterForm';
-
-export default function NewSemesterRoute(): ReactNode {
-  return <SemesterForm />;
-}
+export { SemesterForm as default } from '@/components/teaching/SemesterForm';

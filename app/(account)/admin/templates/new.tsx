@@ -1,7 +1,1 @@
-import type { ReactNode } from 'react';
-
-import { TemplateEditor } from '@/components/process/editor/TemplateEditor';
-
-export default function NewTemplateRoute(): ReactNode {
-  return <TemplateEditor />;
-}
+export { TemplateEditor as default } from '@/components/process/editor/TemplateEditor';

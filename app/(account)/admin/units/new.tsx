@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryForm } from '@/components/admin/QueryForm';
+import { QueryForm } from '@/components/ui/form/QueryForm';
 import { NewUnitForm } from '@/components/unit/UnitForm';
 import { useUnitsQuery } from '@/domains/unit/queries';
 

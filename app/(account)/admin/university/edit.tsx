@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryForm } from '@/components/admin/QueryForm';
 import { UniversityForm } from '@/components/calendar/UniversityForm';
+import { QueryForm } from '@/components/ui/form/QueryForm';
 import { useUniversityQuery } from '@/domains/calendar/queries';
 
 export default function EditUniversityRoute(): ReactNode {

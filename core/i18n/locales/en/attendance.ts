@@ -45,9 +45,6 @@ export const attendance = {
     noClasses: 'No classes',
     justStarted: 'Just started',
     underMinute: 'Under a minute',
-    minutes: '{{minutes}} min',
-    hours: '{{hours}} h',
-    duration: '{{hours}} h {{minutes}} min',
   },
   location: {
     title: 'Distance to campus',

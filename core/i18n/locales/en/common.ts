@@ -23,6 +23,7 @@ export const common = {
     pickDate: 'Pick a date',
     pickTime: 'Pick a time',
   },
+  duration: { hours: '{{hours}}\u00A0h', minutes: '{{minutes}}\u00A0min' },
   filters: {
     title: 'Filters',
     clear: 'Clear filters',

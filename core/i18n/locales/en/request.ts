@@ -34,8 +34,6 @@ export const request = {
   fields: { date: 'Date', reason: 'Reason', attachment: 'Attachment', duration: 'Duration' },
   dayCount_one: '{{count, number}} day',
   dayCount_other: '{{count, number}} days',
-  hours: '{{hours, number}} h',
-  minutes: '{{minutes}} min',
   leave: {
     title: 'Request leave',
     groups: { leave: 'Leave', permission: 'Permission' },

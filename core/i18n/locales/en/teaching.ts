@@ -5,8 +5,6 @@ export const teaching = {
   workload,
   classCount_one: '{{count}} class',
   classCount_other: '{{count}} classes',
-  hours: '{{hours}}\u00A0h',
-  minutes: '{{minutes}}\u00A0min',
   timeLeft: '{{duration}} left',
   noRoom: 'No room yet',
   statuses: {

@@ -45,9 +45,6 @@ export const attendance = {
     noClasses: 'Không có lớp',
     justStarted: 'Vừa bắt đầu',
     underMinute: 'Chưa đến một phút',
-    minutes: '{{minutes}} phút',
-    hours: '{{hours}} giờ',
-    duration: '{{hours}} giờ {{minutes}} phút',
   },
   location: {
     title: 'Khoảng cách đến trường',

@@ -23,6 +23,7 @@ export const common = {
     pickDate: 'Chọn ngày',
     pickTime: 'Chọn giờ',
   },
+  duration: { hours: '{{hours}}\u00A0giờ', minutes: '{{minutes}}\u00A0phút' },
   filters: {
     title: 'Bộ lọc',
     clear: 'Xóa bộ lọc',

@@ -33,8 +33,6 @@ export const request = {
   filters: { kind: 'Loại đơn', status: 'Trạng thái' },
   fields: { date: 'Ngày', reason: 'Lý do', attachment: 'Tệp đính kèm', duration: 'Thời lượng' },
   dayCount: '{{count, number}} ngày',
-  hours: '{{hours, number}} giờ',
-  minutes: '{{minutes}} phút',
   leave: {
     title: 'Đơn xin nghỉ',
     groups: { leave: 'Nghỉ phép', permission: 'Xin phép' },

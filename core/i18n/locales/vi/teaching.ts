@@ -4,8 +4,6 @@ export const teaching = {
   change: classChange,
   workload,
   classCount: '{{count}} buổi',
-  hours: '{{hours}}\u00A0giờ',
-  minutes: '{{minutes}}\u00A0phút',
   timeLeft: 'Còn {{duration}}',
   noRoom: 'Chưa xếp phòng',
   statuses: {

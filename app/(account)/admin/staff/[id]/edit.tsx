@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryForm } from '@/components/admin/QueryForm';
 import { EditStaffForm } from '@/components/staff/StaffForm';
+import { QueryForm } from '@/components/ui/form/QueryForm';
 import { useStaffQuery } from '@/domains/staff/queries';
 
 export default function EditStaffRoute(): ReactNode {

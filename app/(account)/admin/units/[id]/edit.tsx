@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryForm } from '@/components/admin/QueryForm';
+import { QueryForm } from '@/components/ui/form/QueryForm';
 import { EditUnitForm } from '@/components/unit/UnitForm';
 import { useUnitQuery } from '@/domains/unit/queries';
 

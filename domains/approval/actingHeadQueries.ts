@@ -1,28 +1,11 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { z } from 'zod';
 
 import * as api from '@/core/api/generated';
 import { listActingHeadsQueryKey } from '@/core/api/generated/@tanstack/react-query.gen';
 import { type PagedQuery, usePagedQuery } from '@/core/api/paging';
 import { useIdempotentBody } from '@/core/api/useIdempotentBody';
 
-const requiredValueSchema = z.string().min(1);
-
-export const actingHeadFormSchema = z.object({
-  unitId: requiredValueSchema,
-  staffId: z
-    .custom<api.Person | null>()
-    .transform((person) => person?.id ?? '')
-    .pipe(requiredValueSchema),
-  from: requiredValueSchema,
-  to: requiredValueSchema,
-});
-
-export type ActingHeadValues = z.output<typeof actingHeadFormSchema>;
-
-export function canAppointActingHead({ role, headedUnitIds }: api.Account): boolean {
-  return role === 'hr_admin' || headedUnitIds.length > 0;
-}
+import type { ActingHeadValues } from './actingHeadForm';
 
 export function useActingHeadsQuery(): PagedQuery<api.ActingHeadPage> {
   return usePagedQuery({

@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
@@ -10,10 +9,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { TaskPriority, TaskStatus, TaskUrgency } from '@/core/api/generated';
 import type { Tone } from '@/tokens';
 
-interface Appearance {
-  icon: LucideIcon;
-  tone: Tone;
-}
+import type { Appearance } from '../ui/appearance';
 
 export const STATUS_APPEARANCES: Record<TaskStatus, Appearance> = {
   todo: { icon: CircleDashed, tone: 'work' },

@@ -1,20 +1,28 @@
 import type { ReactNode } from 'react';
 
-import { type QueryResult, QueryState } from '../ui/QueryState';
-import { Screen } from '../ui/Screen';
+import { type QueryResult, QueryState } from '../QueryState';
+import { Screen } from '../Screen';
 
 interface QueryFormProps<Data> {
   title: string;
   query: QueryResult<Data>;
+  notFoundMessage?: string;
   children: (data: Data) => ReactNode;
 }
 
 /** Shows the shared screen states until the data that a form starts from has loaded. */
-export function QueryForm<Data>({ title, query, children }: QueryFormProps<Data>): ReactNode {
+export function QueryForm<Data>({
+  title,
+  query,
+  notFoundMessage,
+  children,
+}: QueryFormProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
   return (
     <Screen variant="form" title={title}>
-      <QueryState query={query}>{() => null}</QueryState>
+      <QueryState query={query} notFoundMessage={notFoundMessage}>
+        {() => null}
+      </QueryState>
     </Screen>
   );
 }

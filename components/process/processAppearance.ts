@@ -24,7 +24,9 @@ import type {
 } from '@/core/api/generated';
 import type { Tone } from '@/tokens';
 
-export const GROUP_APPEARANCES: Record<ProcessGroup, { icon: LucideIcon; tone: Tone }> = {
+import type { Appearance } from '../ui/appearance';
+
+export const GROUP_APPEARANCES: Record<ProcessGroup, Appearance> = {
   proposal: { icon: Lightbulb, tone: 'processes' },
   professional: { icon: GraduationCap, tone: 'lecturers' },
   administrative: { icon: Stamp, tone: 'hr' },
