@@ -7,7 +7,7 @@ export const actingHead = {
   statuses: { current: 'Đang ủy quyền', upcoming: 'Sắp tới' },
   onBehalfOf: 'Thay mặt {{name}}',
   remainingDayCount: 'Còn {{count}} ngày',
-  startsInDayCount: 'Sau {{count}} ngày nữa',
+  startsInDayCount: 'Sau {{count}} ngày',
   openQueue: 'Mở danh sách chờ duyệt',
   unit: 'Đơn vị',
   colleague: 'Người được ủy quyền',
@@ -33,7 +33,7 @@ export const actingHead = {
 export const actingHeadErrors = {
   acting_head_range_invalid: 'Ngày kết thúc không được ở quá khứ hoặc trước ngày bắt đầu.',
   acting_head_range_too_long: 'Chỉ được ủy quyền tối đa {{limit}} ngày.',
-  acting_head_requires_head: 'Đơn vị này chưa có trưởng nên đơn đã được chuyển đến phòng nhân sự.',
+  acting_head_requires_head: 'Do chưa có trưởng đơn vị, đơn từ đang được chuyển về Phòng Nhân sự.',
   acting_head_ineligible: 'Hãy chọn một đồng nghiệp đang làm việc, không phải trưởng đơn vị.',
   acting_head_overlap: '{{name}} đã được ủy quyền trong một số ngày này.',
 };

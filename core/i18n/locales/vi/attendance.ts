@@ -5,7 +5,7 @@ export const attendance = {
   suggestions: {
     check_in: 'Chấm công vào cho hôm nay',
     check_out: 'Xong việc rồi? Chấm công ra',
-    none: 'Xem bảng công tháng này',
+    none: 'Xem chấm công tháng này',
   },
   statuses: {
     present: 'Có mặt',
@@ -22,7 +22,7 @@ export const attendance = {
     early_leave: 'Về sớm',
   },
   flags: {
-    camera_denied: 'Từ chối máy ảnh',
+    camera_denied: 'Chưa cho phép máy ảnh',
     offline: 'Ghi khi ngoại tuyến',
     mock_location: 'Vị trí giả lập',
     low_accuracy: 'Tín hiệu yếu',
@@ -40,9 +40,9 @@ export const attendance = {
     queuedExplanation: 'Đã lưu trên máy cùng giờ chấm công và sẽ được gửi ngay khi có mạng.',
     checkInTime: 'Giờ vào',
     checkOutTime: 'Giờ ra',
-    firstClass: 'Lớp đầu tiên {{time}}',
+    firstClass: 'Vào dạy lúc {{time}}',
     lastClassEnds: 'Dạy xong lúc {{time}}',
-    noClasses: 'Không có lớp',
+    noClasses: 'Không có buổi dạy',
     justStarted: 'Vừa bắt đầu',
     underMinute: 'Chưa đến một phút',
   },
@@ -75,7 +75,7 @@ export const attendance = {
   },
   selfie: {
     add: 'Thêm ảnh chân dung',
-    hint: 'Tùy chọn · trưởng đơn vị và nhân sự xem được',
+    hint: 'Không bắt buộc · trưởng đơn vị và Nhân sự xem được',
     added: 'Đã thêm ảnh',
     addedHint: 'Gửi kèm khi chấm công',
     remove: 'Bỏ ảnh',
@@ -163,7 +163,7 @@ export const attendance = {
 };
 
 export const attendanceErrors = {
-  campus_not_set: 'Đơn vị của bạn chưa có vị trí trường. Hãy báo phòng nhân sự.',
+  campus_not_set: 'Đơn vị của bạn chưa có vị trí trường. Hãy báo Phòng Nhân sự.',
   outside_campus:
     'Bạn đang cách trường {{distanceM, distance}}. Hãy chấm công trong phạm vi {{radiusM, distance}}.',
   already_checked_in: 'Bạn đã chấm công vào trong ngày đó.',
@@ -176,6 +176,6 @@ export const attendanceErrors = {
   correction_of_own_day: 'Hãy nhờ quản trị viên nhân sự khác điều chỉnh ngày công của bạn.',
   correction_date_out_of_range:
     'Chỉ điều chỉnh được ngày trong thời gian làm việc của cán bộ, tính đến hôm nay.',
-  day_corrected: 'Nhân sự đã điều chỉnh ngày này. Hãy liên hệ phòng nhân sự nếu cần thay đổi.',
+  day_corrected: 'Ngày công này đã được điều chỉnh. Hãy liên hệ Phòng Nhân sự nếu cần thay đổi.',
   photo_already_attached: 'Lượt chấm công này đã có ảnh.',
 };

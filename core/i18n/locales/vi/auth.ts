@@ -4,7 +4,7 @@ export const auth = {
   password: 'Mật khẩu',
   signIn: 'Đăng nhập',
   forgotPassword: 'Quên mật khẩu?',
-  invitationHint: 'Bạn mới đến? Phòng nhân sự sẽ gửi thư mời qua e-mail.',
+  invitationHint: 'Bạn mới đến? Phòng Nhân sự sẽ gửi lời mời qua e-mail.',
   reset: {
     title: 'Đặt lại mật khẩu',
     introduction: 'Nhập e-mail của trường để nhận liên kết đặt mật khẩu mới.',
@@ -30,7 +30,7 @@ export const auth = {
 export const authErrors = {
   invalid_credentials: 'Sai mật khẩu. Hãy thử lại hoặc đặt lại mật khẩu.',
   account_not_linked: 'Tài khoản chưa liên kết với hồ sơ cán bộ',
-  account_deactivated: 'Tài khoản này đã bị khóa. Hãy liên hệ phòng nhân sự.',
+  account_deactivated: 'Tài khoản này đã bị khóa. Hãy liên hệ Phòng Nhân sự.',
   password_token_invalid: 'Liên kết đã hết hạn. Hãy yêu cầu liên kết mới.',
   current_password_incorrect: 'Mật khẩu hiện tại không đúng.',
 };

@@ -3,7 +3,7 @@ export const notification = {
   unread: 'Chưa đọc',
   unreadCount: '{{count}} chưa đọc',
   allRead: 'Đã đọc hết',
-  markAllRead: 'Đã đọc tất cả',
+  markAllRead: 'Đánh dấu đã đọc',
   emptyTitle: 'Chưa có thông báo',
   emptyMessage: 'Công việc mới, kết quả duyệt và thay đổi lịch dạy sẽ hiện ở đây.',
   email: 'Gửi e-mail khi ứng dụng đóng',

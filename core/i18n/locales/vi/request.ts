@@ -27,7 +27,7 @@ export const request = {
   statuses: {
     pending: 'Chờ duyệt',
     approved: 'Đã duyệt',
-    rejected: 'Từ chối',
+    rejected: 'Bị từ chối',
     withdrawn: 'Đã rút',
   },
   filters: { kind: 'Loại đơn', status: 'Trạng thái' },
@@ -92,10 +92,10 @@ export const request = {
     decided: 'Đã xử lý đơn',
     withdrew: 'Đã rút đơn',
     waiting: 'Chưa xử lý',
-    hr: 'Phòng nhân sự',
+    hr: 'Phòng Nhân sự',
     nobody: 'Chưa có người duyệt',
     nobodyHint:
-      'Chưa có trưởng đơn vị hay quản trị nhân sự nào khác duyệt được đơn này. Đơn sẽ chờ đến khi có người được phân công.',
+      'Chưa có trưởng đơn vị hay quản trị viên nhân sự nào khác duyệt được đơn này. Đơn sẽ chờ đến khi có người được phân công.',
   },
   locked: 'Đơn đã khóa và không thể thay đổi.',
   copy: 'Sao chép thành đơn mới',

@@ -20,10 +20,10 @@ const issues = {
   duplicate_staff:
     '“{{value}}” cũng có ở dòng {{otherRow}} với thông tin khác. Mỗi người chỉ giữ một dòng.',
   email_taken: '{{value}} đang thuộc về một người có mã cán bộ khác.',
-  unknown_unit: 'Chưa có đơn vị “{{value}}”. Hãy đặt vị trí cơ sở để tạo đơn vị.',
+  unknown_unit: 'Chưa có đơn vị “{{value}}”. Hãy đặt vị trí trường để tạo đơn vị.',
   archived_unit: 'Đơn vị “{{value}}” đã được lưu trữ. Hãy khôi phục hoặc ghi đơn vị khác.',
   unknown_lecturer: 'Không có ai mang mã cán bộ hoặc e-mail “{{value}}”.',
-  inactive_lecturer: 'Giảng viên “{{value}}” đã ngừng hoạt động.',
+  inactive_lecturer: 'Giảng viên “{{value}}” đã ngừng công tác.',
   invalid_time: '“{{value}}” không phải là giờ. Hãy ghi giờ như 07:30, khoảng giờ như 07:30-09:10.',
   end_before_start: 'Thời điểm kết thúc phải sau thời điểm bắt đầu.',
   invalid_weekday: '“{{value}}” không phải là thứ trong tuần. Hãy ghi như Thứ 2 hoặc CN.',
@@ -76,9 +76,9 @@ export const spreadsheetImport: Translation<typeof en.spreadsheetImport> = {
     optional:
       'Chức danh, học vị, điện thoại, ngày sinh, địa chỉ và ngày bắt đầu. Các cột khác được bỏ qua.',
     effect:
-      'Đối chiếu theo mã hoặc e-mail. Ô trống giữ nguyên dữ liệu đã lưu. Không gửi thư và không khóa tài khoản nào.',
+      'Đối chiếu theo mã hoặc e-mail. Ô trống giữ nguyên dữ liệu đã lưu. Không gửi e-mail và không khóa tài khoản nào.',
     limits: 'Tối đa 20 MB và 150.000 dòng',
-    nextStep: 'Chưa có thư nào được gửi. Hãy gửi lời mời khi bạn muốn mọi người đăng nhập.',
+    nextStep: 'Chưa có e-mail nào được gửi. Hãy gửi lời mời khi bạn muốn mọi người đăng nhập.',
     nextAction: 'Mời cán bộ',
   },
   timetable: {
@@ -141,9 +141,9 @@ export const spreadsheetImport: Translation<typeof en.spreadsheetImport> = {
   newUnits: {
     staffCount: '{{count, number}} người',
     question: 'Các đơn vị mới chấm công ở đâu?',
-    hint: 'Các đơn vị được tạo với cùng một vị trí cơ sở. Bạn có thể sửa từng đơn vị sau.',
-    setPoint: 'Đặt vị trí cơ sở',
-    changePoint: 'Đổi vị trí cơ sở',
+    hint: 'Các đơn vị được tạo với cùng một vị trí trường. Bạn có thể sửa từng đơn vị sau.',
+    setPoint: 'Đặt vị trí trường',
+    changePoint: 'Đổi vị trí trường',
     usePoint: 'Dùng vị trí này',
   },
   questions: {
@@ -154,7 +154,7 @@ export const spreadsheetImport: Translation<typeof en.spreadsheetImport> = {
     periodNotation: '“{{value}}” nghĩa là gì?',
     firstWeekNumber: 'Tệp có đến tuần {{value}}. Tuần đầu của học kỳ này là tuần số mấy?',
     unknownLecturers:
-      'Một số giảng viên, như “{{value}}”, không phải cán bộ đang hoạt động. Vẫn nhập và bỏ qua họ?',
+      'Một số giảng viên, như “{{value}}”, không phải cán bộ đang công tác. Vẫn nhập và bỏ qua họ?',
     unassignedSections:
       'Một số lớp, như {{value}}, không có giảng viên trong tệp này. Giữ các buổi sắp tới của lớp?',
   },

@@ -14,7 +14,7 @@ export const staff = {
     staffCode: 'Mã cán bộ',
     unit: 'Đơn vị',
     role: 'Vai trò',
-    startDate: 'Ngày bắt đầu',
+    startDate: 'Ngày vào làm',
     title: 'Chức danh',
     degree: 'Học vị',
     phone: 'Điện thoại',
@@ -76,10 +76,10 @@ export const staff = {
     emptyTitle: 'Không có gì cần bàn giao',
     emptyMessage: 'Người này không phụ trách đơn vị nào, không còn công việc hay buổi dạy sắp tới.',
     pendingItemCount:
-      '{{count}} mục đang chờ của người này sẽ không hiện trong hàng chờ duyệt khi tài khoản bị khóa.',
+      '{{count}} mục đang chờ của người này sẽ không hiện trong danh sách chờ duyệt khi tài khoản bị khóa.',
     units: {
       title: 'Đơn vị phụ trách',
-      hint: 'Hãy chỉ định trưởng đơn vị mới, nếu không đơn từ sẽ chuyển về phòng nhân sự.',
+      hint: 'Hãy chỉ định trưởng đơn vị mới, nếu không đơn từ sẽ chuyển về Phòng Nhân sự.',
     },
     courses: {
       title: 'Buổi dạy sắp tới',
@@ -101,5 +101,6 @@ export const staffErrors = {
   staff_unit_unavailable: 'Đơn vị này đã được lưu trữ. Hãy chọn đơn vị khác trước.',
   staff_heads_unit: 'Người này đang phụ trách {{unitName}}. Hãy chỉ định trưởng đơn vị khác trước.',
   staff_not_invitable: 'Người này đã đặt mật khẩu hoặc đã bị khóa tài khoản.',
-  last_hr_admin: 'Đây là quản trị nhân sự duy nhất. Hãy giao vai trò này cho người khác trước.',
+  last_hr_admin:
+    'Đây là quản trị viên nhân sự duy nhất. Hãy giao vai trò này cho người khác trước.',
 };

@@ -26,7 +26,7 @@ export const task = {
   assigneeKinds: { self: 'Tôi', staff: 'Cá nhân', unit: 'Đơn vị' },
   list: {
     search: 'Tìm công việc',
-    openCount: '{{total, number}} đang mở',
+    openCount: '{{total, number}} chưa xong',
     eyebrows: { mine: 'Của bạn', unit: 'Cả đơn vị' },
     removeFilter: 'Bỏ bộ lọc: {{name}}',
     stripTitle: '14 ngày tới',

@@ -37,7 +37,7 @@ export const teaching = {
     freeDay: 'Ngày này không có buổi dạy',
     laterThisWeek: 'Các ngày sau trong tuần',
     emptyTitle: 'Tuần này không có buổi dạy',
-    emptyMessage: 'Các buổi dạy sẽ hiện ở đây khi phòng Nhân sự xếp lịch cho bạn.',
+    emptyMessage: 'Các buổi dạy sẽ hiện ở đây khi Phòng Nhân sự xếp lịch cho bạn.',
     nextClassDate: 'Buổi dạy gần nhất sau tuần này là vào {{date}}.',
     goToNextClass: 'Đến tuần đó',
   },

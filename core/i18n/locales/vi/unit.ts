@@ -25,13 +25,13 @@ export const unit = {
     lateThreshold: 'Tính muộn sau',
     morningEndTime: 'Hết buổi sáng',
     afternoonStartTime: 'Vào buổi chiều',
-    workdayEndTime: 'Hết ngày làm',
+    workdayEndTime: 'Hết giờ làm',
   },
   attendanceModes: { fixed: 'Giờ hành chính', timetable: 'Thời khóa biểu' },
   attendanceModeHints: {
     fixed: 'Cán bộ chấm công vào mọi ngày làm việc, theo khung giờ bên dưới.',
     timetable:
-      'Cán bộ chỉ chấm công vào ngày có giờ dạy, từ lớp đầu đến lớp cuối. Những ngày đã qua không thay đổi.',
+      'Cán bộ chỉ chấm công vào ngày có lịch dạy, từ buổi đầu đến buổi cuối. Những ngày đã qua không thay đổi.',
   },
   campuses: {
     title: 'Cơ sở',
@@ -53,7 +53,7 @@ export const unit = {
   head: {
     appoint: 'Chọn',
     change: 'Đổi',
-    missingHint: 'Phòng nhân sự duyệt thay',
+    missingHint: 'Phòng Nhân sự duyệt thay',
     sheetTitle: 'Chọn trưởng đơn vị',
     thisUnit: 'Đơn vị này',
     everyone: 'Toàn trường',
