@@ -119,6 +119,7 @@ CREATE TABLE "university" (
 	"name" text NOT NULL,
 	"time_zone" text NOT NULL,
 	"working_weekdays" integer[] DEFAULT '{1,2,3,4,5}' NOT NULL,
+	"former_working_weeks" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"periods" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"quota_unit" "quota_unit" DEFAULT 'hours' NOT NULL,
 	"attendance_start_date" date NOT NULL,

@@ -3,6 +3,7 @@ import {
   assert,
   asyncProperty,
   boolean,
+  constant,
   constantFrom,
   dictionary,
   integer,
@@ -28,6 +29,7 @@ const dayIndexArbitrary = integer({ min: 0, max: 120 });
 const weekdaysArbitrary = subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 });
 const calendarArbitrary = record({
   workingWeekdays: weekdaysArbitrary,
+  formerWorkingWeeks: constant([]),
   holidaysByDate: dictionary(dayIndexArbitrary.map(getDate), record({ isWorkingDay: boolean() })),
 });
 

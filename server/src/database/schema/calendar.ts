@@ -21,6 +21,11 @@ export const university = pgTable(
     timeZone: text().notNull(),
     /** ISO weekdays: 1 for Monday to 7 for Sunday. */
     workingWeekdays: integer().array().notNull().default([1, 2, 3, 4, 5]),
+    /** The earlier values of `workingWeekdays`, oldest first, each with the last date it applied on. */
+    formerWorkingWeeks: jsonb()
+      .$type<{ workingWeekdays: number[]; lastDate: string }[]>()
+      .notNull()
+      .default([]),
     /** The clock times of the numbered teaching periods. */
     periods: jsonb()
       .$type<{ number: number; start: string; end: string }[]>()

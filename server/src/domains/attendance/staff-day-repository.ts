@@ -7,7 +7,8 @@ import { attendanceRecords, type AttendanceRow } from '../../database/schema/att
 import { type HolidayRow, holidays, university } from '../../database/schema/calendar.ts';
 import { campuses, unitCampuses } from '../../database/schema/campus.ts';
 import { inactivePeriods, staff, type UnitRow, units } from '../../database/schema/staff.ts';
-import { resolveCalendarDay } from '../calendar/working-days.ts';
+import { workingWeekColumns } from '../calendar/repository.ts';
+import { resolveCalendarDay, type WorkingWeeks } from '../calendar/working-days.ts';
 import { selectApprovedLeaves, selectIsExplained } from './request-repository.ts';
 import type { Campus } from './schemas.ts';
 import type { StaffDay } from './staff-day.ts';
@@ -17,7 +18,7 @@ interface StaffDayRow extends Pick<
   StaffDay,
   'staffId' | 'date' | 'isTracked' | 'timeZone' | 'classes' | 'leaves' | 'isExplained'
 > {
-  workingWeekdays: number[];
+  workingWeeks: WorkingWeeks;
   unit: UnitRow;
   additionalCampuses: Campus[];
   holiday: HolidayRow | null;
@@ -62,7 +63,7 @@ function defineStaffDayQuery(
             where ${eq(inactivePeriods.staffId, staff.id)}
               and ${date} between ${inactivePeriods.fromDate} and ${inactivePeriods.toDate})`,
         timeZone: university.timeZone,
-        workingWeekdays: university.workingWeekdays,
+        workingWeeks: workingWeekColumns,
         unit: units,
         additionalCampuses,
         classes: selectDayClasses(date),
@@ -87,7 +88,7 @@ function defineStaffDayQuery(
 
 function mapStaffDay(row: StaffDayRow): StaffDay {
   const { staffId, date, timeZone, isTracked, unit, record, classes, leaves, isExplained } = row;
-  const calendarDay = resolveCalendarDay(date, row.workingWeekdays, row.holiday);
+  const calendarDay = resolveCalendarDay(date, row.workingWeeks, row.holiday);
   const { dayType } = record ?? calendarDay;
   const { lateThreshold, morningEndTime, afternoonStartTime, workdayEndTime } = record ?? unit;
   const { campusLat: lat, campusLng: lng, radiusM } = unit;

@@ -12,6 +12,7 @@ import {
   type UniversityRow,
 } from '../../database/schema/calendar.ts';
 import type { TimeZoneOption } from './schemas.ts';
+import type { WorkingWeeks } from './working-days.ts';
 
 const prepareUniversityQuery = definePreparedQuery((executor) =>
   executor.select().from(university).prepare('get_university'),
@@ -75,14 +76,19 @@ export function listHolidays(executor: Executor, { from, to }: DateRange): Promi
   return prepareHolidaysQuery(executor).execute({ from, to });
 }
 
+export const workingWeekColumns = {
+  workingWeekdays: university.workingWeekdays,
+  formerWorkingWeeks: university.formerWorkingWeeks,
+};
+
 interface WorkingCalendar {
-  workingWeekdays: number[];
+  workingWeeks: WorkingWeeks;
   holidays: Omit<HolidayRow, 'id'>[];
 }
 
 const prepareWorkingCalendarQuery = definePreparedQuery((executor) =>
   executor
-    .select({ workingWeekdays: university.workingWeekdays, holiday: holidays })
+    .select({ workingWeeks: workingWeekColumns, holiday: holidays })
     .from(university)
     .leftJoin(holidays, between(holidays.date, sql.placeholder('from'), sql.placeholder('to')))
     .prepare('get_working_calendar'),
@@ -94,7 +100,7 @@ export async function getWorkingCalendar(
 ): Promise<WorkingCalendar> {
   const rows = await prepareWorkingCalendarQuery(executor).execute({ from, to });
   return {
-    workingWeekdays: getSingleRow(rows).workingWeekdays,
+    workingWeeks: getSingleRow(rows).workingWeeks,
     holidays: rows.flatMap(({ holiday }) => holiday ?? []),
   };
 }

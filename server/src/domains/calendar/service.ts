@@ -1,6 +1,6 @@
 import { type Actor, requireHrAdmin } from '../../core/actor.ts';
 import type { AppContext } from '../../core/context.ts';
-import { addDays, type DateRange, listDates } from '../../core/dates.ts';
+import { addDays, type DateRange, getLocalDate, listDates } from '../../core/dates.ts';
 import { ApiError, requireFound } from '../../core/errors.ts';
 import { enqueueJob } from '../../core/jobs.ts';
 import type { Executor } from '../../database/client.ts';
@@ -16,7 +16,7 @@ import { applyCalendarChangeJob } from './jobs.ts';
 import { requireValidPeriods } from './periods.ts';
 import * as repository from './repository.ts';
 import type { CalendarDay, Holiday, NewHoliday, TimeZoneOption, University } from './schemas.ts';
-import { resolveCalendarDay } from './working-days.ts';
+import { changeWorkingWeek, resolveCalendarDay } from './working-days.ts';
 
 const MAX_HOLIDAY_DAY_COUNT = 62;
 
@@ -33,10 +33,10 @@ export async function listCalendarDays(
   executor: Executor,
   range: DateRange,
 ): Promise<CalendarDay[]> {
-  const { workingWeekdays, holidays } = await repository.getWorkingCalendar(executor, range);
+  const { workingWeeks, holidays } = await repository.getWorkingCalendar(executor, range);
   const holidaysByDate = new Map(holidays.map((holiday) => [holiday.date, holiday]));
   return listDates(range).map((date) =>
-    resolveCalendarDay(date, workingWeekdays, holidaysByDate.get(date) ?? null),
+    resolveCalendarDay(date, workingWeeks, holidaysByDate.get(date) ?? null),
   );
 }
 
@@ -53,14 +53,15 @@ export function updateUniversity(
   requireHrAdmin(actor);
   const periods = patch.periods?.toSorted((first, second) => first.number - second.number);
   if (periods) requireValidPeriods(periods);
-  const workingWeekdays = patch.workingWeekdays && [...new Set(patch.workingWeekdays)].sort();
+  const { workingWeekdays } = patch;
 
   return database.transaction(async (transaction) => {
     const oldUniversity = await repository.lockUniversity(transaction);
+    const today = getLocalDate(clock.now(), actor.timeZone);
     const university = await repository.updateUniversity(transaction, {
       ...patch,
       periods,
-      workingWeekdays,
+      ...(workingWeekdays && changeWorkingWeek(oldUniversity, workingWeekdays, today)),
     });
     if (university.quotaUnit === 'periods' && university.periods.length === 0) {
       throw new ApiError(

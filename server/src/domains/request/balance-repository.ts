@@ -23,6 +23,7 @@ const to = sql.placeholder('to');
 const usageColumns = {
   calendar: sql<WorkCalendar>`json_build_object(
     'workingWeekdays', ${university.workingWeekdays},
+    'formerWorkingWeeks', ${university.formerWorkingWeeks},
     'holidaysByDate', (
       select coalesce(json_object_agg(${holidays.date},
         json_build_object('name', ${holidays.name}, 'isWorkingDay', ${holidays.isWorkingDay})), '{}')

@@ -1,12 +1,11 @@
 import { type DateRange, listDates } from '../../core/dates.ts';
 import type { LeaveCategory } from '../../database/schema/request.ts';
 import type { Holiday } from '../calendar/schemas.ts';
-import { resolveCalendarDay } from '../calendar/working-days.ts';
+import { resolveCalendarDay, type WorkingWeeks } from '../calendar/working-days.ts';
 
 // Days are counted when read, so a change to the calendar applies to every request at once.
 
-export interface WorkCalendar {
-  workingWeekdays: number[];
+export interface WorkCalendar extends WorkingWeeks {
   holidaysByDate: Record<string, Pick<Holiday, 'name' | 'isWorkingDay'>>;
 }
 
@@ -38,13 +37,13 @@ export function getCoveringYears(periods: DateRange[]): DateRange {
 /** Counts the working days of `period` that fall within `bounds`. */
 export function countWorkingDays(
   period: LeavePeriod,
-  { workingWeekdays, holidaysByDate }: WorkCalendar,
+  calendar: WorkCalendar,
   bounds: DateRange = period,
 ): number {
   const from = period.from > bounds.from ? period.from : bounds.from;
   const to = period.to < bounds.to ? period.to : bounds.to;
   const workingDays = listDates({ from, to })
-    .map((date) => resolveCalendarDay(date, workingWeekdays, holidaysByDate[date] ?? null))
+    .map((date) => resolveCalendarDay(date, calendar, calendar.holidaysByDate[date] ?? null))
     .filter(({ dayType }) => dayType === 'working');
   return workingDays.length * (period.halfDay ? 0.5 : 1);
 }
