@@ -8,7 +8,7 @@ import { submitAndApprove } from '../request/calls.ts';
 import { parseCampusTime } from '../support/time.ts';
 import { setUpTimetableImport, WEEKLY_HEADER } from './timetable-fixture.ts';
 
-const { server, state, importTimetable } = setUpTimetableImport();
+const { server, state, importTimetable, listSessions } = setUpTimetableImport();
 
 /** One session, on Monday 8 March. */
 const buildRows = (time = '0800-0900') => [
@@ -18,16 +18,20 @@ const buildRows = (time = '0800-0900') => [
 const listRows = () =>
   server.database.select().from(teachingSessions).orderBy(teachingSessions.startsAt);
 
+async function moveFirstSession() {
+  const [session] = await listRows();
+  await replaceSession(server.database, session, {
+    ...session,
+    startsAt: parseCampusTime('2027-03-10 13:00'),
+    endsAt: parseCampusTime('2027-03-10 14:00'),
+  });
+}
+
 test.each(['0800-0900', '1000-1100'])(
   'a re-import with the class at %s keeps its move',
   async (time) => {
     await importTimetable(buildRows());
-    const [session] = await listRows();
-    await replaceSession(server.database, session, {
-      ...session,
-      startsAt: parseCampusTime('2027-03-10 13:00'),
-      endsAt: parseCampusTime('2027-03-10 14:00'),
-    });
+    await moveFirstSession();
     const expectedRows = await listRows();
     await importTimetable(buildRows(time));
     expect(await listRows()).toEqual(expectedRows);
@@ -65,4 +69,29 @@ test('a session that a re-import moves out of a morning off is restored', async 
   await submitAndApprove(clients, buildLeaveBody({ halfDay: true, halfDayPeriod: 'morning' }));
   await importTimetable(buildRows('1400-1500'));
   expect(await listRows()).toMatchObject([{ cancelled: false, makeUpStatus: null }]);
+});
+
+test("a section's new lecturer gets every session except the former slot of a move", async () => {
+  const buildSectionRows = (staffCode: string) => [
+    WEEKLY_HEADER,
+    [staffCode, 'Optics', '01', 'B2', 'Mon', '0800-0900', '4-5'],
+    [staffCode, 'Optics', '01', 'B2', 'Mon', '1500-1600', '4'],
+  ];
+  await importTimetable(buildSectionRows('L1'));
+  await moveFirstSession();
+  await importTimetable(buildSectionRows('L2'));
+  await importTimetable(buildSectionRows('L2'));
+  expect(await listSessions()).toEqual([
+    '2027-03-08 08:00-09:00 L1 Optics B2',
+    '2027-03-08 15:00-16:00 L2 Optics B2',
+    '2027-03-10 13:00-14:00 L1 Optics B2',
+    '2027-03-15 08:00-09:00 L2 Optics B2',
+  ]);
+});
+
+test("a second lecturer's session is added on the date of a moved one", async () => {
+  await importTimetable(buildRows());
+  await moveFirstSession();
+  await importTimetable([...buildRows(), ['L2', 'Optics', '01', 'B2', 'Mon', '1500-1600', '4']]);
+  expect(await listSessions()).toContain('2027-03-08 15:00-16:00 L2 Optics B2');
 });

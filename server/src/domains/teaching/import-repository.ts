@@ -55,6 +55,27 @@ export function listStoredClasses(
     );
 }
 
+/** Lists the slots of `staffIds`, or of every lecturer when it is omitted. */
+export function listOverriddenSlots(
+  executor: Executor,
+  semesterId: string,
+  staffIds?: string[],
+): Promise<StoredSession[]> {
+  const isSelectedStaff = staffIds && inArray(overriddenSlots.staffId, staffIds);
+  return executor
+    .select({
+      ...sessionColumns,
+      ...overriddenClassColumns,
+      id: teachingSessions.id,
+      startsAt: overriddenSlots.startsAt,
+      isOverridden: sql<boolean>`true`,
+      isReplaceable: sql<boolean>`false`,
+    })
+    .from(overriddenSlots)
+    .innerJoin(teachingSessions, eq(teachingSessions.id, overriddenSlots.sessionId))
+    .where(and(eq(overriddenSlots.semesterId, semesterId), isSelectedStaff));
+}
+
 /** An overridden session is listed twice: as it is, and then at the slot that its file gave it. */
 export async function listStoredSessions(
   executor: Executor,
@@ -73,20 +94,7 @@ export async function listStoredSessions(
     .where(
       and(eq(teachingSessions.semesterId, semesterId), inArray(teachingSessions.staffId, staffIds)),
     );
-  const slots = await executor
-    .select({
-      ...sessionColumns,
-      ...overriddenClassColumns,
-      id: teachingSessions.id,
-      startsAt: overriddenSlots.startsAt,
-      isOverridden: sql<boolean>`true`,
-      isReplaceable: sql<boolean>`false`,
-    })
-    .from(overriddenSlots)
-    .innerJoin(teachingSessions, eq(teachingSessions.id, overriddenSlots.sessionId))
-    .where(
-      and(eq(overriddenSlots.semesterId, semesterId), inArray(overriddenSlots.staffId, staffIds)),
-    );
+  const slots = await listOverriddenSlots(executor, semesterId, staffIds);
   return [...sessions, ...slots];
 }
 

@@ -51,6 +51,7 @@ function mapSeriesIds(pairs: Map<ImportedSession, StoredSession>): Map<string | 
 export class SessionPlanner {
   private readonly names = new ClassNames();
   private readonly localDates = new Map<number, string>();
+  private readonly releasedSlotsByDayKey = new Map<string, StoredSession[]>();
 
   constructor(
     private readonly namedClasses: ClassSet,
@@ -59,9 +60,25 @@ export class SessionPlanner {
     private readonly now: Date,
   ) {}
 
+  /**
+   * Offers one lecturer's overridden `slots` to the section's next lecturer, for the dates on which
+   * `fileSessions` does not give them that section. Call it before `planSessions`.
+   */
+  releaseUnlistedSlots(fileSessions: ImportedSession[], slots: StoredSession[]): void {
+    const listedDayKeys = new Set(fileSessions.map((session) => this.getDayKey(session)));
+    for (const slot of slots) {
+      const dayKey = this.getDayKey(slot);
+      if (slot.sectionCode && !listedDayKeys.has(dayKey)) {
+        getOrInsert(this.releasedSlotsByDayKey, dayKey, () => []).push(slot);
+      }
+    }
+  }
+
   planSessions(fileSessions: ImportedSession[], storedSessions: StoredSession[]): SessionPlan {
     const pairs = new Map<ImportedSession, StoredSession>();
-    const unlistedSessions = pairSessions(fileSessions, storedSessions, pairs, (session) =>
+    // Pairing takes the last candidate first, so the lecturer's own sessions have priority.
+    const candidates = [...this.listInheritedSlots(fileSessions), ...storedSessions];
+    const unlistedSessions = pairSessions(fileSessions, candidates, pairs, (session) =>
       this.getStartKey(session),
     );
     // A session that moves within its day is the same session, also if it was held or overridden.
@@ -105,6 +122,12 @@ export class SessionPlanner {
       }
     }
     return plan;
+  }
+
+  private listInheritedSlots(fileSessions: ImportedSession[]): StoredSession[] {
+    if (this.releasedSlotsByDayKey.size === 0) return [];
+    const dayKeys = new Set(fileSessions.map((session) => this.getDayKey(session)));
+    return [...dayKeys].flatMap((dayKey) => this.releasedSlotsByDayKey.get(dayKey) ?? []);
   }
 
   private isFuture({ startsAt }: ImportedSession): boolean {

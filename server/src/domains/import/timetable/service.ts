@@ -57,17 +57,24 @@ function resolveUnassignedSections(
   });
 }
 
-async function loadStoredSessions(
-  { transaction, semester, now }: ImportContext,
-  staffIds: string[],
-): Promise<Map<string, repository.StoredSession[]>> {
+function groupByLecturer(
+  sessions: repository.StoredSession[],
+): Map<string, repository.StoredSession[]> {
   const sessionsByStaffId = new Map<string, repository.StoredSession[]>();
-  if (staffIds.length === 0) return sessionsByStaffId;
-  const sessions = await repository.listStoredSessions(transaction, semester.id, staffIds, now);
   for (const session of sessions) {
     getOrInsert(sessionsByStaffId, session.staffId, () => []).push(session);
   }
   return sessionsByStaffId;
+}
+
+async function loadStoredSessions(
+  { transaction, semester, now }: ImportContext,
+  staffIds: string[],
+): Promise<Map<string, repository.StoredSession[]>> {
+  if (staffIds.length === 0) return new Map();
+  return groupByLecturer(
+    await repository.listStoredSessions(transaction, semester.id, staffIds, now),
+  );
 }
 
 async function writePlans(
@@ -102,6 +109,10 @@ async function reconcileSessions(
   const lecturers = members.filter(({ id }) => staffIds.has(id));
 
   const planner = new SessionPlanner(timetable.namedClasses, importedClasses, actor.timeZone, now);
+  const overriddenSlots = await repository.listOverriddenSlots(transaction, semester.id);
+  await forEachYielding([...groupByLecturer(overriddenSlots)], ([staffId, slots]) => {
+    planner.releaseUnlistedSlots(timetable.listSessions(staffId), slots);
+  });
   const outcome: ImportOutcome = { summary: createEmptySummary(), affectedStaffIds: [] };
   while (lecturers.length > 0) {
     const batch = lecturers.splice(0, LECTURER_BATCH_SIZE);
