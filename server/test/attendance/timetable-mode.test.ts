@@ -3,11 +3,12 @@ import { beforeEach, describe, expect, test } from 'vitest';
 
 import { teachingSessions } from '../../src/database/schema/teaching.ts';
 import { applyTimetableChanges } from '../../src/domains/attendance/recompute-service.ts';
+import { getStaffDay } from '../../src/domains/attendance/staff-day-repository.ts';
 import { createHoliday } from '../factories/calendar.ts';
 import { buildLeaveBody } from '../factories/request.ts';
 import { createUnit, updateUnitRow } from '../factories/staff.ts';
 import { createSemester, createTeachingSession } from '../factories/teaching.ts';
-import { setUpUnit, submitAndApprove } from '../request/calls.ts';
+import { fetchItems, setUpUnit, submitAndApprove } from '../request/calls.ts';
 import { setUpTestServer } from '../support/server.ts';
 import { getIsoInstant, parseCampusTime } from '../support/time.ts';
 import {
@@ -198,6 +199,29 @@ describe('later changes', () => {
     await addAndRemoveHoliday(server, clients.hrAdmin, TODAY);
     expect(await fetchRecords(clients.lecturer)).toEqual([]);
   });
+
+  test.each([
+    ['before', '2027-03-01 07:00'],
+    ['after', '2027-03-02 00:15'],
+  ])(
+    'cancelling leave approved %s the day ended requires its class again',
+    async (_name, approvalTime) => {
+      await createClass('08:00', '10:00');
+      await finalizeDaysAt(server, approvalTime);
+      const leave = await submitAndApprove(clients, buildLeaveBody({ from: TODAY }));
+      await finalizeToday();
+      await createClass('13:00', '15:00');
+      await submitAndApprove(clients, {
+        kind: 'leave_cancellation',
+        payload: { leaveRequestId: leave.id, reason: 'Entered by mistake' },
+      });
+      expect(await fetchStatus()).toBe('missing');
+      const [session] = await fetchItems(clients.lecturer, `/schedule?week=${TODAY}`);
+      expect(session).toMatchObject({ status: 'no_check_in', held: false });
+      const { classes } = await getStaffDay(server.database, members.lecturer.id, TODAY);
+      expect(classes).toMatchObject([{ startTime: '08:00', endTime: '10:00' }]);
+    },
+  );
 
   test('a missing day stays missing after a switch to timetable mode', async () => {
     await switchMode('fixed');

@@ -1,7 +1,6 @@
 import type { AppContext } from '../../core/context.ts';
 import { addDays, type DateRange, getLocalDate, listDates } from '../../core/dates.ts';
 import type { Executor } from '../../database/client.ts';
-import type { NewAttendanceRow } from '../../database/schema/attendance.ts';
 import { findUniversity, getUniversity } from '../calendar/service.ts';
 import * as repository from './repository.ts';
 import { computeStaffDayStatus, getDayRequirement, type StaffDay } from './staff-day.ts';
@@ -11,7 +10,7 @@ import {
   listStaffDaysInRange,
   listTimetableCheckInDays,
 } from './staff-day-repository.ts';
-import { insertTimetableDays } from './timetable-repository.ts';
+import { addTimetableDayClasses, insertTimetableDays } from './timetable-repository.ts';
 
 export async function lockStaffDay(
   transaction: Executor,
@@ -38,7 +37,7 @@ async function saveComputedStatuses(
   days: StaffDay[],
   now: Date,
 ): Promise<void> {
-  const changedRows: NewAttendanceRow[] = [];
+  const changedRows: repository.StatusRow[] = [];
   const obsoleteIds: string[] = [];
   for (const day of days) {
     const { staffId, date, settings, record } = day;
@@ -71,6 +70,18 @@ export async function recomputeStaffDays(
   await repository.lockDayRecords(transaction, range, staffId);
   const days = await listStaffDaysInRange(transaction, staffId, range);
   await saveComputedStatuses(transaction, days, now);
+}
+
+/** Returns restored sessions to the days that were finalized without them. The caller recomputes. */
+export async function restoreEndedDayClasses(
+  transaction: Executor,
+  staffId: string,
+  range: DateRange,
+  sessionIds: string[],
+): Promise<void> {
+  if (sessionIds.length === 0) return;
+  await repository.lockRecomputation(transaction, 'shared');
+  await addTimetableDayClasses(transaction, staffId, range, sessionIds);
 }
 
 /** Writes every ended day that is not finalized yet, oldest first. Idempotent. */

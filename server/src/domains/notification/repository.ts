@@ -14,14 +14,19 @@ import type { FeedQuery, Preferences } from './schemas.ts';
 
 const READ_VALUES = { read: true, isMailPending: false };
 
+/** `rows` is one JSON parameter, which is many times faster to build than a parameter per value. */
 export async function insertNotifications(
   executor: Executor,
-  rows: NewNotificationRow[],
+  rows: Required<Omit<NewNotificationRow, 'id' | 'read'>>[],
 ): Promise<string[]> {
-  const insertedRows = await executor
-    .insert(notifications)
-    .values(rows)
-    .returning({ id: notifications.id });
+  const { rows: insertedRows } = await executor.execute<{ id: string }>(sql`
+    insert into ${notifications} (staff_id, kind, parameters, ref_type, ref_id, is_mail_pending,
+      created_at)
+    select "staffId", kind, parameters, "refType", "refId", "isMailPending", "createdAt"
+    from json_to_recordset(${JSON.stringify(rows)}) as new_notifications (
+      "staffId" uuid, kind text, parameters jsonb, "refType" text, "refId" uuid,
+      "isMailPending" boolean, "createdAt" timestamptz)
+    returning id`);
   return insertedRows.map(({ id }) => id);
 }
 

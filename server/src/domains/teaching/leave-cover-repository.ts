@@ -108,11 +108,13 @@ async function cancelSessionsOnLeave(transaction: Executor, scope: SQL | undefin
 async function restoreSessionsOutsideLeave(
   transaction: Executor,
   scope: SQL | undefined,
-): Promise<void> {
-  await transaction
+): Promise<string[]> {
+  const sessions = await transaction
     .update(teachingSessions)
     .set({ cancelled: false, makeUpStatus: null })
-    .where(and(scope, eq(makeUpStatus, 'pending'), notExists(coveringLeave)));
+    .where(and(scope, eq(makeUpStatus, 'pending'), notExists(coveringLeave)))
+    .returning({ id });
+  return sessions.map((session) => session.id);
 }
 
 /** Cancels the sessions in `interval` that approved leave covers. Each then awaits a make-up. */
@@ -144,11 +146,11 @@ export async function applyLeaveToImportedSessions(
   await cancelSessionsOnLeave(transaction, scope);
 }
 
-/** Restores the sessions in `interval` that await a make-up but are no longer covered by leave. */
+/** Restores the sessions in `interval` that await a make-up outside any leave. Returns their ids. */
 export async function restoreUncoveredSessions(
   transaction: Executor,
   interval: StaffInterval,
-): Promise<void> {
+): Promise<string[]> {
   await lockSemesters(transaction, interval);
-  await restoreSessionsOutsideLeave(transaction, matchInterval(interval));
+  return restoreSessionsOutsideLeave(transaction, matchInterval(interval));
 }

@@ -1,7 +1,7 @@
 import { addDays, getInstant } from '../../../core/dates.ts';
 import { ApiError, requireFound } from '../../../core/errors.ts';
 import type { Executor } from '../../../database/client.ts';
-import { recomputeStaffDays } from '../../attendance/recompute-service.ts';
+import { recomputeStaffDays, restoreEndedDayClasses } from '../../attendance/recompute-service.ts';
 import { getUniversity } from '../../calendar/service.ts';
 import { restoreUncoveredSessions } from '../../teaching/leave-cover-repository.ts';
 import { getLeaveUsage } from '../balance-repository.ts';
@@ -66,7 +66,9 @@ export const cancellationHandler: RequestKindHandler = {
     const dayStart = getInstant(from, '00:00', timeZone);
     await repository.truncateIntervals(transaction, leaveRequestId, from, dayStart);
     const endsAt = getInstant(addDays(to, 1), '00:00', timeZone);
-    await restoreUncoveredSessions(transaction, { staffId, startsAt: dayStart, endsAt });
+    const interval = { staffId, startsAt: dayStart, endsAt };
+    const restoredIds = await restoreUncoveredSessions(transaction, interval);
+    await restoreEndedDayClasses(transaction, staffId, { from, to }, restoredIds);
     await recomputeStaffDays(transaction, staffId, { from, to }, now);
   },
 
