@@ -1,6 +1,6 @@
 import type { Actor } from '../../src/core/actor.ts';
 import type { AppContext } from '../../src/core/context.ts';
-import { addDays, getLocalDate, getWeekRange } from '../../src/core/dates.ts';
+import { addDays, countDaysBetween, getLocalDate, getWeekRange } from '../../src/core/dates.ts';
 import { requireFound } from '../../src/core/errors.ts';
 import { teachingQuotas } from '../../src/database/schema/teaching.ts';
 import { newRequestSchema } from '../../src/domains/request/schemas.ts';
@@ -12,7 +12,6 @@ import type {
   ClassChangeType,
   WorkloadSession,
 } from '../../src/domains/teaching/schedule-schemas.ts';
-import { countDaysBetween } from '../../src/domains/teaching/timetable-rules.ts';
 import { createActor, createPastContext, type Demo } from './demo.ts';
 
 const QUOTA_HOURS: [keyof Demo['staff'], number][] = [

@@ -22,16 +22,22 @@ export function requireHrAdmin(actor: Actor): void {
   }
 }
 
+export function isUnitHeadOrHr({ role, headedUnitIds }: Actor, unitId: string): boolean {
+  return role === 'hr_admin' || headedUnitIds.includes(unitId);
+}
+
+export function requireUnitHeadOrHr(actor: Actor, unitId: string): void {
+  if (!isUnitHeadOrHr(actor, unitId)) {
+    throw new ApiError('forbidden', `Only the head of unit ${unitId} and hr_admin have access`);
+  }
+}
+
 /** Admits the owner of a record, the head of the owner's unit, and HR administrators. */
 export function requireOwnerOrSupervisor(
   actor: Actor,
   owner: { id: string; unitId: string },
 ): void {
-  const isAllowed =
-    actor.staffId === owner.id ||
-    actor.role === 'hr_admin' ||
-    actor.headedUnitIds.includes(owner.unitId);
-  if (!isAllowed) {
+  if (actor.staffId !== owner.id && !isUnitHeadOrHr(actor, owner.unitId)) {
     throw new ApiError('forbidden', 'Only the owner, their unit head and hr_admin have access');
   }
 }

@@ -6,6 +6,7 @@ import { LruMap } from 'toad-cache';
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const MINUTES_PER_HOUR = 60;
 const CONVERSION_CACHE_SIZE = 4096;
 
 /** Both bounds are inclusive. */
@@ -81,4 +82,12 @@ export function listDates({ from, to }: DateRange): string[] {
   const dates: string[] = [];
   for (let date = from; date <= to; date = addDays(date, 1)) dates.push(date);
   return dates;
+}
+
+export function countDaysBetween(from: string, to: string): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+export function parseMinutes(clockTime: string): number {
+  return Number(clockTime.slice(0, 2)) * MINUTES_PER_HOUR + Number(clockTime.slice(3));
 }

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { instantInputSchema } from './schemas.ts';
+
 const DEFAULT_PAGE_SIZE = 20;
 const MAX_PAGE_SIZE = 100;
 
@@ -30,6 +32,12 @@ export function createPageQuerySchema<Key>(keySchema: z.ZodType<Key>): z.ZodObje
     limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
   });
 }
+
+/** For a list that is sorted by an instant, then by id. */
+export const chronologicalPageQuerySchema = createPageQuerySchema(
+  z.tuple([instantInputSchema, z.uuid()]),
+);
+export type ChronologicalPageQuery = z.infer<typeof chronologicalPageQuerySchema>;
 
 export function createPageSchema<Item extends z.ZodType>(
   itemSchema: Item,

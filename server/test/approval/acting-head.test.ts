@@ -180,11 +180,15 @@ describe('an appointment', () => {
   });
 
   test('is listed only for HR and its two parties', async () => {
-    const later = (await sendAppointment({ from: '2027-03-04', to: '2027-03-05' })).body;
+    const upcomingAppointment = (await sendAppointment({ from: '2027-03-04', to: '2027-03-05' }))
+      .body;
     const current = (await sendAppointment()).body;
-    expect([current.status, later.status]).toEqual(['current', 'upcoming']);
+    expect([current.status, upcomingAppointment.status]).toEqual(['current', 'upcoming']);
     for (const { api } of [head, colleague, hrAdmin]) {
-      expect(await fetchPagedIds(api, '/acting-heads')).toEqual([current.id, later.id]);
+      expect(await fetchPagedIds(api, '/acting-heads')).toEqual([
+        current.id,
+        upcomingAppointment.id,
+      ]);
     }
     expect(await fetchIds(financeHead.api, '/acting-heads')).toEqual([]);
   });

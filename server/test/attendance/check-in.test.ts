@@ -107,13 +107,13 @@ describe('repetition', () => {
   });
 
   test('a repeated idempotencyKey returns the first result, even a day later', async () => {
-    const first = await sendCheckIn(api, { idempotencyKey: 'tap-1' });
+    const firstResponse = await sendCheckIn(api, { idempotencyKey: 'tap-1' });
     server.setTime('2027-03-02 08:00');
     const retry = await sendCheckIn(api, {
       idempotencyKey: 'tap-1',
       capturedAt: getIsoInstant('2027-03-01 06:59'),
     });
-    expect(retry.body).toEqual(first.body);
+    expect(retry.body).toEqual(firstResponse.body);
   });
 
   test("another person's idempotencyKey does not return their record", async () => {

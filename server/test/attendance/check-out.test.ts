@@ -30,9 +30,9 @@ test('a second check-out is refused', async () => {
 });
 
 test('a repeated idempotencyKey returns the first check-out', async () => {
-  const first = await sendCheckOut(api, { idempotencyKey: 'tap-2' });
+  const firstResponse = await sendCheckOut(api, { idempotencyKey: 'tap-2' });
   server.setTime('2027-03-02 09:00');
-  expect((await sendCheckOut(api, { idempotencyKey: 'tap-2' })).body).toEqual(first.body);
+  expect((await sendCheckOut(api, { idempotencyKey: 'tap-2' })).body).toEqual(firstResponse.body);
 });
 
 test('of 10 concurrent check-outs one succeeds', async () => {

@@ -58,7 +58,12 @@ test('a recipient who turned e-mail off gets none', async () => {
 test('a mail that SMTP refused is retried', async () => {
   vi.spyOn(server.context.logger, 'error').mockReturnValue();
   vi.spyOn(server.context.mailer, 'sendMail').mockRejectedValueOnce(new Error('SMTP is down'));
-  await server.runDelayedJobs();
-  await server.runDelayedJobs();
-  expect(server.sentMails).toHaveLength(1);
+  // The worker records a failure asynchronously, so the next run may not find the retry yet.
+  await vi.waitFor(
+    async () => {
+      await server.runDelayedJobs();
+      expect(server.sentMails).toHaveLength(1);
+    },
+    { timeout: 10_000 },
+  );
 });

@@ -52,8 +52,8 @@ test('the steps of a new template are numbered from 1', async () => {
 });
 
 test('a repeated idempotencyKey returns the first template', async () => {
-  const first = await postTemplate({ idempotencyKey: 'key-1' });
-  expect((await postTemplate({ idempotencyKey: 'key-1' })).body.id).toBe(first.body.id);
+  const firstResponse = await postTemplate({ idempotencyKey: 'key-1' });
+  expect((await postTemplate({ idempotencyKey: 'key-1' })).body.id).toBe(firstResponse.body.id);
 });
 
 test.each([

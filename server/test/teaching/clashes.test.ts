@@ -56,11 +56,11 @@ test('lecturers of one section share its room', async () => {
 
 test('an edited session clashes with others and not with itself', async () => {
   const { id } = await createSession('2027-03-08 07:30');
-  const other = await createSession('2027-03-08 10:00');
+  const otherSession = await createSession('2027-03-08 10:00');
   const { body } = await teaching.hrApi.post(`/teaching-sessions/${id}/preview`, {
     endsAt: '2027-03-08T10:30:00',
   });
-  expect(body.clashes).toMatchObject([{ session: { id: other.id } }]);
+  expect(body.clashes).toMatchObject([{ session: { id: otherSession.id } }]);
 });
 
 test('a preview writes nothing', async () => {

@@ -100,10 +100,6 @@ export async function lockUnit(transaction: Executor, id: string): Promise<UnitR
   return unit;
 }
 
-export async function isActiveStaff(executor: Executor, staffId: string): Promise<boolean> {
-  return (await executor.$count(staff, and(eq(staff.id, staffId), eq(staff.active, true)))) > 0;
-}
-
 export async function insertAppointment(executor: Executor, row: NewActingHeadRow): Promise<void> {
   await executor.insert(actingHeads).values(row);
 }

@@ -1,4 +1,5 @@
-import type { Actor } from '../../core/actor.ts';
+import { type Actor, isUnitHeadOrHr, requireUnitHeadOrHr } from '../../core/actor.ts';
+import { getToday } from '../../core/clock.ts';
 import type { AppContext } from '../../core/context.ts';
 import { addDays, type DateRange, getLocalDate } from '../../core/dates.ts';
 import { ApiError, requireFound } from '../../core/errors.ts';
@@ -8,20 +9,11 @@ import { createEntityOnce } from '../../database/idempotency.ts';
 import { recordAuditEntries } from '../audit/service.ts';
 import { actingHeadChangedKind } from '../notification/kinds/acting-head.ts';
 import { notifyStaff } from '../notification/service.ts';
+import { isActiveStaff } from '../staff/directory-service.ts';
 import * as repository from './acting-head-repository.ts';
 import type { ActingHead, ActingHeadQuery, NewActingHead } from './acting-head-schemas.ts';
 
 const MAX_APPOINTMENT_DAYS = 366;
-
-function canManageAppointments({ role, headedUnitIds }: Actor, unitId: string): boolean {
-  return role === 'hr_admin' || headedUnitIds.includes(unitId);
-}
-
-function requireManager(actor: Actor, unitId: string): void {
-  if (!canManageAppointments(actor, unitId)) {
-    throw new ApiError('forbidden', `Only the head of unit ${unitId} and hr_admin have access`);
-  }
-}
 
 function requireValidRange({ from, to }: DateRange, today: string): void {
   if (to < from || to < today) {
@@ -48,7 +40,7 @@ function mapActingHead(
   return {
     ...appointment,
     status: appointment.from > today ? 'upcoming' : 'current',
-    allowedActions: canManageAppointments(actor, appointment.unitId) ? ['end'] : [],
+    allowedActions: isUnitHeadOrHr(actor, appointment.unitId) ? ['end'] : [],
   };
 }
 
@@ -63,15 +55,12 @@ async function storeAppointment(
 ): Promise<void> {
   const unit = await repository.lockUnit(transaction, unitId);
   const { headStaffId } = requireFound(unit, `Unit ${unitId}`);
-  if (headStaffId === null || !(await repository.isActiveStaff(transaction, headStaffId))) {
+  if (headStaffId === null || !(await isActiveStaff(transaction, headStaffId))) {
     throw new ApiError('acting_head_requires_head', `Unit ${unitId} has no active head`, {
       field: 'unitId',
     });
   }
-  if (
-    staffId.toLowerCase() === headStaffId ||
-    !(await repository.isActiveStaff(transaction, staffId))
-  ) {
+  if (staffId.toLowerCase() === headStaffId || !(await isActiveStaff(transaction, staffId))) {
     throw new ApiError(
       'acting_head_ineligible',
       `staffId ${staffId} is unknown, deactivated or the unit's head`,
@@ -128,7 +117,7 @@ export async function appointActingHead(
   actor: Actor,
   input: NewActingHead,
 ): Promise<ActingHead> {
-  requireManager(actor, input.unitId);
+  requireUnitHeadOrHr(actor, input.unitId);
   const now = clock.now();
   const today = getLocalDate(now, actor.timeZone);
   requireValidRange(input, today);
@@ -152,7 +141,7 @@ export async function endActingHead(
 ): Promise<void> {
   await database.transaction(async (transaction) => {
     const appointment = await getAppointment(transaction, id);
-    requireManager(actor, appointment.unitId);
+    requireUnitHeadOrHr(actor, appointment.unitId);
     if (await repository.deleteAppointment(transaction, id)) {
       await recordChange(transaction, actor, appointment, 'ended', clock.now());
     }
@@ -165,7 +154,7 @@ export async function listActingHeads(
   actor: Actor,
   query: ActingHeadQuery,
 ): Promise<Page<ActingHead>> {
-  const today = getLocalDate(clock.now(), actor.timeZone);
+  const today = getToday(clock, actor);
   const partyId = actor.role === 'hr_admin' ? null : actor.staffId;
   const rows = await repository.listUnexpiredAppointments(database, partyId, today, query);
   const items = rows.map((row) => mapActingHead(row, actor, today));
@@ -177,7 +166,7 @@ export async function listCurrentActingHeads(
   { database, clock }: AppContext,
   actor: Actor,
 ): Promise<ActingHead[]> {
-  const today = getLocalDate(clock.now(), actor.timeZone);
+  const today = getToday(clock, actor);
   const rows = await repository.listCurrentAppointments(database, actor.staffId, today);
   return rows.map((row) => mapActingHead(row, actor, today));
 }

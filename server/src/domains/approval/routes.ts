@@ -1,7 +1,7 @@
 import type { AppContext } from '../../core/context.ts';
+import { chronologicalPageQuerySchema } from '../../core/pagination.ts';
 import type { Router } from '../../core/routing.ts';
 import { createListSchema } from '../../core/schemas.ts';
-import { chronologicalPageQuerySchema } from '../request/schemas.ts';
 import { registerActingHeadRoutes } from './acting-head-routes.ts';
 import { approvalBatchSchema, approvalResultSchema } from './batch-schemas.ts';
 import { approveItems } from './batch-service.ts';

@@ -1,8 +1,7 @@
 import type { Actor } from '../../core/actor.ts';
 import type { AppContext } from '../../core/context.ts';
-import { buildPage, type Page } from '../../core/pagination.ts';
+import { buildPage, type ChronologicalPageQuery, type Page } from '../../core/pagination.ts';
 import { countPendingSteps, listDecidedSteps, listPendingSteps } from '../process/queue-service.ts';
-import type { ChronologicalPageQuery } from '../request/schemas.ts';
 import {
   countQueuedRequests,
   listDecidedRequests,

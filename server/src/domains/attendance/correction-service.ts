@@ -2,24 +2,16 @@ import { type Actor, requireHrAdmin } from '../../core/actor.ts';
 import type { AppContext } from '../../core/context.ts';
 import { getLocalDate } from '../../core/dates.ts';
 import { ApiError, requireFound } from '../../core/errors.ts';
-import type { AttendanceRow } from '../../database/schema/attendance.ts';
-import { type AuditSnapshot, recordAuditEntries } from '../audit/service.ts';
+import { recordAuditEntries } from '../audit/service.ts';
 import { attendanceCorrectedKind } from '../notification/kinds/attendance.ts';
 import { notifyStaff } from '../notification/service.ts';
+import { getStaffSummary } from '../staff/directory-service.ts';
+import { describeDayChange } from './audit.ts';
 import { buildCorrection, findCorrectionRefusal } from './correction-rules.ts';
 import { lockStaffDay, recomputeStaffDays } from './recompute-service.ts';
 import { lockRecomputation, updateRecord, upsertStatuses } from './repository.ts';
 import { getStaffDay } from './staff-day-repository.ts';
-import { findUnitMember } from './supervision-repository.ts';
 import type { CorrectionInput } from './supervision-schemas.ts';
-
-function buildSnapshot(record: AttendanceRow | null): AuditSnapshot {
-  return {
-    attendanceStatus: record?.status ?? null,
-    missingReason: record?.missingReason ?? null,
-    isCorrected: Boolean(record?.correction),
-  };
-}
 
 /** Sets the day's correction, or removes it when `input.status` is null. */
 export async function correctAttendanceDay(
@@ -30,7 +22,7 @@ export async function correctAttendanceDay(
 ): Promise<void> {
   requireHrAdmin(actor);
   const now = clock.now();
-  const { person } = requireFound(await findUnitMember(database, staffId), `Staff ${staffId}`);
+  const { person } = await getStaffSummary(database, staffId);
   const correction = buildCorrection(input, actor, now);
   const { status, reason } = input;
 
@@ -53,13 +45,7 @@ export async function correctAttendanceDay(
     const newDay = await getStaffDay(transaction, staffId, date);
 
     await recordAuditEntries(transaction, actor, now, [
-      {
-        entityType: 'attendance_day',
-        entityId: staffId,
-        entityName: person.fullName,
-        oldValues: buildSnapshot(oldDay.record),
-        newValues: { ...buildSnapshot(newDay.record), date, reason },
-      },
+      describeDayChange(person.fullName, oldDay, newDay, reason),
     ]);
     await notifyStaff(transaction, attendanceCorrectedKind, [
       {

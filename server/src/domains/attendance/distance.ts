@@ -12,7 +12,7 @@ function convertToRadians(degrees: number): number {
 }
 
 /** Returns the great-circle distance by the haversine formula, rounded to whole metres. */
-export function computeDistanceM(from: Coordinates, to: Coordinates): number {
+function computeDistanceM(from: Coordinates, to: Coordinates): number {
   const haversine =
     Math.sin(convertToRadians(to.lat - from.lat) / 2) ** 2 +
     Math.cos(convertToRadians(from.lat)) *

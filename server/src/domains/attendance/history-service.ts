@@ -1,6 +1,7 @@
 import { type Actor, requireOwnerOrSupervisor } from '../../core/actor.ts';
+import { getToday } from '../../core/clock.ts';
 import type { AppContext } from '../../core/context.ts';
-import { type DateRange, getLocalDate } from '../../core/dates.ts';
+import type { DateRange } from '../../core/dates.ts';
 import { requireFound } from '../../core/errors.ts';
 import type { CalendarDay } from '../calendar/schemas.ts';
 import { listCalendarDays } from '../calendar/service.ts';
@@ -21,7 +22,7 @@ export async function getAttendanceToday(
   { database, clock }: AppContext,
   actor: Actor,
 ): Promise<AttendanceToday> {
-  const day = await getStaffDay(database, actor.staffId, getLocalDate(clock.now(), actor.timeZone));
+  const day = await getStaffDay(database, actor.staffId, getToday(clock, actor));
   const requirement = getDayRequirement(day);
   const firstClass =
     requirement && day.classes?.find(({ endTime }) => endTime > requirement.lateThreshold);
@@ -54,7 +55,7 @@ export async function getAttendancePeriod(
   range: DateRange,
   staffId = actor.staffId,
 ): Promise<AttendancePeriod> {
-  const today = getLocalDate(clock.now(), actor.timeZone);
+  const today = getToday(clock, actor);
   const [records, calendarDays, { leaves, explanations }] = await Promise.all([
     listRecords(database, staffId, range),
     listCalendarDays(database, range),

@@ -8,30 +8,6 @@ import { staff, units } from '../../database/schema/staff.ts';
 import { collateAlphabetically } from '../../database/search.ts';
 import type { ApprovedLeave } from './day-requirement.ts';
 import { selectApprovedLeaves } from './request-repository.ts';
-import type { UnitToday } from './supervision-schemas.ts';
-
-export async function findUnitName(
-  executor: Executor,
-  id: string,
-): Promise<UnitToday['unit'] | undefined> {
-  const [unit] = await executor
-    .select({ id: units.id, name: units.name })
-    .from(units)
-    .where(eq(units.id, id));
-  return unit;
-}
-
-export async function findUnitMember(
-  executor: Executor,
-  id: string,
-): Promise<{ person: Person; unitId: string; unitName: string } | undefined> {
-  const [member] = await executor
-    .select({ person: selectPerson(staff), unitId: staff.unitId, unitName: units.name })
-    .from(staff)
-    .innerJoin(units, eq(units.id, staff.unitId))
-    .where(eq(staff.id, id));
-  return member;
-}
 
 /** Lists the unit's active members by name, each with their approved leave in the range. */
 export function listMemberLeaves(

@@ -1,19 +1,21 @@
-import { type Actor, requireOwnerOrSupervisor } from '../../core/actor.ts';
+import { type Actor, requireOwnerOrSupervisor, requireUnitHeadOrHr } from '../../core/actor.ts';
+import { getToday } from '../../core/clock.ts';
 import type { AppContext } from '../../core/context.ts';
 import { addDays, type DateRange, getLocalDate, getLocalTime } from '../../core/dates.ts';
-import { ApiError, requireFound } from '../../core/errors.ts';
+import { requireFound } from '../../core/errors.ts';
 import type { Language } from '../../core/language.ts';
 import type { Person } from '../../core/person.ts';
 import { getSingleRow } from '../../database/queries.ts';
 import type { CalendarDay } from '../calendar/schemas.ts';
 import { listCalendarDays } from '../calendar/service.ts';
+import { findUnitName, getStaffSummary } from '../staff/directory-service.ts';
 import { findCorrectionRefusal } from './correction-rules.ts';
 import { getAttendancePeriod } from './history-service.ts';
 import { mapAttendanceRecord, mapDayLeave, mapDayLeaves } from './mappers.ts';
 import { computePresence } from './presence.ts';
 import { getDayRequirement, type StaffDay } from './staff-day.ts';
 import { listStaffDaysInRange, listUnitStaffDays } from './staff-day-repository.ts';
-import { findUnitMember, findUnitName, listMemberLeaves } from './supervision-repository.ts';
+import { listMemberLeaves } from './supervision-repository.ts';
 import type {
   MemberToday,
   StaffAttendance,
@@ -27,9 +29,7 @@ function resolveSupervisedUnitId(actor: Actor, requestedUnitId: string | undefin
   const { unitId: ownUnitId, headedUnitIds } = actor;
   const defaultUnitId = headedUnitIds.includes(ownUnitId) ? ownUnitId : headedUnitIds[0];
   const unitId = requestedUnitId ?? defaultUnitId ?? ownUnitId;
-  if (actor.role !== 'hr_admin' && !headedUnitIds.includes(unitId)) {
-    throw new ApiError('forbidden', `Only the head of unit ${unitId} and hr_admin have access`);
-  }
+  requireUnitHeadOrHr(actor, unitId);
   return unitId;
 }
 
@@ -64,7 +64,7 @@ export async function getUnitToday(
   const now = clock.now();
   const today = getLocalDate(now, timeZone);
   const upcomingRange = { from: addDays(today, 1), to: addDays(today, UPCOMING_DAY_COUNT) };
-  const [unit, members, staffDays, calendarDays] = await Promise.all([
+  const [unitName, members, staffDays, calendarDays] = await Promise.all([
     findUnitName(database, unitId),
     listMemberLeaves(database, unitId, upcomingRange),
     listUnitStaffDays(database, unitId, today),
@@ -92,7 +92,7 @@ export async function getUnitToday(
     .sort((first, second) => first.from.localeCompare(second.from));
   return {
     ...getSingleRow(calendarDays.slice(0, 1)),
-    unit: requireFound(unit, `Unit ${unitId}`),
+    unit: { id: unitId.toLowerCase(), name: requireFound(unitName, `Unit ${unitId}`) },
     counts,
     items,
     upcomingDays: calendarDays
@@ -109,12 +109,9 @@ export async function getStaffAttendance(
   range: DateRange,
 ): Promise<StaffAttendance> {
   const { database, clock } = context;
-  const { person, unitId, unitName } = requireFound(
-    await findUnitMember(database, staffId),
-    `Staff ${staffId}`,
-  );
+  const { person, unitId, unitName } = await getStaffSummary(database, staffId);
   requireOwnerOrSupervisor(actor, { id: person.id, unitId });
-  const today = getLocalDate(clock.now(), actor.timeZone);
+  const today = getToday(clock, actor);
   const [period, staffDays] = await Promise.all([
     getAttendancePeriod(context, actor, range, person.id),
     listStaffDaysInRange(database, person.id, range),

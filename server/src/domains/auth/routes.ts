@@ -3,6 +3,7 @@ import { getRequestLanguage } from '../../core/language.ts';
 import type { Router } from '../../core/routing.ts';
 import { noContentSchema } from '../../core/schemas.ts';
 import { issueTokens } from './authentication.ts';
+import { registerPasswordPageRoutes } from './password-page-routes.ts';
 import { changePassword, confirmPasswordReset, requestPasswordReset } from './password-service.ts';
 import * as schemas from './schemas.ts';
 import { getAccount, logIn, logOut, refreshSession } from './session-service.ts';
@@ -11,6 +12,8 @@ import { getAccount, logIn, logOut, refreshSession } from './session-service.ts'
 const ipRateLimit = { rateLimit: { max: 3000, timeWindow: '1 minute' } };
 
 export function registerAuthRoutes(router: Router, context: AppContext): void {
+  registerPasswordPageRoutes(router, context);
+
   router.post(
     '/auth/login',
     {

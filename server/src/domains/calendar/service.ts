@@ -1,6 +1,7 @@
 import { type Actor, requireHrAdmin } from '../../core/actor.ts';
+import { getToday } from '../../core/clock.ts';
 import type { AppContext } from '../../core/context.ts';
-import { addDays, type DateRange, getLocalDate, listDates } from '../../core/dates.ts';
+import { addDays, type DateRange, listDates } from '../../core/dates.ts';
 import { ApiError, requireFound } from '../../core/errors.ts';
 import { enqueueJob } from '../../core/jobs.ts';
 import type { Executor } from '../../database/client.ts';
@@ -57,7 +58,7 @@ export function updateUniversity(
 
   return database.transaction(async (transaction) => {
     const oldUniversity = await repository.lockUniversity(transaction);
-    const today = getLocalDate(clock.now(), actor.timeZone);
+    const today = getToday(clock, actor);
     const university = await repository.updateUniversity(transaction, {
       ...patch,
       periods,

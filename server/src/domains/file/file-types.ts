@@ -3,6 +3,9 @@ import path from 'node:path';
 
 import { fileTypeFromFile } from 'file-type';
 
+const OOXML = 'application/vnd.openxmlformats-officedocument';
+export const XLSX_MIME_TYPE = `${OOXML}.spreadsheetml.sheet`;
+
 const ALLOWED_EXTENSIONS = new Set([
   'pdf',
   ...['docx', 'docm', 'xlsx', 'xlsm', 'pptx', 'pptm', 'ppsx', 'odt', 'ods', 'odp', 'rtf'],
@@ -23,10 +26,9 @@ const MIME_TYPES_BY_STREAM_NAME = new Map([
 
 // A password-protected OOXML file is a compound file too. Only its name reveals its application.
 const ENCRYPTED_STREAM_NAME = 'EncryptedPackage';
-const OOXML = 'application/vnd.openxmlformats-officedocument';
 const ENCRYPTED_MIME_TYPES_BY_EXTENSION = new Map([
   ['.docx', `${OOXML}.wordprocessingml.document`],
-  ['.xlsx', `${OOXML}.spreadsheetml.sheet`],
+  ['.xlsx', XLSX_MIME_TYPE],
   ['.pptx', `${OOXML}.presentationml.presentation`],
 ]);
 

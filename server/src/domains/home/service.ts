@@ -1,6 +1,7 @@
 import type { Actor } from '../../core/actor.ts';
+import { getToday } from '../../core/clock.ts';
 import type { AppContext } from '../../core/context.ts';
-import { addDays, getLocalDate } from '../../core/dates.ts';
+import { addDays } from '../../core/dates.ts';
 import { countPendingApprovals } from '../approval/service.ts';
 import { getAttendancePeriod, getAttendanceToday } from '../attendance/history-service.ts';
 import { countUnreadNotifications } from '../notification/feed-service.ts';
@@ -12,7 +13,7 @@ import { getTeachingSummary } from '../teaching/schedule-service.ts';
 import type { Home } from './schemas.ts';
 
 export async function getHome(context: AppContext, actor: Actor): Promise<Home> {
-  const today = getLocalDate(context.clock.now(), actor.timeZone);
+  const today = getToday(context.clock, actor);
   const [
     attendance,
     recentAttendance,

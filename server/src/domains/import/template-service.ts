@@ -3,13 +3,13 @@ import { Readable } from 'node:stream';
 import writeXlsxFile from 'write-excel-file/node';
 
 import type { Language } from '../../core/language.ts';
+import { XLSX_MIME_TYPE } from '../file/file-types.ts';
 import type { Download } from '../file/transfer.ts';
 import { type ImportKind, staffFieldSchema } from './schemas.ts';
 import type { ColumnHeaders, TableFormat } from './spreadsheet/header.ts';
 import { staffFormat } from './staff/format.ts';
 import { timetableFormat } from './timetable/format.ts';
 
-const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const COLUMN_WIDTH = 22;
 
 /** These rows are formatted as text, so that `2-9` and `0912…` stay as they are typed. */

@@ -2,9 +2,12 @@ import type { AppContext } from '../../core/context.ts';
 import type { Router } from '../../core/routing.ts';
 import { idParamsSchema, noContentSchema } from '../../core/schemas.ts';
 import * as service from './feed-service.ts';
+import { registerPushRoutes } from './push-routes.ts';
 import * as schemas from './schemas.ts';
 
 export function registerNotificationRoutes(router: Router, context: AppContext): void {
+  registerPushRoutes(router, context);
+
   router.get(
     '/notifications',
     {

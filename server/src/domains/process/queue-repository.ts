@@ -10,7 +10,7 @@ import type { DecidedStep, StepPageQuery, StepPosition } from './schemas.ts';
 const isStepInstance = eq(processInstances.id, processSteps.instanceId);
 const isInstanceStarter = eq(starter.id, processInstances.starterId);
 
-const getPendingCountQuery = definePreparedQuery((executor) =>
+const preparePendingCountQuery = definePreparedQuery((executor) =>
   executor
     .select({ stepCount: count() })
     .from(processSteps)
@@ -25,10 +25,11 @@ export async function countPendingSteps(
   staffId: string,
   today: string,
 ): Promise<number> {
-  return getSingleRow(await getPendingCountQuery(executor).execute({ staffId, today })).stepCount;
+  return getSingleRow(await preparePendingCountQuery(executor).execute({ staffId, today }))
+    .stepCount;
 }
 
-const getPendingPageQuery = definePreparedQuery((executor) => {
+const preparePendingPageQuery = definePreparedQuery((executor) => {
   const { id, instanceId, activatedAt } = processSteps;
   const isPending = matchPendingSteps(sql.placeholder('staffId'), sql.placeholder('today'));
   const cursorInstant = sql`coalesce(${sql.placeholder('cursorInstant')}::timestamptz, '-infinity')`;
@@ -52,7 +53,7 @@ export function listPendingSteps(
 ): Promise<{ id: string; instanceId: string; activatedAt: Date }[]> {
   const [cursorInstant, cursorId] = cursor ?? [null, null];
   const parameters = { staffId, today, cursorInstant, cursorId, limit: limit + 1 };
-  return getPendingPageQuery(executor).execute(parameters);
+  return preparePendingPageQuery(executor).execute(parameters);
 }
 
 export async function findStepPosition(

@@ -1,6 +1,6 @@
 import type { Actor } from '../../core/actor.ts';
+import { getToday } from '../../core/clock.ts';
 import type { AppContext } from '../../core/context.ts';
-import { getLocalDate } from '../../core/dates.ts';
 import { requireFound } from '../../core/errors.ts';
 import * as repository from './queue-repository.ts';
 import { loadProcesses } from './read-service.ts';
@@ -9,7 +9,7 @@ import type { DecidedStep, PendingStep, StepPageQuery, StepPosition } from './sc
 // Both lists return up to `limit + 1` rows, so that the caller can merge them and build a page.
 
 export function countPendingSteps({ database, clock }: AppContext, actor: Actor): Promise<number> {
-  const today = getLocalDate(clock.now(), actor.timeZone);
+  const today = getToday(clock, actor);
   return repository.countPendingSteps(database, actor.staffId, today);
 }
 
@@ -19,7 +19,7 @@ export async function listPendingSteps(
   actor: Actor,
   query: StepPageQuery,
 ): Promise<PendingStep[]> {
-  const today = getLocalDate(clock.now(), actor.timeZone);
+  const today = getToday(clock, actor);
   const steps = await repository.listPendingSteps(database, actor.staffId, today, query);
   const instanceIds = steps.map((step) => step.instanceId);
   const processes = await loadProcesses(database, actor, instanceIds, today);

@@ -1,6 +1,6 @@
 import type { Actor } from '../../core/actor.ts';
+import { getToday } from '../../core/clock.ts';
 import type { AppContext } from '../../core/context.ts';
-import { getLocalDate } from '../../core/dates.ts';
 import { requireFound } from '../../core/errors.ts';
 import { buildPage, type Page } from '../../core/pagination.ts';
 import type { Executor } from '../../database/client.ts';
@@ -69,7 +69,7 @@ async function getReadableInstance(
   actor: Actor,
   instanceId: string,
 ): Promise<repository.InstanceRecord> {
-  const today = getLocalDate(clock.now(), actor.timeZone);
+  const today = getToday(clock, actor);
   const instance = await getInstance(database, instanceId, today);
   requireReadAccess(actor, instance);
   return instance;
@@ -92,7 +92,7 @@ export async function listProcesses(
   const rows = await repository.listStartedInstanceKeys(database, actor.staffId, query);
   const { items, nextCursor } = buildPage(rows, query.limit, (row) => [row.createdAt, row.id]);
   const instanceIds = items.map(({ id }) => id);
-  const today = getLocalDate(clock.now(), actor.timeZone);
+  const today = getToday(clock, actor);
   return { items: await loadProcesses(database, actor, instanceIds, today), nextCursor };
 }
 

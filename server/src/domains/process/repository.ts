@@ -43,7 +43,7 @@ export interface NamedStaff {
 const stepActor = alias(staff, 'step_actor');
 const onBehalfOf = alias(staff, 'on_behalf_of');
 
-const getInstancesQuery = definePreparedQuery((executor) =>
+const prepareInstancesQuery = definePreparedQuery((executor) =>
   executor
     .select({
       ...getTableColumns(processInstances),
@@ -60,7 +60,7 @@ const getInstancesQuery = definePreparedQuery((executor) =>
     .prepare('list_process_instances'),
 );
 
-const getStepsQuery = definePreparedQuery((executor) =>
+const prepareStepsQuery = definePreparedQuery((executor) =>
   executor
     .select({
       ...getTableColumns(processSteps),
@@ -86,8 +86,8 @@ export async function listInstances(
   today: string,
 ): Promise<InstanceRecord[]> {
   if (instanceIds.length === 0) return [];
-  const instances = await getInstancesQuery(executor).execute({ instanceIds });
-  const steps = await getStepsQuery(executor).execute({ instanceIds, today });
+  const instances = await prepareInstancesQuery(executor).execute({ instanceIds });
+  const steps = await prepareStepsQuery(executor).execute({ instanceIds, today });
   return instances.map((instance) => ({
     ...instance,
     steps: steps.filter((step) => step.instanceId === instance.id),
@@ -123,7 +123,7 @@ export function listStartedInstanceKeys(
     .limit(limit + 1);
 }
 
-const getOpenCountQuery = definePreparedQuery((executor) =>
+const prepareOpenCountQuery = definePreparedQuery((executor) =>
   executor
     .select({ instanceCount: count() })
     .from(processInstances)
@@ -138,7 +138,7 @@ const getOpenCountQuery = definePreparedQuery((executor) =>
 );
 
 export async function countOpenInstances(executor: Executor, starterId: string): Promise<number> {
-  return getSingleRow(await getOpenCountQuery(executor).execute({ starterId })).instanceCount;
+  return getSingleRow(await prepareOpenCountQuery(executor).execute({ starterId })).instanceCount;
 }
 
 export async function listFiles(executor: Executor, fileIds: string[]): Promise<FileRow[]> {

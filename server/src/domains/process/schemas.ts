@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { decisionSchema } from '../../core/decision.ts';
+import { chronologicalPageQuerySchema } from '../../core/pagination.ts';
 import { personSchema } from '../../core/person.ts';
 import { idempotencyKeySchema, idParamsSchema, instantSchema } from '../../core/schemas.ts';
 import { formFieldTypes, processStatuses, stepStates } from '../../database/schema/process.ts';
 import { storedFileSchema } from '../file/schemas.ts';
-import { chronologicalPageQuerySchema } from '../request/schemas.ts';
 import {
   actorRoleSchema,
   fieldKeySchema,

@@ -66,7 +66,7 @@ function buildSnapshot(
   };
 }
 
-export function buildTemplateChange(
+export function describeTemplateChange(
   oldTemplate: TemplateRow | null,
   newTemplate: TemplateRow,
   units: StepUnit[],

@@ -1,13 +1,13 @@
 import { type Actor, requireHrAdmin } from '../../core/actor.ts';
+import { getToday } from '../../core/clock.ts';
 import type { AppContext } from '../../core/context.ts';
-import { getLocalDate } from '../../core/dates.ts';
 import { requireFound } from '../../core/errors.ts';
 import type { Executor } from '../../database/client.ts';
 import { createEntityOnce } from '../../database/idempotency.ts';
 import type { TemplateRow } from '../../database/schema/process.ts';
 import { recordAuditEntries } from '../audit/service.ts';
 import { resolveTemplateSteps } from './eligibility-repository.ts';
-import { buildTemplateChange } from './template-audit.ts';
+import { describeTemplateChange } from './template-audit.ts';
 import * as repository from './template-repository.ts';
 import { listStepUnitIds, parseDefinition } from './template-rules.ts';
 import type {
@@ -43,7 +43,7 @@ export async function getTemplate(
   templateId: string,
 ): Promise<TemplateDetail> {
   const template = await getTemplateRow(database, templateId);
-  const today = getLocalDate(clock.now(), actor.timeZone);
+  const today = getToday(clock, actor);
   const steps = await resolveTemplateSteps(database, template.steps, actor.staffId, today);
   return { ...template, steps };
 }
@@ -59,7 +59,7 @@ export async function addTemplates(
   const units = await repository.listUnits(transaction, unitIds);
   const rows = inputs.map((input) => ({ ...input, ...parseDefinition(input, units) }));
   const templates = await repository.insertTemplates(transaction, rows);
-  const changes = templates.map((row) => buildTemplateChange(null, row, units, actor.language));
+  const changes = templates.map((row) => describeTemplateChange(null, row, units, actor.language));
   await recordAuditEntries(transaction, actor, now, changes);
   return templates;
 }
@@ -102,7 +102,7 @@ export async function updateTemplate(
       starterKey: input.archived ? null : oldTemplate.starterKey,
     });
     await recordAuditEntries(transaction, actor, clock.now(), [
-      buildTemplateChange(oldTemplate, newTemplate, units, actor.language),
+      describeTemplateChange(oldTemplate, newTemplate, units, actor.language),
     ]);
     return newTemplate;
   });

@@ -1,6 +1,6 @@
 import type { Actor } from '../../core/actor.ts';
+import { getToday } from '../../core/clock.ts';
 import type { AppContext } from '../../core/context.ts';
-import { getLocalDate } from '../../core/dates.ts';
 import { type Decision, requireRejectionComment } from '../../core/decision.ts';
 import { ApiError, requireFound } from '../../core/errors.ts';
 import type { Executor } from '../../database/client.ts';
@@ -80,7 +80,7 @@ export async function decideStep(
   { instanceId, stepNumber }: StepPosition,
   input: Decision,
 ): Promise<Process> {
-  const today = getLocalDate(context.clock.now(), actor.timeZone);
+  const today = getToday(context.clock, actor);
   await context.database.transaction(async (transaction) => {
     const instance = await getLockedInstance(transaction, instanceId, today);
     const step = getStep(instance, stepNumber);
@@ -117,7 +117,7 @@ export async function cancelProcess(
   actor: Actor,
   instanceId: string,
 ): Promise<Process> {
-  const today = getLocalDate(context.clock.now(), actor.timeZone);
+  const today = getToday(context.clock, actor);
   await context.database.transaction(async (transaction) => {
     const instance = await getLockedInstance(transaction, instanceId, today);
     if (instance.starterId !== actor.staffId) {

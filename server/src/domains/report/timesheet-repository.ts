@@ -22,11 +22,6 @@ function matchScope({ unitId }: TimesheetScope): SQL | undefined {
   );
 }
 
-export async function findUnitName(executor: Executor, id: string): Promise<string | undefined> {
-  const [unit] = await executor.select({ name: units.name }).from(units).where(eq(units.id, id));
-  return unit?.name;
-}
-
 export async function listStaffIdsByCode(
   executor: Executor,
   scope: TimesheetScope,

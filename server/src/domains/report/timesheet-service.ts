@@ -1,15 +1,17 @@
 import { Readable } from 'node:stream';
 
-import { type Actor, requireHrAdmin } from '../../core/actor.ts';
+import { type Actor, requireHrAdmin, requireUnitHeadOrHr } from '../../core/actor.ts';
 import type { AppContext } from '../../core/context.ts';
 import { addDays, getInstant, getMonthRange } from '../../core/dates.ts';
 import { requireFound } from '../../core/errors.ts';
 import { buildPage, type Page } from '../../core/pagination.ts';
 import type { Executor } from '../../database/client.ts';
 import { getUniversity, listCalendarDays } from '../calendar/service.ts';
+import { XLSX_MIME_TYPE } from '../file/file-types.ts';
 import type { Download } from '../file/transfer.ts';
 import { listLeaveUsages } from '../request/balance-repository.ts';
 import { listLeaveTypes } from '../request/leave-type-repository.ts';
+import { findUnitName } from '../staff/directory-service.ts';
 import * as repository from './timesheet-repository.ts';
 import {
   computeStaffMonth,
@@ -24,7 +26,6 @@ import type {
   TimesheetSummary,
 } from './timesheet-schemas.ts';
 import { TimesheetWorkbook } from './timesheet-workbook/workbook.ts';
-import { XLSX_MIME_TYPE } from './timesheet-workbook/xlsx-parts.ts';
 
 /** Between batches the event loop and the database connection are free for other requests. */
 const STAFF_BATCH_SIZE = 100;
@@ -35,14 +36,14 @@ async function requireScope(
   actor: Actor,
   { month, unitId }: TimesheetQuery,
 ): Promise<repository.TimesheetScope & { unitName: string | undefined }> {
-  if (!unitId || !actor.headedUnitIds.includes(unitId)) requireHrAdmin(actor);
+  if (unitId) requireUnitHeadOrHr(actor, unitId);
+  else requireHrAdmin(actor);
   const { timeZone } = actor;
   const range = getMonthRange(month);
   return {
     ...range,
     unitId,
-    unitName:
-      unitId && requireFound(await repository.findUnitName(database, unitId), `Unit ${unitId}`),
+    unitName: unitId && requireFound(await findUnitName(database, unitId), `Unit ${unitId}`),
     start: getInstant(range.from, '00:00', timeZone),
     end: getInstant(addDays(range.to, 1), '00:00', timeZone),
     now: clock.now(),

@@ -1,7 +1,6 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 
 import type { Language } from '../../core/language.ts';
-import type { Person } from '../../core/person.ts';
 import type { Executor } from '../../database/client.ts';
 import { selectPerson } from '../../database/person.ts';
 import {
@@ -11,22 +10,6 @@ import {
 import { leaveTypes } from '../../database/schema/request.ts';
 import { staff } from '../../database/schema/staff.ts';
 import type { LeaveAdjustment } from './adjustment-schemas.ts';
-
-export interface BalanceOwner {
-  person: Person;
-  unitId: string;
-}
-
-export async function findBalanceOwner(
-  executor: Executor,
-  staffId: string,
-): Promise<BalanceOwner | undefined> {
-  const [owner] = await executor
-    .select({ person: selectPerson(staff), unitId: staff.unitId })
-    .from(staff)
-    .where(eq(staff.id, staffId));
-  return owner;
-}
 
 export function listAdjustments(
   executor: Executor,

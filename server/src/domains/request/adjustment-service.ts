@@ -1,13 +1,14 @@
 import { type Actor, requireOwnerOrSupervisor } from '../../core/actor.ts';
+import { getToday } from '../../core/clock.ts';
 import type { AppContext } from '../../core/context.ts';
-import { getLocalDate } from '../../core/dates.ts';
-import { ApiError, requireFound } from '../../core/errors.ts';
+import { ApiError } from '../../core/errors.ts';
 import type { Executor } from '../../database/client.ts';
 import { createEntityOnce } from '../../database/idempotency.ts';
 import type { LeaveTypeRow } from '../../database/schema/request.ts';
 import { recordAuditEntries } from '../audit/service.ts';
 import { leaveBalanceAdjustedKind } from '../notification/kinds/leave-adjustment.ts';
 import { notifyStaff } from '../notification/service.ts';
+import { getStaffSummary } from '../staff/directory-service.ts';
 import * as repository from './adjustment-repository.ts';
 import type { LeaveStatement, NewLeaveAdjustment } from './adjustment-schemas.ts';
 import { getLeaveUsage } from './balance-repository.ts';
@@ -19,10 +20,6 @@ import { lockRequester } from './repository.ts';
 
 function canAdjustBalance(actor: Actor, ownerId: string): boolean {
   return actor.role === 'hr_admin' && actor.staffId !== ownerId.toLowerCase();
-}
-
-async function getOwner(executor: Executor, staffId: string): Promise<repository.BalanceOwner> {
-  return requireFound(await repository.findBalanceOwner(executor, staffId), `Staff ${staffId}`);
 }
 
 /** Returns the adjusted leave type. */
@@ -55,9 +52,9 @@ export async function getLeaveStatement(
   { database, clock }: AppContext,
   actor: Actor,
   staffId: string,
-  year = getYear(getLocalDate(clock.now(), actor.timeZone)),
+  year = getYear(getToday(clock, actor)),
 ): Promise<LeaveStatement> {
-  const { person, unitId } = await getOwner(database, staffId);
+  const { person, unitId } = await getStaffSummary(database, staffId);
   requireOwnerOrSupervisor(actor, { id: person.id, unitId });
   const [balances, adjustments] = await Promise.all([
     listStaffBalances(database, staffId, year, actor.language),
@@ -85,7 +82,7 @@ export async function adjustLeaveBalance(
   await context.database.transaction((transaction) =>
     createEntityOnce(transaction, scope, async (id) => {
       await lockRequester(transaction, staffId);
-      const { person } = await getOwner(transaction, staffId);
+      const { person } = await getStaffSummary(transaction, staffId);
       const leaveType = await validateAdjustment(transaction, staffId, input);
       const row = { id, staffId, year, days, reason, authorId, createdAt };
       await repository.insertAdjustment(transaction, { ...row, leaveTypeId: leaveType.id });

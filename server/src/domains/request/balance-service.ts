@@ -1,6 +1,7 @@
 import type { Actor } from '../../core/actor.ts';
+import { getToday } from '../../core/clock.ts';
 import type { AppContext } from '../../core/context.ts';
-import { type DateRange, getLocalDate } from '../../core/dates.ts';
+import type { DateRange } from '../../core/dates.ts';
 import type { Language } from '../../core/language.ts';
 import type { Executor } from '../../database/client.ts';
 import type { LeaveTypeRow } from '../../database/schema/request.ts';
@@ -71,7 +72,7 @@ export async function listStaffBalances(
 export function listLeaveBalances(
   { database, clock }: AppContext,
   actor: Actor,
-  year = getYear(getLocalDate(clock.now(), actor.timeZone)),
+  year = getYear(getToday(clock, actor)),
 ): Promise<LeaveBalance[]> {
   return listStaffBalances(database, actor.staffId, year, actor.language);
 }
@@ -80,7 +81,7 @@ export async function getRequestSummary(
   { database, clock }: AppContext,
   actor: Actor,
 ): Promise<RequestSummary> {
-  const year = getYear(getLocalDate(clock.now(), actor.timeZone));
+  const year = getYear(getToday(clock, actor));
   const { pendingCount, annualType, ...usage } = await getSummaryRow(
     database,
     actor.staffId,

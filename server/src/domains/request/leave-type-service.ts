@@ -4,35 +4,14 @@ import { ApiError, requireFound } from '../../core/errors.ts';
 import type { Executor } from '../../database/client.ts';
 import { createEntityOnce } from '../../database/idempotency.ts';
 import type { LeaveTypeRow } from '../../database/schema/request.ts';
-import { type AuditedChange, type AuditSnapshot, recordAuditEntries } from '../audit/service.ts';
+import { recordAuditEntries } from '../audit/service.ts';
+import { describeLeaveTypeChange } from './audit.ts';
 import { LEAVE_TYPE_PRESETS } from './leave-type-presets.ts';
 import * as repository from './leave-type-repository.ts';
 import type { LeaveType, LeaveTypePatch, NewLeaveType } from './leave-type-schemas.ts';
 
 function mapLeaveType({ names, ...columns }: LeaveTypeRow, { language }: Actor): LeaveType {
   return { ...columns, name: names[language] };
-}
-
-function buildAuditSnapshot(row: LeaveTypeRow, actor: Actor): AuditSnapshot {
-  const { code, name, annualAllowanceDays, requiresAttachment, archived } = mapLeaveType(
-    row,
-    actor,
-  );
-  return { code, name, annualAllowanceDays, requiresAttachment, archived };
-}
-
-function buildAuditedChange(
-  actor: Actor,
-  oldRow: LeaveTypeRow | null,
-  newRow: LeaveTypeRow,
-): AuditedChange {
-  return {
-    entityType: 'leave_type',
-    entityId: newRow.id,
-    entityName: newRow.names[actor.language],
-    oldValues: oldRow && buildAuditSnapshot(oldRow, actor),
-    newValues: buildAuditSnapshot(newRow, actor),
-  };
 }
 
 function requireValidAllowance({ category, annualAllowanceDays }: LeaveTypeRow): void {
@@ -72,7 +51,7 @@ export function createLeaveType(
       }
       requireValidAllowance(row);
       await recordAuditEntries(transaction, actor, clock.now(), [
-        buildAuditedChange(actor, null, row),
+        describeLeaveTypeChange(actor, null, row),
       ]);
     });
     const row = await repository.lockLeaveType(transaction, leaveTypeId);
@@ -98,7 +77,7 @@ export function updateLeaveType(
     const newRow = await repository.updateLeaveType(transaction, id, { ...columns, names });
     requireValidAllowance(newRow);
     await recordAuditEntries(transaction, actor, clock.now(), [
-      buildAuditedChange(actor, oldRow, newRow),
+      describeLeaveTypeChange(actor, oldRow, newRow),
     ]);
     return mapLeaveType(newRow, actor);
   });

@@ -1,12 +1,11 @@
 import { z } from 'zod';
 
-import { createPageQuerySchema, createPageSchema } from '../../core/pagination.ts';
+import { chronologicalPageQuerySchema, createPageSchema } from '../../core/pagination.ts';
 import { personSchema } from '../../core/person.ts';
 import {
   clockTimeSchema,
   dateSchema,
   idempotencyKeySchema,
-  instantInputSchema,
   instantSchema,
 } from '../../core/schemas.ts';
 import { requestKindEnum, requestStatusEnum } from '../../database/schema/request.ts';
@@ -93,9 +92,6 @@ export const requestSchema = z
   .meta({ id: 'StaffRequest' });
 
 /** Pages a list that is sorted by an instant and an id. */
-export const chronologicalPageQuerySchema = createPageQuerySchema(
-  z.tuple([instantInputSchema, z.uuid()]),
-);
 
 export const requestQuerySchema = chronologicalPageQuerySchema.extend({
   kind: z.enum(requestKindEnum.enumValues).optional(),
@@ -116,6 +112,5 @@ export type ExplanationPayload = z.infer<typeof explanationPayloadSchema>;
 export type NewRequest = z.infer<typeof newRequestSchema>;
 export type CommonRequestFields = z.infer<typeof commonFieldsSchema>;
 export type StaffRequest = z.infer<typeof requestSchema>;
-export type ChronologicalPageQuery = z.infer<typeof chronologicalPageQuerySchema>;
 export type RequestQuery = z.infer<typeof requestQuerySchema>;
 export type RequestSummary = z.infer<typeof requestSummarySchema>;

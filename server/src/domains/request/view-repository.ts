@@ -11,6 +11,7 @@ import {
 } from 'drizzle-orm';
 import { alias, type PgColumn } from 'drizzle-orm/pg-core';
 
+import type { ChronologicalPageQuery } from '../../core/pagination.ts';
 import type { Person } from '../../core/person.ts';
 import { selectActingHeadId, selectQueueRequesterIds } from '../../database/approval-routing.ts';
 import type { Executor } from '../../database/client.ts';
@@ -19,7 +20,7 @@ import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
 import { type FileRow, files } from '../../database/schema/file.ts';
 import { type RequestRow, requests } from '../../database/schema/request.ts';
 import { staff, units } from '../../database/schema/staff.ts';
-import type { ChronologicalPageQuery, RequestQuery } from './schemas.ts';
+import type { RequestQuery } from './schemas.ts';
 
 export interface RequestViewRow extends RequestRow {
   requester: Person;
@@ -60,21 +61,23 @@ const today = sql.placeholder('today');
 // These four expressions are the whole rule of who may decide. Access checks, queues, counts and
 // notifications all read `eligibleApproverIds`.
 const isDecidingHead = sql`${head.id} = ${units.headStaffId} and ${head.active}
-  and not exists (select from ${units} as headed where headed.head_staff_id = ${staff.id})`;
+  and not exists (select from ${units} as headed_unit where headed_unit.head_staff_id = ${staff.id})`;
 const isActingHead = sql`${actingHead.id} = case when ${head.id} is not null
   then ${selectActingHeadId(units.id, staff.id, today)} end`;
 const awaitsSubstitute = sql<boolean>`(${requests.substituteId} is not null and ${requests.acceptedAt} is null)`;
 const eligibleApproverIds = sql<string[]>`case
   when not ${staff.active} then '{}'::uuid[]
   when ${awaitsSubstitute} then array(
-    select asked.id from ${staff} as asked where asked.id = ${requests.substituteId} and asked.active)
+    select substitute_staff.id from ${staff} as substitute_staff
+    where substitute_staff.id = ${requests.substituteId} and substitute_staff.active)
   when ${head.id} is not null then array_remove(array[${head.id}, ${actingHead.id}], null)
   else array_remove(
     array(select hr.id from ${staff} as hr where hr.role = 'hr_admin' and hr.active), ${staff.id})
   end`;
 
-const substitutedStaffIds = sql`array(select asked.staff_id from ${requests} as asked
-  where asked.substitute_id = ${actorId} and asked.status = 'pending')`;
+const substitutedStaffIds = sql`array(
+  select substitute_request.staff_id from ${requests} as substitute_request
+  where substitute_request.substitute_id = ${actorId} and substitute_request.status = 'pending')`;
 const isInQueue = sql`${requests.status} = 'pending'
   and ${requests.staffId} = any(${selectQueueRequesterIds(actorId, today)} || ${substitutedStaffIds})
   and ${actorId} = any(${eligibleApproverIds})`;
@@ -124,7 +127,7 @@ function definePageQuery(
 ): (executor: Executor) => ViewQuery {
   const instant = sql.placeholder('cursorInstant');
   const id = sql.placeholder('cursorId');
-  const [sort, isAfterCursor] =
+  const [applyDirection, isAfterCursor] =
     direction === 'ascending'
       ? [
           asc,
@@ -135,8 +138,8 @@ function definePageQuery(
           sql`(${sortColumn}, ${requests.id}) < (coalesce(${instant}::timestamptz, 'infinity'), ${id})`,
         ];
   return defineViewQuery(name, and(condition, isAfterCursor), [
-    sort(sortColumn),
-    sort(requests.id),
+    applyDirection(sortColumn),
+    applyDirection(requests.id),
   ]);
 }
 

@@ -1,16 +1,16 @@
 import { type Actor, requireOwnerOrSupervisor } from '../../core/actor.ts';
-import type { Clock } from '../../core/clock.ts';
+import { type Clock, getToday } from '../../core/clock.ts';
 import type { AppContext } from '../../core/context.ts';
 import { getLocalDate } from '../../core/dates.ts';
 import { requireFound } from '../../core/errors.ts';
-import { buildPage, type Page } from '../../core/pagination.ts';
+import { buildPage, type ChronologicalPageQuery, type Page } from '../../core/pagination.ts';
 import type { Executor } from '../../database/client.ts';
 import { getSingleRow } from '../../database/queries.ts';
 import { openFile } from '../file/service.ts';
 import type { Download } from '../file/transfer.ts';
 import { kindHandlers } from './kinds/index.ts';
 import { mapBaseRequest } from './mappers.ts';
-import type { ChronologicalPageQuery, RequestQuery, StaffRequest } from './schemas.ts';
+import type { RequestQuery, StaffRequest } from './schemas.ts';
 import * as repository from './view-repository.ts';
 
 function getViewScope(clock: Clock, { staffId, timeZone }: Actor): repository.ViewScope {
@@ -57,7 +57,7 @@ async function getReadableRow(
   actor: Actor,
   id: string,
 ): Promise<repository.RequestViewRow> {
-  const row = await getRequestRow(database, id, getLocalDate(clock.now(), actor.timeZone));
+  const row = await getRequestRow(database, id, getToday(clock, actor));
   if (row.substituteId !== actor.staffId) requireRequesterOrApprover(actor, row);
   return row;
 }

@@ -1,10 +1,18 @@
 import { and, eq, not, sql } from 'drizzle-orm';
 
+import type { Person } from '../../core/person.ts';
 import type { Executor } from '../../database/client.ts';
-import { selectAvatarPath } from '../../database/person.ts';
+import { selectAvatarPath, selectPerson } from '../../database/person.ts';
 import { staff, units } from '../../database/schema/staff.ts';
 import { collateAlphabetically, matchSearchWords } from '../../database/search.ts';
 import type { Colleague, DirectoryQuery, UnitName } from './directory-schemas.ts';
+
+export interface StaffSummary {
+  person: Person;
+  unitId: string;
+  unitName: string;
+  active: boolean;
+}
 
 export function listColleagues(
   executor: Executor,
@@ -52,4 +60,26 @@ export async function findAvatarFileId(
     .from(staff)
     .where(eq(staff.id, staffId));
   return row?.avatarFileId ?? null;
+}
+
+export async function findUnitName(executor: Executor, id: string): Promise<string | undefined> {
+  const [unit] = await executor.select({ name: units.name }).from(units).where(eq(units.id, id));
+  return unit?.name;
+}
+
+export async function findStaffSummary(
+  executor: Executor,
+  id: string,
+): Promise<StaffSummary | undefined> {
+  const [member] = await executor
+    .select({
+      person: selectPerson(staff),
+      unitId: staff.unitId,
+      unitName: units.name,
+      active: staff.active,
+    })
+    .from(staff)
+    .innerJoin(units, eq(units.id, staff.unitId))
+    .where(eq(staff.id, id));
+  return member;
 }

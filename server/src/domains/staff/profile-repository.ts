@@ -151,7 +151,7 @@ export function listQueuedChanges(
     .limit(limit + 1);
 }
 
-const getQueuedCountQuery = definePreparedQuery((executor) =>
+const prepareQueuedCountQuery = definePreparedQuery((executor) =>
   executor
     .select({ changeCount: count() })
     .from(profileChanges)
@@ -161,5 +161,5 @@ const getQueuedCountQuery = definePreparedQuery((executor) =>
 );
 
 export async function countQueuedChanges(executor: Executor, verifierId: string): Promise<number> {
-  return getSingleRow(await getQueuedCountQuery(executor).execute({ verifierId })).changeCount;
+  return getSingleRow(await prepareQueuedCountQuery(executor).execute({ verifierId })).changeCount;
 }

@@ -2,11 +2,16 @@ import type { AppContext } from '../../core/context.ts';
 import { createPageSchema } from '../../core/pagination.ts';
 import type { Router } from '../../core/routing.ts';
 import { idParamsSchema } from '../../core/schemas.ts';
+import { registerDirectoryRoutes } from './directory-routes.ts';
 import { sendInvitations } from './invitation-service.ts';
+import { registerProfileRoutes } from './profile-routes.ts';
 import * as schemas from './schemas.ts';
 import * as service from './service.ts';
 
 export function registerStaffRoutes(router: Router, context: AppContext): void {
+  registerDirectoryRoutes(router, context);
+  registerProfileRoutes(router, context);
+
   router.get(
     '/staff',
     {

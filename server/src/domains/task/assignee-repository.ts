@@ -19,14 +19,3 @@ export async function listActiveMemberIds(executor: Executor, unitId: string): P
     .where(and(eq(staff.unitId, unitId), staff.active));
   return rows.map(({ id }) => id);
 }
-
-export async function findUnitIdOfActiveStaff(
-  executor: Executor,
-  staffId: string,
-): Promise<string | undefined> {
-  const [row] = await executor
-    .select({ unitId: staff.unitId })
-    .from(staff)
-    .where(and(eq(staff.id, staffId), staff.active));
-  return row?.unitId;
-}

@@ -2,6 +2,7 @@ import type { Actor } from '../../core/actor.ts';
 import { ApiError } from '../../core/errors.ts';
 import type { Executor } from '../../database/client.ts';
 import type { TaskRow } from '../../database/schema/task.ts';
+import { findStaffSummary } from '../staff/directory-service.ts';
 import { isUnitAvailable } from '../staff/repository.ts';
 import { listActorUnitIds } from './access.ts';
 import * as repository from './assignee-repository.ts';
@@ -26,9 +27,9 @@ async function requireAssignableStaff(
   actor: Actor,
   staffId: string,
 ): Promise<void> {
-  const unitId = await repository.findUnitIdOfActiveStaff(executor, staffId);
-  if (!unitId) throw createUnavailableError('assigneeStaffId');
-  if (staffId !== actor.staffId && !actor.headedUnitIds.includes(unitId)) {
+  const assignee = await findStaffSummary(executor, staffId);
+  if (!assignee?.active) throw createUnavailableError('assigneeStaffId');
+  if (staffId !== actor.staffId && !actor.headedUnitIds.includes(assignee.unitId)) {
     throw createForbiddenError('assigneeStaffId');
   }
 }

@@ -1,6 +1,6 @@
 import { and, eq, gte, inArray, or, type SQL, sql } from 'drizzle-orm';
 
-import { getLocalDate } from '../../core/dates.ts';
+import { getLocalDate, parseMinutes } from '../../core/dates.ts';
 import type { Executor } from '../../database/client.ts';
 import { splitIntoBatches } from '../../database/queries.ts';
 import type { UniversityRow } from '../../database/schema/calendar.ts';
@@ -19,7 +19,6 @@ import {
   sessionStatus,
   type StatusParameters,
 } from './session-columns.ts';
-import { parseMinutes } from './slot-rules.ts';
 
 const FIGURE_CONDITIONS: Record<WorkloadFigure, SQL> = {
   done: sessionColumns.held,

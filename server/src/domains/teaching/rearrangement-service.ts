@@ -6,18 +6,14 @@ import { ApiError, requireFound } from '../../core/errors.ts';
 import type { Executor } from '../../database/client.ts';
 import type { SemesterRow, TeachingSessionRow } from '../../database/schema/teaching.ts';
 import { getUniversity, listCalendarDays } from '../calendar/service.ts';
+import { findStaffSummary, getStaffSummary } from '../staff/directory-service.ts';
 import { listBusyIntervals } from './availability-repository.ts';
 import { detachImportedSession } from './import-repository.ts';
 import { findSessionDetail, type SessionDetailRow } from './schedule-repository.ts';
 import { findSemester, lockSemester } from './semester-repository.ts';
 import type { StatusParameters } from './session-columns.ts';
 import { listCandidateTimes, selectNearestSlots } from './slot-rules.ts';
-import {
-  findLecturer,
-  findSession,
-  insertSessions,
-  updateSession,
-} from './timetable-repository.ts';
+import { findSession, insertSessions, updateSession } from './timetable-repository.ts';
 import { buildInterval, getLocalSlot, type Interval, type LocalSlot } from './timetable-rules.ts';
 
 export { listFreeColleagues } from './availability-repository.ts';
@@ -38,7 +34,7 @@ export function requireLecturer(actor: Actor, { id, staffId }: TeachingSessionRo
 }
 
 export async function getLecturerName(executor: Executor, staffId: string): Promise<string> {
-  return requireFound(await findLecturer(executor, staffId), `Staff ${staffId}`).fullName;
+  return (await getStaffSummary(executor, staffId)).person.fullName;
 }
 
 /** Locks the session's semester, so a clash check holds until the commit. */
@@ -113,7 +109,7 @@ export async function requireFreeSubstitute(
   originalStaffId: string,
 ): Promise<void> {
   const { staffId } = candidate;
-  const substitute = await findLecturer(executor, staffId);
+  const substitute = await findStaffSummary(executor, staffId);
   // The room and the section keep their time, so only the lecturer can clash.
   const lecturerBooking = { ...candidate, room: '', sectionCode: null };
   const clashes = await listBusyIntervals(executor, lecturerBooking, candidate);

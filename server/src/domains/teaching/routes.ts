@@ -11,6 +11,7 @@ import {
 } from './schedule-schemas.ts';
 import { getSchedule, getSession, overrideHeld } from './schedule-service.ts';
 import { registerSemesterRoutes } from './semester-routes.ts';
+import { previewCreation, previewUpdate } from './timetable-plan-service.ts';
 import * as schemas from './timetable-schemas.ts';
 import * as timetable from './timetable-service.ts';
 
@@ -65,7 +66,7 @@ export function registerTeachingRoutes(router: Router, context: AppContext): voi
         response: { 200: schemas.timetablePreviewSchema },
       },
     },
-    ({ actor, body }) => timetable.previewCreation(context, actor, body),
+    ({ actor, body }) => previewCreation(context, actor, body),
   );
 
   router.post(
@@ -94,7 +95,7 @@ export function registerTeachingRoutes(router: Router, context: AppContext): voi
       },
     },
     ({ actor, params, query, body }) =>
-      timetable.previewUpdate(context, actor, { ...params, ...query }, body),
+      previewUpdate(context, actor, { ...params, ...query }, body),
   );
 
   router.patch(

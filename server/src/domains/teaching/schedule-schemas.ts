@@ -43,7 +43,7 @@ export const coveredSessionSchema = sessionBriefSchema
   })
   .meta({ id: 'CoveredSession' });
 
-export const teachingSessionSchema = coveredSessionSchema
+const teachingSessionSchema = coveredSessionSchema
   .extend({
     original: linkedSessionSchema.nullable().describe('The session that this one replaces'),
     semesterId: z.uuid(),

@@ -1,11 +1,13 @@
 import { type Actor, requireHrAdmin } from '../../core/actor.ts';
+import { getToday } from '../../core/clock.ts';
 import type { AppContext } from '../../core/context.ts';
 import { addDays, getLocalDate } from '../../core/dates.ts';
 import { ApiError, requireFound } from '../../core/errors.ts';
 import type { Executor } from '../../database/client.ts';
 import { isConstraintViolation } from '../../database/queries.ts';
 import type { NewSemesterRow, SemesterRow } from '../../database/schema/teaching.ts';
-import { type AuditedChange, type AuditSnapshot, recordAuditEntries } from '../audit/service.ts';
+import { recordAuditEntries } from '../audit/service.ts';
+import { describeSemesterChange, describeSemesterDeletion } from './audit.ts';
 import * as repository from './semester-repository.ts';
 import type { NewSemester, Semester } from './semester-schemas.ts';
 
@@ -18,17 +20,13 @@ export async function listSemesters(
   { database, clock }: AppContext,
   actor: Actor,
 ): Promise<Semester[]> {
-  const today = getLocalDate(clock.now(), actor.timeZone);
+  const today = getToday(clock, actor);
   const rows = await repository.listSemesters(database);
   const defaultRow = rows.find(({ start }) => start <= today) ?? rows.at(-1);
   return rows.map((row) => ({ ...row, isDefault: row === defaultRow }));
 }
 
-export async function getSemester(
-  context: AppContext,
-  actor: Actor,
-  id: string,
-): Promise<Semester> {
+async function getSemester(context: AppContext, actor: Actor, id: string): Promise<Semester> {
   const semesters = await listSemesters(context, actor);
   return requireFound(
     semesters.find((semester) => semester.id === id.toLowerCase()),
@@ -78,18 +76,6 @@ async function requireSessionsInside(
   }
 }
 
-function buildSnapshot({ name, start, end }: SemesterRow): AuditSnapshot {
-  return { name, start, end };
-}
-
-function buildAuditedChange(
-  { id, name }: SemesterRow,
-  oldValues: AuditSnapshot | null,
-  newValues: AuditSnapshot | null,
-): AuditedChange {
-  return { entityType: 'semester', entityId: id, entityName: name, oldValues, newValues };
-}
-
 export async function createSemester(
   context: AppContext,
   actor: Actor,
@@ -98,7 +84,7 @@ export async function createSemester(
   requireHrAdmin(actor);
   const id = await context.database.transaction(async (transaction) => {
     const semester = await saveSemester(transaction, input);
-    const change = buildAuditedChange(semester, null, buildSnapshot(semester));
+    const change = describeSemesterChange(null, semester);
     await recordAuditEntries(transaction, actor, context.clock.now(), [change]);
     return semester.id;
   });
@@ -119,11 +105,7 @@ export async function updateSemester(
     );
     const semester = await saveSemester(transaction, { ...oldSemester, ...patch });
     await requireSessionsInside(transaction, semester, actor.timeZone);
-    const change = buildAuditedChange(
-      semester,
-      buildSnapshot(oldSemester),
-      buildSnapshot(semester),
-    );
+    const change = describeSemesterChange(oldSemester, semester);
     await recordAuditEntries(transaction, actor, context.clock.now(), [change]);
   });
   return getSemester(context, actor, id);
@@ -141,7 +123,7 @@ export async function deleteSemester(
       throw new ApiError('semester_in_use', `Semester ${id} has teaching sessions`);
     }
     await repository.deleteSemester(transaction, id);
-    const change = buildAuditedChange(semester, buildSnapshot(semester), null);
+    const change = describeSemesterDeletion(semester);
     await recordAuditEntries(transaction, actor, clock.now(), [change]);
   });
 }

@@ -1,7 +1,7 @@
+import { countDaysBetween, MINUTES_PER_HOUR, parseMinutes } from '../../core/dates.ts';
 import type { TeachingPeriod } from '../calendar/schemas.ts';
-import { countDaysBetween, type LocalSlot } from './timetable-rules.ts';
+import type { LocalSlot } from './timetable-rules.ts';
 
-const MINUTES_PER_HOUR = 60;
 const NOON = '12:00';
 const MAX_SUGGESTION_COUNT = 6;
 /** Breaks differ in length, so runs of as many periods differ by up to this much. */
@@ -14,10 +14,6 @@ const GRID_WINDOWS = [
 ];
 
 type TimeRange = Omit<LocalSlot, 'date'>;
-
-export function parseMinutes(clockTime: string): number {
-  return Number(clockTime.slice(0, 2)) * MINUTES_PER_HOUR + Number(clockTime.slice(3));
-}
 
 function formatMinutes(minuteCount: number): string {
   return [Math.floor(minuteCount / MINUTES_PER_HOUR), minuteCount % MINUTES_PER_HOUR]

@@ -1,8 +1,7 @@
 import type { Actor } from '../../core/actor.ts';
-import { requireFound } from '../../core/errors.ts';
 import type { Executor } from '../../database/client.ts';
 import type { TeachingSessionRow } from '../../database/schema/teaching.ts';
-import { type AuditSnapshot, recordAuditEntries } from '../audit/service.ts';
+import { recordAuditEntries } from '../audit/service.ts';
 import {
   sessionAddedKind,
   sessionCancelledKind,
@@ -11,8 +10,8 @@ import {
   sessionRemovedKind,
 } from '../notification/kinds/teaching.ts';
 import { notifyStaff } from '../notification/service.ts';
-import { findLecturer } from './timetable-repository.ts';
-import { getLocalSlot } from './timetable-rules.ts';
+import { getStaffSummary } from '../staff/directory-service.ts';
+import { type AuditedSession, describeSessionChange } from './audit.ts';
 
 /** A write to `sessionCount` sessions, described by the first of them. */
 interface TimetableChange {
@@ -23,25 +22,16 @@ interface TimetableChange {
   sessionCount: number;
 }
 
-async function buildSnapshot(
+async function addLecturerName(
   transaction: Executor,
   session: TeachingSessionRow,
-  timeZone: string,
-): Promise<AuditSnapshot> {
-  const { staffId, course, sectionCode, room, cancelled } = session;
-  const { fullName } = requireFound(await findLecturer(transaction, staffId), `Staff ${staffId}`);
-  return {
-    lecturer: fullName,
-    course,
-    sectionCode,
-    room,
-    ...getLocalSlot(session, timeZone),
-    cancelled,
-  };
+): Promise<AuditedSession> {
+  const { person } = await getStaffSummary(transaction, session.staffId);
+  return { ...session, lecturerName: person.fullName };
 }
 
 /** A change of lecturer is a removal for one lecturer and an addition for the other. */
-function listNotifications({
+function listNotificationKinds({
   oldSession,
   newSession,
 }: TimetableChange): [SessionNotificationKind, TeachingSessionRow | null][] {
@@ -62,22 +52,16 @@ export async function reportTimetableChange(
   change: TimetableChange,
 ): Promise<void> {
   const { oldSession, newSession, sessionCount } = change;
-  const oldValues = oldSession && (await buildSnapshot(transaction, oldSession, actor.timeZone));
-  const newValues = newSession && (await buildSnapshot(transaction, newSession, actor.timeZone));
-  const latestValues = newValues ?? oldValues;
-  // Set on one side only, because the log omits a value that is equal on both.
-  if (latestValues && sessionCount > 1) latestValues.sessionCount = sessionCount;
   await recordAuditEntries(transaction, actor, now, [
-    {
-      entityType: 'teaching_session',
-      entityId: (newSession ?? oldSession)?.id,
-      entityName: [latestValues?.course, latestValues?.lecturer].join(' · '),
-      oldValues,
-      newValues,
-    },
+    describeSessionChange(
+      oldSession && (await addLecturerName(transaction, oldSession)),
+      newSession && (await addLecturerName(transaction, newSession)),
+      sessionCount,
+      actor.timeZone,
+    ),
   ]);
 
-  for (const [kind, session] of listNotifications(change)) {
+  for (const [kind, session] of listNotificationKinds(change)) {
     if (!session) continue;
     const { course, room, startsAt } = session;
     await notifyStaff(transaction, kind, [

@@ -2,7 +2,7 @@ import { and, eq, gt, gte, inArray, lt, not, notInArray, or, type SQL, sql } fro
 
 import { addDays, addMilliseconds, DAY_MS, getInstant } from '../../core/dates.ts';
 import type { Executor } from '../../database/client.ts';
-import { staff, type StaffRow } from '../../database/schema/staff.ts';
+import { staff } from '../../database/schema/staff.ts';
 import { type TeachingSessionRow, teachingSessions } from '../../database/schema/teaching.ts';
 import { matchSearchWords } from '../../database/search.ts';
 import type { TimetableEntry } from './schedule-schemas.ts';
@@ -105,17 +105,6 @@ export async function listFollowingSessions(
       ),
     )
     .orderBy(startsAt);
-}
-
-export async function findLecturer(
-  executor: Executor,
-  staffId: string,
-): Promise<Pick<StaffRow, 'fullName' | 'active'> | undefined> {
-  const [lecturer] = await executor
-    .select({ fullName: staff.fullName, active: staff.active })
-    .from(staff)
-    .where(eq(staff.id, staffId));
-  return lecturer;
 }
 
 export async function insertSessions(

@@ -2,8 +2,8 @@ import { DateTime } from 'luxon';
 
 import {
   addDays,
+  countDaysBetween,
   type DateRange,
-  DAY_MS,
   getInstant,
   getLocalDate,
   getLocalTime,
@@ -23,10 +23,6 @@ export interface LocalSlot {
   date: string;
   startTime: string;
   endTime: string;
-}
-
-export function countDaysBetween(from: string, to: string): number {
-  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
 
 /** `semesters` are sorted latest first, so of overlapping ones the latest begun numbers the week. */

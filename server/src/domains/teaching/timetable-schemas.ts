@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
-import { createPageQuerySchema } from '../../core/pagination.ts';
+import { chronologicalPageQuerySchema } from '../../core/pagination.ts';
 import {
   createTextSchema,
   dateSchema,
   idempotencyKeySchema,
-  instantInputSchema,
   searchSchema,
 } from '../../core/schemas.ts';
 import { timetableEntrySchema } from './schedule-schemas.ts';
@@ -50,9 +49,7 @@ export const scopeQuerySchema = z.object({
     .describe('`following` includes the later sessions of the series'),
 });
 
-export const timetableQuerySchema = createPageQuerySchema(
-  z.tuple([instantInputSchema, z.uuid()]),
-).extend({
+export const timetableQuerySchema = chronologicalPageQuerySchema.extend({
   semesterId: z.uuid().optional(),
   staffId: z.uuid().optional(),
   from: dateSchema.optional(),

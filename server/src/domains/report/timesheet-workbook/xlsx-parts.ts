@@ -5,7 +5,6 @@ import { renderStyles } from './xlsx-styles.ts';
 // The fixed XML of an XLSX package (ECMA-376, SpreadsheetML).
 
 const CONTENT_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
-export const XLSX_MIME_TYPE = `${CONTENT_TYPE_PREFIX}.sheet`;
 
 export const MAIN_NAMESPACE = 'http://schemas.openxmlformats.org/spreadsheetml/2006/main';
 const PACKAGE_NAMESPACE = 'http://schemas.openxmlformats.org/package/2006';

@@ -1,7 +1,6 @@
-import { addDays, getLocalDate } from '../../../core/dates.ts';
+import { addDays, getLocalDate, parseMinutes } from '../../../core/dates.ts';
 import { ApiError } from '../../../core/errors.ts';
 import type { RequestRow } from '../../../database/schema/request.ts';
-import { parseMinutes } from '../../teaching/slot-rules.ts';
 import { insertRequest, listActiveRequests } from '../repository.ts';
 import { type OvertimePayload, overtimePayloadSchema } from '../schemas.ts';
 import type { RequestKindHandler } from './definition.ts';
@@ -37,12 +36,12 @@ function requireValidPeriod(payload: OvertimePayload, today: string): void {
 
 function requireNoOverlap({ start, end }: OvertimePayload, sameDayRequests: RequestRow[]): void {
   for (const request of sameDayRequests) {
-    const other = overtimePayloadSchema.parse(request.payload);
-    if (start < other.end && other.start < end) {
+    const otherPayload = overtimePayloadSchema.parse(request.payload);
+    if (start < otherPayload.end && otherPayload.start < end) {
       throw new ApiError('overtime_overlap', `${start} to ${end} overlaps request ${request.id}`, {
         field: 'payload.start',
-        start: other.start,
-        end: other.end,
+        start: otherPayload.start,
+        end: otherPayload.end,
       });
     }
   }
