@@ -5,11 +5,6 @@ import { PaperProvider } from 'react-native-paper';
 
 import { DatePicker } from './DatePicker';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: () => null,
-  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
-}));
 jest.useFakeTimers();
 
 function pickNativeDate(date) {
