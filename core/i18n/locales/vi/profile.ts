@@ -16,7 +16,7 @@ export const profile = {
     email: 'E-mail',
     staffCode: 'Mã cán bộ',
     unit: 'Đơn vị',
-    startDate: 'Ngày vào làm',
+    startDate: 'Ngày bắt đầu',
   },
   notSet: 'Chưa có',
   valueChange: '{{field}}: từ {{oldValue}} thành {{newValue}}',

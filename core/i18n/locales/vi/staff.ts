@@ -14,7 +14,7 @@ export const staff = {
     staffCode: 'Mã cán bộ',
     unit: 'Đơn vị',
     role: 'Vai trò',
-    startDate: 'Ngày vào làm',
+    startDate: 'Ngày bắt đầu',
     title: 'Chức danh',
     degree: 'Học vị',
     phone: 'Điện thoại',
