@@ -21,8 +21,8 @@ import { spreadsheetImport, spreadsheetImportErrors } from './spreadsheetImport'
 import { staff, staffErrors } from './staff';
 import { task, taskErrors } from './task';
 import { teaching, teachingErrors } from './teaching';
-import type { Translation } from './types';
 import { timesheet } from './timesheet';
+import type { Translation } from './types';
 import { unit, unitErrors } from './unit';
 
 export const vi: Translation<typeof en> = {
