@@ -545,7 +545,5 @@ CREATE INDEX "teaching_sessions_staff_index" ON "teaching_sessions" USING btree 
 CREATE INDEX "teaching_sessions_semester_index" ON "teaching_sessions" USING btree ("semester_id","starts_at");--> statement-breakpoint
 CREATE INDEX "teaching_sessions_start_index" ON "teaching_sessions" USING btree ("starts_at");--> statement-breakpoint
 CREATE INDEX "teaching_sessions_course_index" ON "teaching_sessions" USING btree ("semester_id","course");--> statement-breakpoint
-CREATE INDEX "teaching_sessions_room_index" ON "teaching_sessions" USING btree (lower("room"),"starts_at");--> statement-breakpoint
-CREATE INDEX "teaching_sessions_section_index" ON "teaching_sessions" USING btree ("section_code","starts_at");--> statement-breakpoint
 CREATE INDEX "teaching_sessions_make_up_index" ON "teaching_sessions" USING btree ("staff_id") WHERE "teaching_sessions"."make_up_status" = 'pending';--> statement-breakpoint
 CREATE UNIQUE INDEX "teaching_sessions_original_unique" ON "teaching_sessions" USING btree ("original_id") WHERE "teaching_sessions"."original_id" is not null;

@@ -64,8 +64,6 @@ export const teachingSessions = pgTable(
     index('teaching_sessions_semester_index').on(table.semesterId, table.startsAt),
     index('teaching_sessions_start_index').on(table.startsAt),
     index('teaching_sessions_course_index').on(table.semesterId, table.course),
-    index('teaching_sessions_room_index').on(sql`lower(${table.room})`, table.startsAt),
-    index('teaching_sessions_section_index').on(table.sectionCode, table.startsAt),
     index('teaching_sessions_make_up_index')
       .on(table.staffId)
       .where(sql`${table.makeUpStatus} = 'pending'`),

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import type { Actor } from '../../../core/actor.ts';
 import type { AppContext } from '../../../core/context.ts';
 import { requireFound } from '../../../core/errors.ts';
@@ -114,12 +116,16 @@ async function reconcileSessions(
     planner.releaseUnlistedSlots(timetable.listSessions(staffId), slots);
   });
   const outcome: ImportOutcome = { summary: createEmptySummary(), affectedStaffIds: [] };
+  let unwrittenPlans: SessionPlan[] = [];
   while (lecturers.length > 0) {
     const batch = lecturers.splice(0, LECTURER_BATCH_SIZE);
     const batchIds = batch.map(({ id }) => id).filter((id) => scheduledStaffIds.has(id));
     const sessionsByStaffId = await loadStoredSessions(context, batchIds);
+    // PostgreSQL writes the previous batch while this one is planned.
+    const writePromise = writePlans(context, unwrittenPlans);
+    await Promise.race([writePromise, setImmediate()]);
     const plans: SessionPlan[] = [];
-    await forEachYielding(batch, ({ id, fullName }) => {
+    const planningPromise = forEachYielding(batch, ({ id, fullName }) => {
       const plan = planner.planSessions(
         timetable.listSessions(id),
         sessionsByStaffId.get(id) ?? [],
@@ -128,8 +134,10 @@ async function reconcileSessions(
       addToSummary(outcome.summary, plan, fullName);
       if (hasChanges(plan)) outcome.affectedStaffIds.push(id);
     });
-    if (!dryRun) await writePlans(context, plans);
+    await Promise.all([writePromise, planningPromise]);
+    if (!dryRun) unwrittenPlans = plans;
   }
+  await writePlans(context, unwrittenPlans);
   return outcome;
 }
 

@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 import type { z } from 'zod';
 
+import { getLocalDate, getLocalTime } from '../../../core/dates.ts';
 import type { Language } from '../../../core/language.ts';
 import type { Notification } from '../schemas.ts';
 
@@ -31,10 +32,13 @@ const DATE_FORMATS: Record<Language, string> = { en: 'd MMM', vi: 'dd/MM' };
 
 /** `value` is a date or an ISO 8601 instant. */
 export function formatDate(value: string, { language, timeZone }: Reader): string {
-  return DateTime.fromISO(value, { zone: timeZone, locale: 'en' }).toFormat(DATE_FORMATS[language]);
+  const date = value.includes('T') ? getLocalDate(new Date(value), timeZone) : value;
+  return DateTime.fromMillis(Date.parse(date), { zone: 'utc', locale: 'en' }).toFormat(
+    DATE_FORMATS[language],
+  );
 }
 
 export function formatDateTime(instant: string, reader: Reader): string {
-  const clockTime = DateTime.fromISO(instant, { zone: reader.timeZone }).toFormat('HH:mm');
+  const clockTime = getLocalTime(new Date(instant), reader.timeZone);
   return `${formatDate(instant, reader)}, ${clockTime}`;
 }
