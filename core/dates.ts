@@ -30,13 +30,9 @@ export function getDayOfMonth(date: string): number {
   return Number(date.slice(8));
 }
 
-/** Returns 1 for Monday to 7 for Sunday. */
-export function getWeekday(date: string): number {
-  return getISODay(parseISO(date));
-}
-
+/** Returns the Monday of the week of `date`. */
 export function getWeekStart(date: string): string {
-  return shiftDate(date, 1 - getWeekday(date));
+  return shiftDate(date, 1 - getISODay(parseISO(date)));
 }
 
 /** Negative when `to` is before `from`. */

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { type Colors, darkColors, lightColors } from '@/tokens';
 
-export type ThemeName = 'light' | 'dark';
+type ThemeName = 'light' | 'dark';
 
 export const ThemeNameContext = createContext<ThemeName>('light');
 

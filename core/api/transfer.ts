@@ -9,7 +9,7 @@ import type { StoredFile } from './generated';
 
 const MAX_FILE_SIZE_BYTES = 20 * 1_048_576;
 
-export type TransferControls = Partial<Pick<TransferOptions, 'signal' | 'onProgress'>>;
+type TransferControls = Partial<Pick<TransferOptions, 'signal' | 'onProgress'>>;
 
 /** Adds authorization, cancellation, and a timeout that measures inactivity instead of duration. */
 async function runTransfer<Result>(

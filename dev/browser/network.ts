@@ -7,7 +7,7 @@ import { getSimulation, subscribeToSimulation } from './simulation';
 const SLOW_NETWORK_DELAY_MS = 4000;
 const sendWithXhr = getAdapter('xhr');
 
-export function isNetworkOnline(): boolean {
+function isNetworkOnline(): boolean {
   return navigator.onLine && getSimulation().network !== 'offline';
 }
 

@@ -20,7 +20,7 @@ const simulationSchema = z.object({
 });
 
 /** The state of the simulated phone, kept per browser tab. */
-export type Simulation = z.infer<typeof simulationSchema>;
+type Simulation = z.infer<typeof simulationSchema>;
 
 const listeners = new Set<() => void>();
 let simulation = simulationSchema.parse(JSON.parse(sessionStorage.getItem(STORAGE_KEY) ?? '{}'));

@@ -12,14 +12,14 @@ const apiUrl = getSimulation().apiUrl ?? getDevApiUrl(window.location.hostname);
 const clock = new DevClock(apiUrl);
 
 /** `setting` is `real`, `HH:mm` for today in the browser's zone, or an ISO 8601 instant. */
-export function setDevClock(setting: string): Promise<void> {
+function setDevClock(setting: string): Promise<void> {
   if (setting === 'real') return clock.setTime(null);
   const isClockTime = /^\d\d:\d\d$/.test(setting);
   return clock.setTime(new Date(isClockTime ? `${new Date().toDateString()} ${setting}` : setting));
 }
 
 /** `account` is a key of test-logins.json, or the e-mail of any account with the test password. */
-export async function switchAccount(session: Session, account: string): Promise<void> {
+async function switchAccount(session: Session, account: string): Promise<void> {
   const accounts: Partial<Record<string, { email: string }>> = testLogins.accounts;
   await signOut(session);
   await signIn(session, {

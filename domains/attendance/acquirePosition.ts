@@ -2,7 +2,7 @@ import type { LocationAccess, LocationService, Position } from '@/core/services'
 
 const POSITION_TIMEOUT_MS = 10_000;
 
-export type LocationProblem = Exclude<LocationAccess, 'granted'> | 'timeout';
+type LocationProblem = Exclude<LocationAccess, 'granted'> | 'timeout';
 
 export class LocationError extends Error {
   constructor(readonly problem: LocationProblem) {

@@ -61,7 +61,7 @@ export function deriveDayState(
 /** The length of the day's progress bar for a unit that has no end time. */
 const DEFAULT_WORKDAY_MINUTES = 8 * 60;
 
-export interface DayProgress {
+interface DayProgress {
   elapsedMinutes: number;
   fraction: number;
 }

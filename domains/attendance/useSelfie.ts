@@ -6,7 +6,7 @@ import type { LocalFile } from '@/core/services';
 
 const SELFIE_QUERY_KEY = ['draftSelfie'];
 
-export interface Selfie {
+interface Selfie {
   photo: LocalFile | null;
   isCameraDenied: boolean;
   takePhoto: () => Promise<void>;

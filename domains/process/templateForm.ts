@@ -22,7 +22,7 @@ export const FIELD_TYPES: ProcessFormField['type'][] = [
 ];
 
 export const DECIDERS = ['unit_head', 'office', 'hr', 'colleague'] as const;
-export type Decider = (typeof DECIDERS)[number];
+type Decider = (typeof DECIDERS)[number];
 
 const nameSchema = z.string().trim().min(1).max(120);
 const optionsSchema = z.array(nameSchema).min(1).max(MAX_OPTION_COUNT);

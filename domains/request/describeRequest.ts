@@ -16,7 +16,7 @@ import type { Formatters } from '@/core/i18n/useFormatters';
 
 import { isTimedCategory } from './leaveTypes';
 
-export interface RequestDescription {
+interface RequestDescription {
   title: string;
   /** One line for a row or a card. */
   summary: string;

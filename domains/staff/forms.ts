@@ -24,7 +24,7 @@ export const staffFormSchema = z.object({
   sendInvitation: z.boolean(),
 });
 
-export type StaffFormValues = z.input<typeof staffFormSchema>;
+type StaffFormValues = z.input<typeof staffFormSchema>;
 export type StaffFormOutput = z.output<typeof staffFormSchema>;
 
 export function getStaffFormValues(member: Partial<StaffMember>): StaffFormValues {

@@ -7,7 +7,7 @@ import { scopeParameterSchema } from './filters';
 export const PERIOD_KINDS = ['last_30_days', 'week', 'semester', 'custom'] as const;
 
 /** Both dates are inclusive. */
-export interface Period {
+interface Period {
   from: string;
   to: string;
 }
