@@ -1,6 +1,7 @@
 import { createStaff, PASSWORD } from '../server/test/factories/staff.ts';
-import { setPasswordFromLink, signIn } from './support/account.ts';
+import { findLink, setPasswordFromLink, signIn } from './support/account.ts';
 import { expect, getButton, test } from './support/fixtures.ts';
+import { getTextbox } from './support/forms.ts';
 
 test('an unknown e-mail is told that it has no staff record', async ({ openApp }) => {
   const page = await openApp(null);
@@ -16,12 +17,12 @@ test('a forgotten password is reset through the mailed link', async ({
   const lecturer = await createStaff(server.database);
   const page = await openApp(null);
   await getButton(page, 'Forgot password?').click();
-  await page.getByRole('textbox', { name: 'University e-mail' }).fill(lecturer.email);
+  await getTextbox(page, 'University e-mail').fill(lecturer.email);
   await getButton(page, 'Send link').click();
   await expect.poll(() => server.sentMails).toHaveLength(1);
   await setPasswordFromLink(
     await context.newPage(),
-    server.sentMails[0].text.match(/http\S+/)[0],
+    findLink(server.sentMails[0].text),
     'a new password',
   );
   await getButton(page, 'Back to sign-in').click();

@@ -1,22 +1,13 @@
 import { createHrAdmin, createStaff, createUnitHead } from '../server/test/factories/staff.ts';
 import { createTask } from '../server/test/factories/task.ts';
 import { expect, getButton, getVisibleText, test } from './support/fixtures.ts';
+import { getRadio, getTextbox, pickDateOrTime, pressAndConfirm } from './support/forms.ts';
 
 let hrAdmin;
 
 test.beforeEach(async ({ server }) => {
   hrAdmin = await createHrAdmin(server.database);
 });
-
-function fillField(page, name: string, text: string) {
-  return page.getByRole('textbox', { name, exact: true }).fill(text);
-}
-
-async function pickDate(page, label: string, date: string) {
-  await getButton(page, new RegExp(`^${label}: `)).click();
-  await page.locator('input[type=date]').fill(date);
-  await getButton(page, 'Done').click();
-}
 
 test('a unit head has no access to Admin', async ({ server, openApp }) => {
   const page = await openApp(await createUnitHead(server.database), '/admin/staff');
@@ -26,9 +17,9 @@ test('a unit head has no access to Admin', async ({ server, openApp }) => {
 test('a new staff member is invited and found without accents', async ({ server, openApp }) => {
   const page = await openApp(hrAdmin, '/admin/staff');
   await getButton(page, 'Add staff member').click();
-  await fillField(page, 'Full name', 'Nguyễn Văn Đức');
-  await fillField(page, 'E-mail', 'gv001@example.edu');
-  await fillField(page, 'Staff code', 'GV001');
+  await getTextbox(page, 'Full name').fill('Nguyễn Văn Đức');
+  await getTextbox(page, 'E-mail').fill('gv001@example.edu');
+  await getTextbox(page, 'Staff code').fill('GV001');
   await getButton(page, /^Unit: /).click();
   await getButton(page.getByRole('dialog'), /^Unit \d/).click();
   await getButton(page, 'Add staff member').click();
@@ -48,8 +39,7 @@ test('deactivation shows the hand-over and signs the person out', async ({ serve
   await getButton(page, /^Deactivate/).click();
   await expect(getVisibleText(page, 'Units they head')).toBeVisible();
   await expect(getVisibleText(page, task.title)).toBeVisible();
-  await getButton(page, 'Deactivate').click();
-  await getButton(page.getByRole('alertdialog'), 'Deactivate').click();
+  await pressAndConfirm(page, 'Deactivate');
   await expect(getButton(page, 'Reactivate')).toBeVisible();
   await headPage.reload();
   await expect(getButton(headPage, 'Sign in')).toBeVisible();
@@ -59,7 +49,7 @@ test('a changed role shows in the history with both values', async ({ server, op
   const lecturer = await createStaff(server.database);
   const page = await openApp(hrAdmin, `/admin/staff/${lecturer.id}`);
   await getButton(page, 'Edit').click();
-  await page.getByRole('radio', { name: 'HR administrator' }).click();
+  await getRadio(page, 'HR administrator').click();
   await getButton(page, 'Save').click();
   await getButton(page, /^Change history/).click();
   await expect(getVisibleText(page, 'Role: Lecturer → HR administrator')).toBeVisible();
@@ -67,8 +57,8 @@ test('a changed role shows in the history with both values', async ({ server, op
 
 test('a new unit takes its campus point from a pasted map link', async ({ openApp }) => {
   const page = await openApp(hrAdmin, '/admin/units/new');
-  await fillField(page, 'Name', 'Khoa Toán');
-  await fillField(page, 'Campus point', 'https://www.google.com/maps/@10.7626,106.6822,17z');
+  await getTextbox(page, 'Name').fill('Khoa Toán');
+  await getTextbox(page, 'Campus point').fill('https://www.google.com/maps/@10.7626,106.6822,17z');
   await getButton(page, 'Add unit').click();
   await expect(getVisibleText(page, '10.7626, 106.6822')).toBeVisible();
 });
@@ -76,13 +66,12 @@ test('a new unit takes its campus point from a pasted map link', async ({ openAp
 test('one day of a holiday range can be deleted', async ({ openApp }) => {
   const page = await openApp(hrAdmin, '/admin/holidays');
   await getButton(page, 'Add a day').first().click();
-  await fillField(page, 'Name', 'Spring break');
-  await pickDate(page, 'Date', '2027-04-28');
-  await pickDate(page, 'Until', '2027-04-30');
+  await getTextbox(page, 'Name').fill('Spring break');
+  await pickDateOrTime(page, 'Date', '2027-04-28');
+  await pickDateOrTime(page, 'Until', '2027-04-30');
   await getButton(page, 'Save').click();
   await getButton(page, /^Spring break.*29 Apr/).click();
-  await getButton(page, 'Delete').click();
-  await getButton(page.getByRole('alertdialog'), 'Delete').click();
+  await pressAndConfirm(page, 'Delete');
   await expect(getButton(page, /^Spring break/)).toHaveText([/28 Apr/, /30 Apr/]);
 });
 

@@ -7,6 +7,7 @@ import {
   updateStaffRow,
 } from '../server/test/factories/staff.ts';
 import { expect, getButton, getVisibleText, test } from './support/fixtures.ts';
+import { getRadio, getTextbox, pressAndConfirm } from './support/forms.ts';
 
 let head;
 let lecturer;
@@ -44,18 +45,17 @@ test("an acting head decides a pending request on the head's behalf", async ({
   await expect(page.getByRole('listitem').last()).toContainText(`On behalf of ${head.fullName}`);
 });
 
-test('a process template names the acting head until HR ends the appointment', async ({
-  server,
-  openApp,
-}) => {
+test('a process template names the acting head', async ({ server, openApp }) => {
   const template = await createTemplate(server.database);
   await appointColleague(await openApp(head, '/acting-head/new'));
   const page = await openApp(lecturer, `/processes/library/${template.id}`);
   await expect(page.getByText(`${colleague.fullName} · On behalf of`)).toBeVisible();
+});
 
+test("HR ends an acting head's appointment", async ({ server, openApp }) => {
+  await appointColleague(await openApp(head, '/acting-head/new'));
   const hrPage = await openApp(await createHrAdmin(server.database), '/acting-head');
-  await getButton(hrPage, 'End now').click();
-  await getButton(hrPage.getByRole('alertdialog'), 'End now').click();
+  await pressAndConfirm(hrPage, 'End now');
   await expect(hrPage.getByRole('heading', { name: 'No acting head' })).toBeVisible();
 });
 
@@ -86,7 +86,7 @@ test('an approved cancellation from a date on restores the balance', async ({
   });
   const page = await openApp(lecturer, `/requests/${id}`);
   await getButton(page, 'Cancel this leave').click();
-  await page.getByRole('radio', { name: 'From a date on' }).click();
+  await getRadio(page, 'From a date on').click();
   await getButton(page, 'Send request').click();
   await getButton(page, /Cancellation pending/).waitFor();
   await getButton(await openApp(head, '/approvals'), 'Approve').click();
@@ -95,19 +95,29 @@ test('an approved cancellation from a date on restores the balance', async ({
   await expect(getVisibleText(page, /^11$/).first()).toBeVisible();
 });
 
-test("HR's adjustment needs a reason, which the person then sees", async ({ server, openApp }) => {
-  const hrPage = await openApp(await createHrAdmin(server.database), `/admin/staff/${lecturer.id}`);
-  await getButton(hrPage, 'Leave balance').click();
-  await getButton(hrPage, 'Adjust balance').click();
-  await hrPage.getByRole('textbox', { name: 'Number of days' }).fill('2,5');
-  await getButton(hrPage, 'Save').click();
-  await expect(hrPage.getByRole('dialog').getByRole('alert')).toBeVisible();
-  await hrPage.getByRole('textbox', { name: 'Reason' }).fill('Carried over from 2026');
-  await getButton(hrPage, 'Save').click();
-  await expect(getVisibleText(hrPage, /^of 14.5$/)).toBeVisible();
+test.describe('a balance adjustment', () => {
+  let hrPage;
 
-  const page = await openApp(lecturer, '/requests');
-  await getButton(page, /^Adjustments by HR/).click();
-  await expect(getVisibleText(page, 'Carried over from 2026')).toBeVisible();
-  await expect(getButton(page, 'Adjust balance')).toBeHidden();
+  test.beforeEach(async ({ server, openApp }) => {
+    hrPage = await openApp(await createHrAdmin(server.database), `/admin/staff/${lecturer.id}`);
+    await getButton(hrPage, 'Leave balance').click();
+    await getButton(hrPage, 'Adjust balance').click();
+    await getTextbox(hrPage, 'Number of days').fill('2,5');
+  });
+
+  test('is refused without a reason', async () => {
+    await getButton(hrPage, 'Save').click();
+    await expect(hrPage.getByRole('dialog').getByRole('alert')).toBeVisible();
+  });
+
+  test('is shown to its owner, read-only, with the reason', async ({ openApp }) => {
+    await getTextbox(hrPage, 'Reason').fill('Carried over from 2026');
+    await getButton(hrPage, 'Save').click();
+    await expect(getVisibleText(hrPage, /^of 14.5$/)).toBeVisible();
+
+    const page = await openApp(lecturer, '/requests');
+    await getButton(page, /^Adjustments by HR/).click();
+    await expect(getVisibleText(page, 'Carried over from 2026')).toBeVisible();
+    await expect(getButton(page, 'Adjust balance')).toBeHidden();
+  });
 });

@@ -11,6 +11,7 @@ import {
 import { createSemester, createTeachingSession } from '../server/test/factories/teaching.ts';
 import { parseCampusTime } from '../server/test/support/time.ts';
 import { expect, getButton, getVisibleText, test } from './support/fixtures.ts';
+import { getRadio, getTextbox } from './support/forms.ts';
 
 let unitId;
 let lecturer;
@@ -34,7 +35,7 @@ test('after HR switches a unit to the timetable, 12:15 for a 12:30 class is pres
   });
   server.setTime('2027-03-01 12:15');
   const hrPage = await openApp(hrAdmin, `/admin/units/${unitId}/edit`);
-  await hrPage.getByRole('radio', { name: 'The timetable' }).click();
+  await getRadio(hrPage, 'The timetable').click();
   await getButton(hrPage, 'Save').click();
   await expect(hrPage.getByRole('status')).toBeVisible();
 
@@ -57,8 +58,8 @@ test('an offline check-in at a campus that HR added is recorded with its name', 
   const hrPage = await openApp(hrAdmin, `/admin/units/${unitId}/edit`);
   await getButton(hrPage, 'Add campus').click();
   const sheet = hrPage.getByRole('dialog');
-  await sheet.getByRole('textbox', { name: 'Name' }).fill('North campus');
-  await sheet.getByRole('textbox', { name: 'Campus point' }).fill(`${lat.toFixed(6)}, ${lng}`);
+  await getTextbox(sheet, 'Name').fill('North campus');
+  await getTextbox(sheet, 'Campus point').fill(`${lat.toFixed(6)}, ${lng}`);
   await getButton(sheet, 'Save').click();
   await expect(sheet).toBeHidden();
   await getButton(hrPage, 'Save').click();
@@ -113,7 +114,7 @@ test('HR corrects a missing day, and the person opens the reason from their noti
   ]) {
     await getButton(hrPage, name).click();
   }
-  await hrPage.getByRole('textbox', { name: 'Reason' }).fill('Invigilated all day');
+  await getTextbox(hrPage, 'Reason').fill('Invigilated all day');
   await getButton(hrPage, 'Save').click();
   await expect(getButton(hrPage, /Present · Corrected by HR/)).toBeVisible();
 

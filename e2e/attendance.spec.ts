@@ -3,6 +3,7 @@ import { finalizeAttendanceDays } from '../server/src/domains/attendance/recompu
 import { createStaff, createUnitHead } from '../server/test/factories/staff.ts';
 import { signIn, signOut } from './support/account.ts';
 import { expect, getButton, getVisibleText, test } from './support/fixtures.ts';
+import { getTextbox } from './support/forms.ts';
 
 let lecturer;
 
@@ -67,7 +68,7 @@ test('an offline check-in that is too old opens a prefilled explanation', async 
   await finalizeAttendanceDays(server.context);
   await context.setOffline(false);
   await getButton(page, 'Explain').click();
-  await expect(page.getByRole('textbox', { name: 'Reason' })).toHaveValue(/^I checked in at 07:0/);
+  await expect(getTextbox(page, 'Reason')).toHaveValue(/^I checked in at 07:0/);
   await getButton(page, 'Send request').click();
   await expect(getButton(page, /1 Mar · Missing check.*Pending/)).toBeVisible();
   await expect(page.getByText('was not recorded')).toHaveCount(0);

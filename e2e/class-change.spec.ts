@@ -2,6 +2,7 @@ import { createHrAdmin, createStaff, createUnitHead } from '../server/test/facto
 import { createSemester, createTeachingSession } from '../server/test/factories/teaching.ts';
 import { parseCampusTime } from '../server/test/support/time.ts';
 import { expect, getButton, getVisibleText, test } from './support/fixtures.ts';
+import { getRadio, getTextbox, pickDateOrTime } from './support/forms.ts';
 
 let head;
 let lecturer;
@@ -44,7 +45,7 @@ test('of two classes in approved leave, one is made up and a colleague takes the
   const page = await openApp(lecturer, '/requests/leave');
 
   await test.step('the leave is approved', async () => {
-    await page.getByRole('radio', { name: 'Tomorrow' }).click();
+    await getRadio(page, 'Tomorrow').click();
     await expect(page.getByText('Covers 2 classes')).toBeVisible();
     await getButton(page, 'Send request').click();
     await approveOnlyRequest(headPage, 'Covers 2 classes');
@@ -103,7 +104,7 @@ test("a quota that HR sets shows in the lecturer's overview, whose figures open 
 }) => {
   const hrPage = await openApp(await createHrAdmin(server.database), '/admin/quotas');
   await getButton(hrPage, /Trần Thị Ánh/).click();
-  await hrPage.getByRole('textbox', { name: 'Quota in hours' }).fill('7,5');
+  await getTextbox(hrPage, 'Quota in hours').fill('7,5');
   await getButton(hrPage, 'Save').click();
   await getButton(hrPage, /Quota 7.5/).waitFor();
 
@@ -118,13 +119,11 @@ test('a move to a taken room is refused under the room field', async ({ openApp 
   await getButton(page, /^Linear Algebra/).click();
   await getButton(page, /^Move/).click();
   await getButton(page, 'Another time or room').click();
-  await getButton(page, /^Date:/).click();
-  await page.getByRole('dialog').locator('input').fill('2027-03-05');
-  await getButton(page, 'Done').click();
+  await pickDateOrTime(page, 'Date', '2027-03-05');
   await getButton(page, 'Send request').click();
   await expect(page.getByRole('alert')).toHaveText('The room is taken at that time.');
 
-  await page.getByRole('textbox', { name: 'Room' }).fill('C3');
+  await getTextbox(page, 'Room').fill('C3');
   await getButton(page, 'Send request').click();
   await expect(getButton(page, /^Change requested/)).toBeVisible();
 });

@@ -5,6 +5,7 @@ import { createStaff } from '../server/test/factories/staff.ts';
 import { createSemester, createTeachingSession } from '../server/test/factories/teaching.ts';
 import { parseCampusTime } from '../server/test/support/time.ts';
 import { expect, getButton, test } from './support/fixtures.ts';
+import { choosePdfFile, getRadio, getTextbox, pressAndConfirm } from './support/forms.ts';
 
 const FILE_NAME = 'Đề cương Giải tích.pdf';
 let page;
@@ -19,12 +20,8 @@ test.beforeEach(async ({ server, openApp }) => {
   page = await openApp(lecturer, '/documents');
 });
 
-async function pickFile(buffer: Buffer) {
-  const fileChooserPromise = page.waitForEvent('filechooser');
-  await getButton(page, 'Upload a document').click();
-  await (
-    await fileChooserPromise
-  ).setFiles({ name: FILE_NAME, mimeType: 'application/pdf', buffer });
+function pickFile(buffer: Buffer) {
+  return choosePdfFile(page, 'Upload a document', FILE_NAME, buffer);
 }
 
 async function uploadFile(buffer = buildPdfBytes()) {
@@ -60,8 +57,8 @@ test('a document is renamed and moved to a course', async () => {
   await uploadFile();
   await getButton(page, `Options for ${FILE_NAME}`).click();
   await getButton(page, 'Rename or move').click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Syllabus');
-  await page.getByRole('radio', { name: 'Calculus I' }).click();
+  await getTextbox(page, 'Name').fill('Syllabus');
+  await getRadio(page, 'Calculus I').click();
   await getButton(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Calculus I' })).toBeVisible();
   await expect(getButton(page, /^Syllabus\.pdf/)).toBeVisible();
@@ -70,8 +67,7 @@ test('a document is renamed and moved to a course', async () => {
 test('deleting the last document returns to the empty state', async () => {
   await uploadFile();
   await getButton(page, `Options for ${FILE_NAME}`).click();
-  await getButton(page, 'Delete').click();
-  await getButton(page.getByRole('alertdialog'), 'Delete').click();
+  await pressAndConfirm(page, 'Delete');
   await expect(page.getByText('No documents yet')).toBeVisible();
   await expect(page.getByRole('searchbox')).toBeHidden();
 });

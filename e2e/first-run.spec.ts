@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 
 import { TIME_ZONE } from '../server/test/support/time.ts';
 import { chooseCsvFile } from './import-files.ts';
-import { setPasswordFromLink, signIn } from './support/account.ts';
+import { findLink, setPasswordFromLink, signIn } from './support/account.ts';
 import { expect, getButton, test } from './support/fixtures.ts';
 
 const ADMIN_EMAIL = 'ha@example.edu';
@@ -16,8 +16,6 @@ const STAFF_CSV_LINES = [
 ];
 
 test.use({ seed: 'empty' });
-
-const findLink = (text: string) => text.match(/http\S+/)[0];
 
 async function runCreateAdmin({ DATABASE_URL, PUBLIC_URL }) {
   const options = [

@@ -1,5 +1,6 @@
 import { createStaff, createUnitHead } from '../server/test/factories/staff.ts';
 import { expect, getButton, getVisibleText, test } from './support/fixtures.ts';
+import { getRadio, getTextbox } from './support/forms.ts';
 
 /** Names every button, tab, input and graphic on the current screen, apart from the tab bar. */
 function listControlNames(page) {
@@ -33,8 +34,8 @@ for (const [screenName, rowName, emptyTitle, expectedControls] of [
 async function requestOneDayLeave(page) {
   await getButton(page, 'Create').click();
   await getButton(page, 'Leave').click();
-  await page.getByRole('radio', { name: 'Tomorrow' }).click();
-  await page.getByRole('textbox', { name: 'Reason' }).fill('Family matter');
+  await getRadio(page, 'Tomorrow').click();
+  await getTextbox(page, 'Reason').fill('Family matter');
   await getButton(page, 'Send request').click();
 }
 

@@ -3,18 +3,22 @@ import { createHrAdmin, createStaff } from '../server/test/factories/staff.ts';
 import { createSemester } from '../server/test/factories/teaching.ts';
 import { chooseCsvFile, STAFF_HEADER, TIMETABLE_HEADER } from './import-files.ts';
 import { expect, getButton, getVisibleText, test } from './support/fixtures.ts';
+import { getRadio, getTextbox } from './support/forms.ts';
 
-test('HR corrects a staff file, answers its questions and imports it', async ({
-  server,
-  openApp,
-}) => {
+test('a blank staff template can be downloaded', async ({ server, openApp }) => {
   const page = await openApp(await createHrAdmin(server.database), '/admin/import/staff');
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     getButton(page, 'Get a blank template').click(),
   ]);
   expect(download.suggestedFilename()).toBe('Staff template.xlsx');
+});
 
+test('HR corrects a staff file, answers its questions and imports it', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await createHrAdmin(server.database), '/admin/import/staff');
   const row = 'CB1,Đỗ Thị Mai,02/09/1988,Khoa Hóa học';
   await chooseCsvFile(page, 'Choose file', 'staff.csv', [STAFF_HEADER, `${row},mai`]);
   await expect(getVisibleText(page, 'staff.csv · row 2 · column E (E-mail)')).toBeVisible();
@@ -24,11 +28,11 @@ test('HR corrects a staff file, answers its questions and imports it', async ({
     STAFF_HEADER,
     `${row},mai@example.edu`,
   ]);
-  await page.getByRole('radio', { name: 'The day' }).click();
+  await getRadio(page, 'The day').click();
   await expect(getVisibleText(page, /2 Sept? 1988/)).toBeVisible();
   await expect(getButton(page, 'Import')).toBeDisabled();
   await getButton(page, 'Set campus point').click();
-  await page.getByRole('textbox', { name: 'Campus point' }).fill('21.0045, 105.8435');
+  await getTextbox(page, 'Campus point').fill('21.0045, 105.8435');
   await getButton(page, 'Use this point').click();
   await getButton(page, 'Import').click();
   await expect(getVisibleText(page, '1 added')).toBeVisible();

@@ -1,7 +1,6 @@
 import { createActor } from '../server/dev/seed/demo.ts';
 import { startProcess } from '../server/src/domains/process/start-service.ts';
 import { decideStep } from '../server/src/domains/process/transition-service.ts';
-import { buildPdfBytes } from '../server/test/factories/file.ts';
 import {
   buildField,
   createProposalScenario,
@@ -10,6 +9,14 @@ import {
 } from '../server/test/factories/process.ts';
 import { updateStaffRow } from '../server/test/factories/staff.ts';
 import { expect, getButton, getVisibleText, test } from './support/fixtures.ts';
+import {
+  choosePdfFile,
+  getRadio,
+  getTextbox,
+  pickDateOrTime,
+  pickOption,
+  pressAndConfirm,
+} from './support/forms.ts';
 
 let scenario;
 
@@ -17,15 +24,8 @@ test.beforeEach(async ({ server }) => {
   scenario = await createProposalScenario(server.database);
 });
 
-const getTextbox = (page, name: string) => page.getByRole('textbox', { name, exact: true });
-const getRadio = (page, name: string) => page.getByRole('radio', { name, exact: true });
 const getTrackerEntry = (page, name: string) =>
   page.getByRole('listitem').filter({ hasText: name });
-
-async function pickOption(page, label: string, optionName: string) {
-  await getButton(page, new RegExp(`^${label}:`)).click();
-  await getButton(page.getByRole('dialog', { name: label }), new RegExp(optionName)).click();
-}
 
 async function addField(page, label: string, type: string) {
   await getButton(page, 'Add field').click();
@@ -125,23 +125,13 @@ test('answers of every field type are kept when a cancelled process is started a
   await getTextbox(page, 'Title').fill('Knots');
   await getTextbox(page, 'Aims').fill('Classify them');
   await getTextbox(page, 'Budget').fill('1250000');
-  await getButton(page, /^Start date:/).click();
-  await page.locator('input[type=date]').fill('2027-09-06');
-  await getButton(page, 'Done').click();
+  await pickDateOrTime(page, 'Start date', '2027-09-06');
   await getRadio(page, 'National').click();
   await getRadio(page, 'No').click();
-  const chooserPromise = page.waitForEvent('filechooser');
-  await getButton(page, 'Choose file').click();
-  const chooser = await chooserPromise;
-  await chooser.setFiles({
-    name: 'Đề cương.pdf',
-    mimeType: 'application/pdf',
-    buffer: buildPdfBytes(),
-  });
+  await choosePdfFile(page, 'Choose file', 'Đề cương.pdf');
   await pickOption(page, 'Reviewer', scenario.colleague.fullName);
   await getButton(page, 'Submit').click();
-  await getButton(page, 'Cancel process').click();
-  await getButton(page.getByRole('alertdialog'), 'Cancel process').click();
+  await pressAndConfirm(page, 'Cancel process');
 
   await getButton(page, 'Start again with these answers').click();
   await getButton(page, 'Submit').click();
@@ -187,8 +177,7 @@ test('HR adds the starter templates in Vietnamese', async ({ openApp }) => {
 
 test('an archived template leaves the library', async ({ openApp }) => {
   const editor = await openApp(scenario.hrAdmin, `/admin/templates/${scenario.template.id}`);
-  await getButton(editor, 'Archive template').click();
-  await getButton(editor.getByRole('alertdialog'), 'Archive template').click();
+  await pressAndConfirm(editor, 'Archive template');
   await getButton(editor, 'Restore template').waitFor();
   const page = await openApp(scenario.starter, '/processes/library');
   await expect(getVisibleText(page, 'The library is empty')).toBeVisible();

@@ -1,5 +1,6 @@
 import { createHrAdmin, createStaff } from '../server/test/factories/staff.ts';
 import { expect, getButton, getVisibleText, test } from './support/fixtures.ts';
+import { getTextbox, pressAndConfirm } from './support/forms.ts';
 
 let hrAdmin;
 let page;
@@ -11,7 +12,7 @@ test.beforeEach(async ({ server, openApp }) => {
 
 async function submitDegreeChange() {
   await getButton(page, 'Edit profile').click();
-  await page.getByRole('textbox', { name: 'Degree' }).fill('PhD');
+  await getTextbox(page, 'Degree').fill('PhD');
   await getButton(page, 'Send for verification').click();
   await getVisibleText(page, 'Waiting for HR').waitFor();
 }
@@ -30,17 +31,16 @@ test('a rejected change shows its reason and reopens with its values', async ({ 
   await submitDegreeChange();
   const hrPage = await openApp(hrAdmin, '/admin/profile-changes');
   await getButton(hrPage, 'Reject').click();
-  await hrPage.getByRole('textbox', { name: 'Comment' }).fill('Bring the diploma.');
+  await getTextbox(hrPage, 'Comment').fill('Bring the diploma.');
   await getButton(hrPage.getByRole('dialog'), 'Reject').click();
   await expect(getVisibleText(page, /^Bring the diploma\.$/)).toBeVisible();
   await getButton(page, 'Edit and send again').click();
-  await expect(page.getByRole('textbox', { name: 'Degree' })).toHaveValue('PhD');
+  await expect(getTextbox(page, 'Degree')).toHaveValue('PhD');
 });
 
 test('a withdrawn change leaves the profile', async () => {
   await submitDegreeChange();
-  await getButton(page, 'Withdraw').click();
-  await getButton(page.getByRole('alertdialog'), 'Withdraw').click();
+  await pressAndConfirm(page, 'Withdraw');
   await expect(getVisibleText(page, 'Waiting for HR')).toHaveCount(0);
 });
 

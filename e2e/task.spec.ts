@@ -1,10 +1,10 @@
 import { devices, notifications } from '../server/src/database/schema/notification.ts';
 import { tasks } from '../server/src/database/schema/task.ts';
-import { buildPdfBytes } from '../server/test/factories/file.ts';
 import { createStaff, createUnitHead } from '../server/test/factories/staff.ts';
 import { createTask } from '../server/test/factories/task.ts';
 import { parseCampusTime } from '../server/test/support/time.ts';
 import { expect, getButton, getVisibleText, test } from './support/fixtures.ts';
+import { choosePdfFile, getRadio, getTextbox, pickOption } from './support/forms.ts';
 
 let head;
 let lecturer;
@@ -36,7 +36,7 @@ test('acceptance check 7: a new task is pushed to the lecturer and appears in Mi
   await expect.poll(() => server.database.$count(devices)).toBe(1);
 
   const headPage = await openApp(head, '/tasks/new');
-  await headPage.getByRole('textbox', { name: 'Title' }).fill('Submit the syllabus');
+  await getTextbox(headPage, 'Title').fill('Submit the syllabus');
   await getButton(headPage, 'Person: Choose a person').click();
   await getButton(headPage, /^Trần Thị Ánh/).click();
   await getButton(headPage, 'Create task').click();
@@ -70,17 +70,22 @@ test('a count in Statistics replaces the earlier filters of the list', async ({
   await expect(getButton(page, /report/)).toHaveText([/Finished report/]);
 });
 
-test('a head creates one copy per member and filters Unit by assignee', async ({ openApp }) => {
+test('a head creates one copy per member', async ({ openApp }) => {
   const page = await openApp(head, '/tasks/new');
-  await page.getByRole('textbox', { name: 'Title' }).fill('Hand in a syllabus');
-  await page.getByRole('radio', { name: 'A unit' }).click();
+  await getTextbox(page, 'Title').fill('Hand in a syllabus');
+  await getRadio(page, 'A unit').click();
   await page.getByRole('switch', { name: /One copy per member/ }).click();
   await getButton(page, 'Create task').click();
   await expect(getButton(page, /Hand in a syllabus/)).toHaveCount(2);
+});
 
+test('Unit is filtered by assignee', async ({ server, openApp }) => {
+  for (const { id } of [head, lecturer]) {
+    await assignTask(server, { title: 'Hand in a syllabus', assigneeStaffId: id });
+  }
+  const page = await openApp(head, '/tasks?scope=unit');
   await getButton(page, 'Filters').click();
-  await getButton(page, 'Assignee: All').click();
-  await getButton(page, /^Trần Thị Ánh/).click();
+  await pickOption(page, 'Assignee', lecturer.fullName);
   await getButton(page, 'Done').click();
   await expect(getButton(page, /Hand in a syllabus/)).toHaveText([/Trần Thị Ánh/]);
 });
@@ -89,7 +94,7 @@ test('the empty list shows the first task after going back to it', async ({ open
   const page = await openApp(lecturer, '/tasks');
   await getVisibleText(page, 'No tasks yet').waitFor();
   await getButton(page, 'New task').click();
-  await page.getByRole('textbox', { name: 'Title' }).fill('Order chalk');
+  await getTextbox(page, 'Title').fill('Order chalk');
   await getButton(page, 'Create task').click();
   await getVisibleText(page, 'No comments yet.').waitFor();
   await getButton(page, 'Back').click();
@@ -103,7 +108,7 @@ test('retrying a create whose response was lost adds no duplicate', async ({ ser
     await route.abort();
   };
   await page.route(`${server.url}/tasks`, dropResponse, { times: 1 });
-  await page.getByRole('textbox', { name: 'Title' }).fill('Order chalk');
+  await getTextbox(page, 'Title').fill('Order chalk');
   await getButton(page, 'Create task').click();
   await page.getByRole('alert').waitFor();
   await getButton(page, 'Create task').click();
@@ -119,7 +124,7 @@ test('one slider drag starts the task and sends one notification', async ({ serv
   await page.mouse.down();
   await page.mouse.move(x + width / 2, y + 22, { steps: 10 });
   await page.mouse.up();
-  await expect(page.getByRole('radio', { name: 'In progress' })).toBeChecked();
+  await expect(getRadio(page, 'In progress')).toBeChecked();
   expect(await server.database.select().from(notifications)).toMatchObject([
     { staffId: head.id, parameters: { progress: 50 } },
   ]);
@@ -128,28 +133,25 @@ test('one slider drag starts the task and sends one notification', async ({ serv
 test('the head reviews a handed-in file and reopens the task', async ({ server, openApp }) => {
   const route = `/tasks/${(await assignTask(server)).id}`;
   const page = await openApp(lecturer, route);
-  const chooserPromise = page.waitForEvent('filechooser');
-  await getButton(page, 'Add file').click();
-  const file = { name: 'Đề cương.pdf', mimeType: 'application/pdf', buffer: buildPdfBytes() };
-  await (await chooserPromise).setFiles(file);
+  await choosePdfFile(page, 'Add file', 'Đề cương.pdf');
   await getButton(page, /^Đề cương\.pdf/).waitFor();
-  await page.getByRole('textbox', { name: 'Write a comment' }).fill('Ready for review');
+  await getTextbox(page, 'Write a comment').fill('Ready for review');
   await getButton(page, 'Send comment').click();
-  await page.getByRole('radio', { name: 'Done' }).click();
+  await getRadio(page, 'Done').click();
 
   const headPage = await openApp(head, route);
   await expect(getButton(headPage, /^Đề cương\.pdf/)).toBeVisible();
   await expect(getVisibleText(headPage, 'Ready for review')).toBeVisible();
   await getButton(headPage, 'Reopen task').click();
-  await headPage.getByRole('textbox', { name: 'What still needs doing?' }).fill('Add week 9');
+  await getTextbox(headPage, 'What still needs doing?').fill('Add week 9');
   await getButton(headPage.getByRole('dialog'), 'Reopen task').click();
-  await expect(page.getByRole('radio', { name: 'To do' })).toBeChecked();
+  await expect(getRadio(page, 'To do')).toBeChecked();
 });
 
 test("an edit keeps another person's change to a different field", async ({ server, openApp }) => {
   const page = await openApp(head, `/tasks/${(await assignTask(server)).id}`);
   await getButton(page, 'Edit or reassign').click();
-  await page.getByRole('radio', { name: 'Me', exact: true }).click();
+  await getRadio(page, 'Me').click();
   await server.database.update(tasks).set({ title: 'Renamed meanwhile' });
   await getButton(page, 'Save').click();
   await expect(page.getByRole('status')).toHaveText('Task saved');

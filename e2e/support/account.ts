@@ -14,6 +14,10 @@ export async function signOut(page) {
   await getButton(page.getByRole('alertdialog'), 'Sign out').click();
 }
 
+export function findLink(text: string) {
+  return text.match(/http\S+/)[0];
+}
+
 export async function setPasswordFromLink(page, link: string, password: string) {
   await page.goto(link);
   await page.getByLabel('New password').fill(password);
