@@ -3,8 +3,6 @@ import { accounts, test } from './fixtures.ts';
 
 test('sign-in and reset', async ({ openApp, text, captureScreen }) => {
   const page = await openApp(null);
-  await getButton(page, text.auth.signIn).waitFor();
-  await captureScreen(page, 'account-sign-in');
 
   await page.getByLabel(text.auth.email).fill('guest@example.edu');
   await page.getByLabel(text.auth.password, { exact: true }).fill('password');
@@ -13,7 +11,6 @@ test('sign-in and reset', async ({ openApp, text, captureScreen }) => {
   await captureScreen(page, 'account-not-linked');
 
   await getButton(page, text.auth.forgotPassword).click();
-  await captureScreen(page, 'account-reset');
   await getButton(page, text.auth.reset.submit).click();
   await page.getByText(text.auth.reset.sentTitle).waitFor();
   await captureScreen(page, 'account-reset-sent');
@@ -21,8 +18,6 @@ test('sign-in and reset', async ({ openApp, text, captureScreen }) => {
 
 test('settings', async ({ openApp, text, captureScreen }) => {
   const page = await openApp(accounts.lecturer, '/settings');
-  await getButton(page, text.auth.change.title).waitFor();
-  await captureScreen(page, 'account-settings');
 
   await getButton(page, text.auth.change.title).click();
   await page.getByLabel(text.auth.change.newPassword, { exact: true }).fill('short');

@@ -1,4 +1,4 @@
-import { getButton, getVisibleText } from '../support/fixtures.ts';
+import { getButton } from '../support/fixtures.ts';
 import { accounts, test } from './fixtures.ts';
 
 const getFirstButton = (page, name: string | RegExp) => page.getByRole('button', { name }).first();
@@ -9,7 +9,7 @@ test('make-ups and class changes', async ({ openApp, text, captureScreen }) => {
   await getButton(page, schedule.nextWeek).click();
   const movedClass = getFirstButton(page, change.states.movedTo.replace('{{date}}', ''));
   await movedClass.waitFor();
-  await captureScreen(page, 'change-schedule', { height: 1080 });
+  await captureScreen(page, 'change-schedule', { isFullHeight: true });
   await movedClass.click();
   await page.getByRole('heading', { name: change.title }).waitFor();
   await captureScreen(page, 'change-class');
@@ -27,26 +27,17 @@ test('make-ups and class changes', async ({ openApp, text, captureScreen }) => {
   }
   await getButton(page, change.openRequest).last().click();
   await page.getByText(change.substituteRole).waitFor();
-  await captureScreen(page, 'change-request', { height: 1080 });
+  await captureScreen(page, 'change-request', { isFullHeight: true });
 });
 
-test('approvals and quotas', async ({ openApp, text, captureScreen }) => {
+test('a substitute invitation and a quota', async ({ openApp, text, captureScreen }) => {
   const { change, workload } = text.teaching;
-  const headPage = await openApp(accounts.head, '/approvals');
-  await getFirstButton(headPage, text.decision.approve).waitFor();
-  await captureScreen(headPage, 'change-approvals', { height: 1600 });
-
   const page = await openApp(accounts.lecturer, '/approvals');
   await getButton(page, change.accept).waitFor();
   await captureScreen(page, 'change-invitation');
-  const overviewPage = await openApp(accounts.lecturer, '/semester-overview');
-  await getVisibleText(overviewPage, workload.quotaTitle).waitFor();
-  await captureScreen(overviewPage, 'quota-overview');
 
   const hrPage = await openApp(accounts.hr, '/admin/quotas');
   const lecturerRow = getFirstButton(hrPage, workload.quotas.amount.replace('{{amount}}', ''));
-  await lecturerRow.waitFor();
-  await captureScreen(hrPage, 'quota-list');
   await lecturerRow.click();
   await captureScreen(hrPage, 'quota-sheet');
 });

@@ -5,8 +5,6 @@ import { accounts, test } from './fixtures.ts';
 test('staff import', async ({ openApp, text, captureScreen }) => {
   const { spreadsheetImport: importText } = text;
   const page = await openApp(accounts.hr, '/admin/import/staff');
-  await getButton(page, text.file.choose).waitFor();
-  await captureScreen(page, 'import-staff');
 
   await chooseCsvFile(page, text.file.choose, 'Danh sách cán bộ.csv', [
     `STT,${STAFF_HEADER}`,
@@ -38,8 +36,6 @@ test('timetable import', async ({ openApp, text, captureScreen }) => {
   const { spreadsheetImport: importText } = text;
   const page = await openApp(accounts.hr, '/admin/import/timetable');
   const semesterRow = page.getByRole('button', { name: /–.*20\d\d/ }).first();
-  await semesterRow.waitFor();
-  await captureScreen(page, 'import-timetable-semester');
   await semesterRow.click();
   await captureScreen(page, 'import-timetable');
 

@@ -5,7 +5,6 @@ test('timesheet', async ({ openApp, text, captureScreen }, testInfo) => {
   const page = await openApp(accounts.hr, '/timesheet');
   await page.getByText(text.timesheet.outcomes.holiday, { exact: true }).waitFor();
   await captureScreen(page, 'report-timesheet');
-  await captureScreen(page, 'report-timesheet-rows', { height: 1200 });
 
   await getButton(page, text.pickers.chooseUnit).click();
   await captureScreen(page, 'report-timesheet-scope');
@@ -23,12 +22,8 @@ test('timesheet', async ({ openApp, text, captureScreen }, testInfo) => {
 test('reminders and the calendar link', async ({ openApp, text, captureScreen }) => {
   const page = await openApp(accounts.lecturer, '/settings');
   const feedRow = getButton(page, new RegExp(`^${text.calendarFeed.title}`));
-  await feedRow.waitFor();
-  await captureScreen(page, 'report-settings', { height: 1000 });
 
   await feedRow.click();
-  await getButton(page, text.calendarFeed.inactive.create).waitFor();
-  await captureScreen(page, 'report-feed-inactive');
   await getButton(page, text.calendarFeed.inactive.create).click();
   await getButton(page, text.calendarFeed.revoke.action).waitFor();
   await captureScreen(page, 'report-feed-ready');

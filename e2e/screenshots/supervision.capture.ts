@@ -58,8 +58,6 @@ test('timetable mode and campuses', async ({ server, openApp, text, captureScree
 
   const campusPage = await openApp(accounts.hr, '/admin/campuses');
   const campusRow = getButton(campusPage, /Hòa Lạc/);
-  await campusRow.waitFor();
-  await captureScreen(campusPage, 'timetable-mode-campuses');
   await campusRow.click();
   await captureScreen(campusPage, 'timetable-mode-campus');
 });

@@ -1,9 +1,14 @@
+import testLogins from '../dev/test-logins.json' with { type: 'json' };
+
 /** Resolves a route's `[parameter]` to the id of the first item of an API list. */
 function selectFirstId(listPath: string) {
   return async (fetchJson) => (await fetchJson(listPath)).items[0].id;
 }
 
-/** Each entry is a route, or a route with the function that resolves its `[parameter]`. */
+/**
+ * Every route, for the accessibility test and the screenshots. An entry is a pattern, or a pattern
+ * with the function that resolves its `[parameter]`.
+ */
 export const ROUTE_GROUPS = [
   { name: 'signed-out', account: null, routes: ['/sign-in', '/reset-password', '/+not-found'] },
   {
@@ -114,3 +119,27 @@ export const ROUTE_GROUPS = [
     ],
   },
 ];
+
+/** Returns `{ pattern, path }` for each route. `getParameter` receives the entry's resolver. */
+export function resolveRoutes(routes, getParameter) {
+  return Promise.all(
+    routes.map(async (entry) => {
+      const [pattern, resolveParameter] = [entry].flat();
+      const parameter = resolveParameter && (await getParameter(resolveParameter));
+      return { pattern, path: pattern.replace(/\[\w+\]/, parameter) };
+    }),
+  );
+}
+
+/** Fills each route's `[parameter]` with a demo record that the group's account may read. */
+export async function resolveDemoRoutes({ account, routes }, request, apiUrl: string) {
+  const fetchJson = account && (await createJsonFetcher(request, apiUrl, account));
+  return resolveRoutes(routes, (resolveParameter) => resolveParameter(fetchJson));
+}
+
+async function createJsonFetcher(request, apiUrl: string, account: string) {
+  const data = { email: testLogins.accounts[account].email, password: testLogins.password };
+  const { accessToken } = await (await request.post(`${apiUrl}/auth/login`, { data })).json();
+  const options = { headers: { Authorization: `Bearer ${accessToken}` }, failOnStatusCode: true };
+  return async (path: string) => (await request.get(`${apiUrl}${path}`, options)).json();
+}
