@@ -55,7 +55,10 @@ export async function saveVariants(page, { name, language, isFullHeight = false 
     await waitForStableDom(page);
     if (isFullHeight) await fitViewportToContent(page, viewport);
     const variantName = `${colorScheme}-${language}-${viewport.width}`;
-    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variantName}/${name}.png` });
+    await page.screenshot({
+      path: `${OUTPUT_DIRECTORY}/${variantName}/${name}.png`,
+      animations: 'disabled',
+    });
   }
   await page.setViewportSize(WIDE_VIEWPORT);
 }
