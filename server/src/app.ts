@@ -1,13 +1,8 @@
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import websocket from '@fastify/websocket';
 import { fastify, type FastifyInstance } from 'fastify';
-import {
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
 import type { AppContext } from './core/context.ts';
 import { MINUTE_MS } from './core/dates.ts';
@@ -16,6 +11,8 @@ import { ApiError } from './core/errors.ts';
 import { registerHealthRoute } from './core/health.ts';
 import { RequestLogController } from './core/logger.ts';
 import { registerOpenApi } from './core/openapi.ts';
+import { registerSecurityHeaders } from './core/security-headers.ts';
+import { compileSerializer } from './core/serializer.ts';
 import { registerApprovalRoutes } from './domains/approval/routes.ts';
 import { registerAttendanceRoutes } from './domains/attendance/routes.ts';
 import { registerAuditRoutes } from './domains/audit/routes.ts';
@@ -48,16 +45,13 @@ export async function buildApp(context: AppContext): Promise<FastifyInstance> {
     trustProxy: context.config.TRUST_PROXY,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((request) => {
     throw new ApiError('not_found', `No ${request.method} route matches the URL`);
   });
 
-  // TLS ends at the proxy; upgrading would break the set-password form on a plain HTTP address.
-  await app.register(helmet, {
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
+  registerSecurityHeaders(app);
   await app.register(rateLimit, { global: false, store: createRateLimitStore(context) });
   await app.register(multipart);
   // Clients send only control frames.

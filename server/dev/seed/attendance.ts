@@ -54,7 +54,7 @@ function buildRecord(
 async function seedCorrection(context: AppContext, demo: Demo): Promise<void> {
   const { id } = demo.staff.colleague4;
   const range = { from: addDays(demo.today, -HISTORY_DAY_COUNT), to: addDays(demo.today, -3) };
-  const record = (await listRecords(context.database, id, range)).findLast(
+  const record = (await listRecords(context.database, { staffId: id, ...range })).findLast(
     ({ status }) => status === 'late',
   );
   if (!record) throw new Error(`No late record from ${range.from} to ${range.to}`);

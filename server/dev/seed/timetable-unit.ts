@@ -77,7 +77,7 @@ function buildRecord(day: StaffDay, variant: number, now: Date): NewAttendanceRo
   );
   if (checkIn > now) return null;
   const checkOut = getOffsetInstant(requirement.expectedEndTime, 4 + (variant % 23));
-  const statusResult = computeStaffDayStatus(day, checkIn, checkIn);
+  const statusResult = computeStaffDayStatus(day, checkIn, { checkIn });
   const campus =
     classes?.[0]?.room === LABORATORY_ROOM
       ? LABORATORY_CAMPUS

@@ -59,8 +59,16 @@ export function addMilliseconds(instant: Date, durationMs: number): Date {
   return new Date(instant.getTime() + durationMs);
 }
 
+/** Several times faster than slicing `toISOString()`. */
+function formatUtcDate(instant: Date): string {
+  const year = String(instant.getUTCFullYear()).padStart(4, '0');
+  const month = String(instant.getUTCMonth() + 1).padStart(2, '0');
+  const day = String(instant.getUTCDate()).padStart(2, '0');
+  return `${year}-${month}-${day}`;
+}
+
 export function addDays(date: string, dayCount: number): string {
-  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+  return formatUtcDate(new Date(Date.parse(date) + dayCount * DAY_MS));
 }
 
 /** Returns the ISO weekday: 1 for Monday to 7 for Sunday. */
@@ -74,8 +82,10 @@ export function getWeekRange(date: string): DateRange {
 }
 
 export function getMonthRange(month: string): DateRange {
-  const { daysInMonth } = DateTime.fromISO(month, { zone: 'utc' });
-  return { from: `${month}-01`, to: `${month}-${String(daysInMonth)}` };
+  const lastDay = new Date(`${month}-01`);
+  // Day 0 of a month is the last day of the month before it.
+  lastDay.setUTCMonth(lastDay.getUTCMonth() + 1, 0);
+  return { from: `${month}-01`, to: formatUtcDate(lastDay) };
 }
 
 export function listDates({ from, to }: DateRange): string[] {

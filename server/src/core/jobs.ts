@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { z } from 'zod';
 
 import type { Executor } from '../database/client.ts';
+import { definePreparedQuery } from '../database/queries.ts';
 import type { AppContext } from './context.ts';
 
 export interface JobDefinition<Payload> {
@@ -39,6 +40,18 @@ interface JobOptions {
   queueName?: string;
 }
 
+// The worker compares `run_at` with PostgreSQL's clock, so the injected one does not apply.
+const prepareEnqueueQuery = definePreparedQuery((executor) =>
+  executor
+    .select({ id: sql`id` })
+    .from(
+      sql`graphile_worker.add_job(${sql.placeholder('name')}, ${sql.placeholder('payload')}::json,
+        queue_name => ${sql.placeholder('queueName')},
+        run_at => now() + ${sql.placeholder('delayMs')} * interval '1 millisecond')`,
+    )
+    .prepare('enqueue_job'),
+);
+
 /** Adds a job inside the caller's transaction, so it runs only if that transaction commits. */
 export async function enqueueJob<Payload>(
   executor: Executor,
@@ -46,11 +59,12 @@ export async function enqueueJob<Payload>(
   payload: Payload,
   { delayMs = 0, queueName }: JobOptions = {},
 ): Promise<void> {
-  // The worker compares `run_at` with PostgreSQL's clock, so the injected one does not apply.
-  await executor.execute(
-    sql`select graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json,
-          queue_name => ${queueName ?? null}, run_at => now() + ${delayMs} * interval '1 millisecond')`,
-  );
+  await prepareEnqueueQuery(executor).execute({
+    name: job.name,
+    payload: JSON.stringify(payload),
+    queueName,
+    delayMs,
+  });
 }
 
 /** Adds one job per payload in a single statement. */

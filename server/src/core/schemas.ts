@@ -18,6 +18,9 @@ export const instantInputSchema = z.iso
 /** A Date in a response, serialized as ISO 8601. */
 export const instantSchema = z.date();
 
+/** An instant in a response that comes from a `JsonRow`, already as ISO 8601 text. */
+export const jsonInstantSchema = z.string().meta({ format: 'date-time' });
+
 export const emailSchema = z.string().max(254).trim().toLowerCase().pipe(z.email());
 export const idempotencyKeySchema = z.string().regex(/^[\x21-\x7e]{1,128}$/);
 export const idParamsSchema = z.object({ id: z.uuid() });

@@ -1,6 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
 import { Pool, type PoolClient } from 'pg';
 
 import type { Logger } from '../core/logger.ts';
@@ -10,14 +10,21 @@ import { CONNECTION_TIMEOUT_MS, isDatabaseUnavailable } from './connection.ts';
 const POOL_SIZE = 12;
 const CASING = 'snake_case';
 
-export type Database = NodePgDatabase & { $client: Pool };
+/** The database or an open transaction. Transactions do not nest. */
+export type Executor = Omit<NodePgDatabase, 'transaction'>;
 
-/** The database or an open transaction. */
-export type Executor = PgDatabase<NodePgQueryResultHKT>;
+export interface Database extends Executor {
+  $client: Pool;
+  transaction<Result>(
+    callback: (transaction: Executor) => Promise<Result>,
+    config?: PgTransactionConfig,
+  ): Promise<Result>;
+}
 
 /**
  * Drizzle's own checkout never releases a client whose `begin` fails, and returns one whose
- * `rollback` timed out to the pool with its transaction open.
+ * `rollback` timed out to the pool with its transaction open. The callback receives the client's
+ * long-lived executor, so that prepared queries outlive the transaction.
  */
 function createTransactionRunner(pool: Pool): Database['transaction'] {
   const databasesByClient = new WeakMap<PoolClient, NodePgDatabase>();
@@ -29,7 +36,7 @@ function createTransactionRunner(pool: Pool): Database['transaction'] {
     databasesByClient.set(client, database);
     let shouldDestroyClient = false;
     try {
-      return await database.transaction(callback, config);
+      return await database.transaction(() => callback(database), config);
     } catch (error) {
       shouldDestroyClient = isDatabaseUnavailable(error);
       throw error;
@@ -62,6 +69,5 @@ export function createDatabase(
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
   const database = drizzle({ client: pool, casing: CASING });
-  database.transaction = createTransactionRunner(pool);
-  return database;
+  return Object.assign(database, { transaction: createTransactionRunner(pool) });
 }

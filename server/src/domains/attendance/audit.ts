@@ -1,9 +1,8 @@
-import type { AttendanceRow } from '../../database/schema/attendance.ts';
 import type { AuditedChange, AuditSnapshot } from '../audit/service.ts';
-import type { StaffDay } from './staff-day.ts';
+import type { DayRecord, StaffDay } from './staff-day.ts';
 import type { CorrectionInput } from './supervision-schemas.ts';
 
-function buildRecordSnapshot(record: AttendanceRow | null): AuditSnapshot {
+function buildRecordSnapshot(record: DayRecord | null): AuditSnapshot {
   return {
     attendanceStatus: record?.status ?? null,
     missingReason: record?.missingReason ?? null,

@@ -5,14 +5,18 @@ import { ApiError } from '../../core/errors.ts';
 import type { Database } from '../../database/client.ts';
 import type { AttendanceRow } from '../../database/schema/attendance.ts';
 import {
+  findRecordByCheckInKey,
+  findRecordByCheckOutKey,
+  insertCheckIn,
+} from './check-repository.ts';
+import {
   listCheckInFlags,
   listCheckOutFlags,
   requireOnCampus,
   resolveCheckTime,
 } from './check-rules.ts';
-import { mapAttendanceRecord } from './mappers.ts';
 import { lockStaffDay } from './recompute-service.ts';
-import { findRecordByKey, insertCheckIn, updateRecord } from './repository.ts';
+import { updateRecord } from './repository.ts';
 import type { AttendanceRecord, CheckIn, CheckOut } from './schemas.ts';
 import { computeStaffDayStatus, getAttendanceMode, type StaffDay } from './staff-day.ts';
 import { getStaffDay } from './staff-day-repository.ts';
@@ -35,7 +39,7 @@ function addCheckInToRecord(
   { staffId, date }: StaffDay,
   columns: CheckInColumns,
   now: Date,
-): Promise<AttendanceRow> {
+): Promise<AttendanceRecord> {
   return database.transaction(async (transaction) => {
     const day = await lockStaffDay(transaction, staffId, date);
     const { record } = day;
@@ -43,7 +47,7 @@ function addCheckInToRecord(
     if (!record || record.checkIn) {
       throw new ApiError('already_checked_in', `date ${date} already has a check-in`);
     }
-    const statusResult = computeStaffDayStatus(day, now, columns.checkIn);
+    const statusResult = computeStaffDayStatus(day, now, columns);
     return updateRecord(transaction, record.id, { ...columns, ...statusResult });
   });
 }
@@ -53,8 +57,9 @@ export async function recordCheckIn(
   { staffId, timeZone }: Actor,
   input: CheckIn,
 ): Promise<AttendanceRecord> {
-  const firstResult = await findRecordByKey(database, 'checkInKey', staffId, input.idempotencyKey);
-  if (firstResult) return mapAttendanceRecord(firstResult);
+  const { idempotencyKey } = input;
+  const firstResult = await findRecordByCheckInKey(database, { staffId, idempotencyKey });
+  if (firstResult) return firstResult;
 
   const now = clock.now();
   const checkIn = resolveCheckTime(input.capturedAt, now, 'check_in_too_old');
@@ -65,7 +70,7 @@ export async function recordCheckIn(
   const columns: CheckInColumns = {
     checkIn,
     checkInReceivedAt: input.capturedAt ? now : null,
-    checkInKey: input.idempotencyKey,
+    checkInKey: idempotencyKey,
     checkInMode: getAttendanceMode(day),
     campusName: campus.name,
     inLat: input.lat,
@@ -73,7 +78,7 @@ export async function recordCheckIn(
     flags: listCheckInFlags(input, campus),
   };
   // The usual case is one insert, without a transaction.
-  const statusResult = computeStaffDayStatus(day, now, checkIn);
+  const statusResult = computeStaffDayStatus(day, now, columns);
   const insertedRecord =
     statusResult &&
     (await insertCheckIn(database, {
@@ -83,9 +88,7 @@ export async function recordCheckIn(
       ...columns,
       ...statusResult,
     }));
-  return mapAttendanceRecord(
-    insertedRecord ?? (await addCheckInToRecord(database, day, columns, now)),
-  );
+  return insertedRecord ?? addCheckInToRecord(database, day, columns, now);
 }
 
 export async function recordCheckOut(
@@ -93,33 +96,33 @@ export async function recordCheckOut(
   { staffId, timeZone }: Actor,
   input: CheckOut,
 ): Promise<AttendanceRecord> {
-  const firstResult = await findRecordByKey(database, 'checkOutKey', staffId, input.idempotencyKey);
-  if (firstResult) return mapAttendanceRecord(firstResult);
+  const { idempotencyKey } = input;
+  const firstResult = await findRecordByCheckOutKey(database, { staffId, idempotencyKey });
+  if (firstResult) return firstResult;
 
   const now = clock.now();
   const checkOut = resolveCheckTime(input.capturedAt, now, 'check_out_too_old');
   const date = getLocalDate(checkOut, timeZone);
 
-  const updatedRecord = await database.transaction(async (transaction) => {
+  return database.transaction(async (transaction) => {
     const day = await lockStaffDay(transaction, staffId, date);
     const { record } = day;
     if (!record?.checkIn) throw new ApiError('not_checked_in', `date ${date} has no check-in`);
-    if (record.checkOutKey === input.idempotencyKey) return record;
+    if (record.checkOutKey === idempotencyKey) return record;
     if (record.checkOut)
       throw new ApiError('already_checked_out', `date ${date} already has a check-out`);
-    if (checkOut <= record.checkIn) {
+    if (checkOut <= new Date(record.checkIn)) {
       throw new ApiError(
         'check_out_before_check_in',
-        `checkOut must be after checkIn ${record.checkIn.toISOString()}`,
+        `checkOut must be after checkIn ${record.checkIn}`,
       );
     }
     return updateRecord(transaction, record.id, {
       checkOut,
       checkOutReceivedAt: input.capturedAt ? now : null,
-      checkOutKey: input.idempotencyKey,
+      checkOutKey: idempotencyKey,
       flags: [...new Set([...record.flags, ...listCheckOutFlags(input, day.campuses)])],
-      ...computeStaffDayStatus({ ...day, record: { ...record, checkOut } }, now),
+      ...computeStaffDayStatus(day, now, { checkOut }),
     });
   });
-  return mapAttendanceRecord(updatedRecord);
 }

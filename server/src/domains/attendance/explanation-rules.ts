@@ -1,6 +1,6 @@
 import { addDays, type DateRange } from '../../core/dates.ts';
-import type { AttendanceRow } from '../../database/schema/attendance.ts';
 import type { ExplanationIssue } from '../../database/schema/request.ts';
+import type { AttendanceRecord } from './schemas.ts';
 
 export const EXPLANATION_WINDOW_DAYS = 30;
 
@@ -19,7 +19,7 @@ export function getExplanationWindow(today: string): DateRange {
 
 /** Returns the code that refuses a new explanation of `date`, or null when one is allowed. */
 export function findExplanationRefusal(
-  { date, status, correction }: Partial<AttendanceRow> & { date: string },
+  { date, status, correction }: Partial<AttendanceRecord> & { date: string },
   explanations: DayExplanation[],
   today: string,
 ):
@@ -38,7 +38,7 @@ export function findExplanationRefusal(
 export function suggestExplanationIssue({
   status,
   missingReason,
-}: AttendanceRow): ExplanationIssue {
+}: AttendanceRecord): ExplanationIssue {
   if (status === 'late') return 'late';
   return missingReason === 'early_leave' ? 'early_leave' : 'missing_check';
 }

@@ -9,8 +9,7 @@ import {
   getExplanationWindow,
   suggestExplanationIssue,
 } from './explanation-rules.ts';
-import { mapAttendanceRecord } from './mappers.ts';
-import { listRecords, listRecordsByStaffDate } from './repository.ts';
+import { findRecordByDate, listRecords } from './repository.ts';
 import { getPeriodRequests } from './request-repository.ts';
 import type { AttendanceRecord, ExplainableDay } from './schemas.ts';
 
@@ -22,15 +21,12 @@ export async function listExplainableDays(
   const today = getLocalDate(clock.now(), timeZone);
   const range = getExplanationWindow(today);
   const [records, { explanations }] = await Promise.all([
-    listRecords(database, staffId, range),
-    getPeriodRequests(database, staffId, range),
+    listRecords(database, { staffId, ...range }),
+    getPeriodRequests(database, { staffId, ...range }),
   ]);
   return records
     .filter((record) => findExplanationRefusal(record, explanations, today) === null)
-    .map((record) => ({
-      ...mapAttendanceRecord(record),
-      suggestedIssue: suggestExplanationIssue(record),
-    }))
+    .map((record) => ({ ...record, suggestedIssue: suggestExplanationIssue(record) }))
     .reverse();
 }
 
@@ -41,8 +37,8 @@ export async function requireExplainableDay(
   today: string,
 ): Promise<void> {
   const range = { from: date, to: date };
-  const [record] = await listRecords(executor, staffId, range);
-  const { explanations } = await getPeriodRequests(executor, staffId, range);
+  const [record] = await listRecords(executor, { staffId, ...range });
+  const { explanations } = await getPeriodRequests(executor, { staffId, ...range });
   const code = findExplanationRefusal({ ...record, date }, explanations, today);
   if (code) {
     throw new ApiError(
@@ -58,5 +54,8 @@ export async function listExplainedRecords(
   executor: Executor,
   explanations: { staffId: string; date: string }[],
 ): Promise<AttendanceRecord[]> {
-  return (await listRecordsByStaffDate(executor, explanations)).map(mapAttendanceRecord);
+  const records = await Promise.all(
+    explanations.map(({ staffId, date }) => findRecordByDate(executor, { staffId, date })),
+  );
+  return records.filter((record) => record !== null);
 }

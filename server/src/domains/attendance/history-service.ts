@@ -6,7 +6,7 @@ import { requireFound } from '../../core/errors.ts';
 import type { CalendarDay } from '../calendar/schemas.ts';
 import { listCalendarDays } from '../calendar/service.ts';
 import { findExplanationRefusal, sumAddedWorkHours } from './explanation-rules.ts';
-import { mapAttendanceRecord, mapDayLeaves } from './mappers.ts';
+import { mapDayLeaves } from './mappers.ts';
 import { findRecordWithOwner, listRecords } from './repository.ts';
 import { getPeriodRequests } from './request-repository.ts';
 import type {
@@ -34,7 +34,7 @@ export async function getAttendanceToday(
     attendanceMode: getAttendanceMode(day),
     firstClass: firstClass ?? null,
     campuses: day.campuses,
-    record: day.record && mapAttendanceRecord(day.record),
+    record: day.record,
   };
 }
 
@@ -45,7 +45,7 @@ export async function getAttendanceRecord(
 ): Promise<AttendanceRecord> {
   const { record, owner } = requireFound(await findRecordWithOwner(database, id), `Record ${id}`);
   requireOwnerOrSupervisor(actor, owner);
-  return mapAttendanceRecord(record);
+  return record;
 }
 
 /** The caller checks access to a `staffId` other than the actor's. */
@@ -57,9 +57,9 @@ export async function getAttendancePeriod(
 ): Promise<AttendancePeriod> {
   const today = getToday(clock, actor);
   const [records, calendarDays, { leaves, explanations }] = await Promise.all([
-    listRecords(database, staffId, range),
+    listRecords(database, { staffId, ...range }),
     listCalendarDays(database, range),
-    getPeriodRequests(database, staffId, range),
+    getPeriodRequests(database, { staffId, ...range }),
   ]);
   const recordsByDate = new Map(records.map((record) => [record.date, record]));
 
@@ -81,5 +81,5 @@ export async function getAttendancePeriod(
 
   const counts = { present: 0, late: 0, missing: 0, leave: 0, holiday: 0 };
   for (const { status } of records) counts[status] += 1;
-  return { items: records.map(mapAttendanceRecord), days: calendarDays.map(buildDay), counts };
+  return { items: records, days: calendarDays.map(buildDay), counts };
 }

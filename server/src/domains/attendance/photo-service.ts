@@ -3,7 +3,6 @@ import type { AppContext } from '../../core/context.ts';
 import { ApiError, requireFound } from '../../core/errors.ts';
 import { attachImage, openFile } from '../file/service.ts';
 import type { Download } from '../file/transfer.ts';
-import { mapAttendanceRecord } from './mappers.ts';
 import { findRecordWithOwner, lockRecord, updateRecord } from './repository.ts';
 import type { AttendanceRecord } from './schemas.ts';
 
@@ -25,7 +24,7 @@ export function attachPhoto(
       throw new ApiError('photo_already_attached', `Record ${recordId} already has a photo`);
     }
     await attachImage(transaction, actor, fileId);
-    return mapAttendanceRecord(await updateRecord(transaction, recordId, { photoFileId: fileId }));
+    return updateRecord(transaction, recordId, { photoFileId: fileId });
   });
 }
 
@@ -34,10 +33,10 @@ export async function openPhoto(
   actor: Actor,
   recordId: string,
 ): Promise<Download> {
-  const { record, owner } = requireFound(
+  const { photoFileId, owner } = requireFound(
     await findRecordWithOwner(context.database, recordId),
     `Record ${recordId}`,
   );
   requireOwnerOrSupervisor(actor, owner);
-  return openFile(context, requireFound(record.photoFileId, `The photo of record ${recordId}`));
+  return openFile(context, requireFound(photoFileId, `The photo of record ${recordId}`));
 }

@@ -1,7 +1,9 @@
-import { and, between, eq, inArray, max, or, sql } from 'drizzle-orm';
+import { and, between, eq, inArray, max, sql } from 'drizzle-orm';
 
 import type { DateRange } from '../../core/dates.ts';
+import { defineBatchedQuery } from '../../database/batched-query.ts';
 import type { Executor } from '../../database/client.ts';
+import { selectJsonRows } from '../../database/json.ts';
 import { definePreparedQuery, getSingleRow, splitIntoBatches } from '../../database/queries.ts';
 import {
   attendanceRecords,
@@ -11,121 +13,43 @@ import {
 } from '../../database/schema/attendance.ts';
 import { staff } from '../../database/schema/staff.ts';
 import type { DaySettings } from './day-requirement.ts';
+import { recordFields, recordJson, selectStaffRecord } from './record-columns.ts';
+import type { AttendanceRecord } from './schemas.ts';
 
-const checkInPlaceholders = {
-  staffId: sql.placeholder('staffId'),
-  date: sql.placeholder('date'),
-  status: sql.placeholder('status'),
-  isScheduled: sql.placeholder('isScheduled'),
-  expectedStartTime: sql.placeholder('expectedStartTime'),
-  expectedEndTime: sql.placeholder('expectedEndTime'),
-  flags: sql.placeholder('flags'),
-  checkIn: sql.placeholder('checkIn'),
-  // Wrapped in `sql` to bypass Drizzle's timestamp encoder, which throws on a null placeholder.
-  checkInReceivedAt: sql`${sql.placeholder('checkInReceivedAt')}`,
-  checkInKey: sql.placeholder('checkInKey'),
-  checkInMode: sql.placeholder('checkInMode'),
-  campusName: sql.placeholder('campusName'),
-  inLat: sql.placeholder('inLat'),
-  inLng: sql.placeholder('inLng'),
-  dayType: sql.placeholder('dayType'),
-  lateThreshold: sql.placeholder('lateThreshold'),
-  morningEndTime: sql.placeholder('morningEndTime'),
-  afternoonStartTime: sql.placeholder('afternoonStartTime'),
-  workdayEndTime: sql.placeholder('workdayEndTime'),
-};
-
-const prepareCheckInInsert = definePreparedQuery((executor) =>
-  executor
-    .insert(attendanceRecords)
-    .values(checkInPlaceholders)
-    .onConflictDoNothing()
-    .returning()
-    .prepare('insert_check_in'),
+export const listRecords = defineBatchedQuery(
+  'list_attendance_records',
+  { staffId: 'uuid', from: 'date', to: 'date' },
+  ({ staffId, from, to }) =>
+    selectJsonRows(
+      recordFields,
+      sql`from ${attendanceRecords}
+        where ${eq(attendanceRecords.staffId, staffId)} and ${between(attendanceRecords.date, from, to)}
+        order by ${attendanceRecords.date}`,
+    ),
 );
 
-/** Returns undefined when the day already has a record. */
-export async function insertCheckIn(
-  executor: Executor,
-  values: Pick<AttendanceRow, keyof typeof checkInPlaceholders>,
-): Promise<AttendanceRow | undefined> {
-  const [record] = await prepareCheckInInsert(executor).execute(values);
-  return record;
-}
-
-const isOwnRecord = eq(attendanceRecords.staffId, sql.placeholder('staffId'));
-
-const prepareKeyQueries = definePreparedQuery((executor) => {
-  const key = sql.placeholder('idempotencyKey');
-  return {
-    checkInKey: executor
-      .select()
-      .from(attendanceRecords)
-      .where(and(isOwnRecord, eq(attendanceRecords.checkInKey, key)))
-      .prepare('find_record_by_check_in_key'),
-    checkOutKey: executor
-      .select()
-      .from(attendanceRecords)
-      .where(and(isOwnRecord, eq(attendanceRecords.checkOutKey, key)))
-      .prepare('find_record_by_check_out_key'),
-  };
-});
-
-export async function findRecordByKey(
-  executor: Executor,
-  keyColumn: 'checkInKey' | 'checkOutKey',
-  staffId: string,
-  idempotencyKey: string,
-): Promise<AttendanceRow | undefined> {
-  const [record] = await prepareKeyQueries(executor)[keyColumn].execute({
-    staffId,
-    idempotencyKey,
-  });
-  return record;
-}
-
-const prepareRangeQuery = definePreparedQuery((executor) =>
-  executor
-    .select()
-    .from(attendanceRecords)
-    .where(
-      and(
-        isOwnRecord,
-        between(attendanceRecords.date, sql.placeholder('from'), sql.placeholder('to')),
-      ),
-    )
-    .orderBy(attendanceRecords.date)
-    .prepare('list_attendance_records'),
+export const findRecordByDate = defineBatchedQuery(
+  'find_attendance_record_by_date',
+  { staffId: 'uuid', date: 'date' },
+  ({ staffId, date }) => selectStaffRecord(staffId, eq(attendanceRecords.date, date)),
 );
 
-export function listRecords(
-  executor: Executor,
-  staffId: string,
-  range: DateRange,
-): Promise<AttendanceRow[]> {
-  return prepareRangeQuery(executor).execute({ staffId, ...range });
-}
-
-export async function listRecordsByStaffDate(
-  executor: Executor,
-  keys: Pick<AttendanceRow, 'staffId' | 'date'>[],
-): Promise<AttendanceRow[]> {
-  if (keys.length === 0) return [];
-  const conditions = keys.map(({ staffId, date }) =>
-    and(eq(attendanceRecords.staffId, staffId), eq(attendanceRecords.date, date)),
-  );
-  return executor
-    .select()
-    .from(attendanceRecords)
-    .where(or(...conditions));
+interface OwnedRecord {
+  record: AttendanceRecord;
+  photoFileId: string | null;
+  owner: { id: string; unitId: string };
 }
 
 export async function findRecordWithOwner(
   executor: Executor,
   id: string,
-): Promise<{ record: AttendanceRow; owner: { id: string; unitId: string } } | undefined> {
+): Promise<OwnedRecord | undefined> {
   const [row] = await executor
-    .select({ record: attendanceRecords, owner: { id: staff.id, unitId: staff.unitId } })
+    .select({
+      record: recordJson,
+      photoFileId: attendanceRecords.photoFileId,
+      owner: { id: staff.id, unitId: staff.unitId },
+    })
     .from(attendanceRecords)
     .innerJoin(staff, eq(staff.id, attendanceRecords.staffId))
     .where(eq(attendanceRecords.id, id));
@@ -160,32 +84,47 @@ export async function lockRecomputation(
   );
 }
 
+const prepareLockQueries = definePreparedQuery((transaction) => {
+  const { id, staffId, date } = attendanceRecords;
+  const isInRange = between(date, sql.placeholder('from'), sql.placeholder('to'));
+  return {
+    singleStaff: transaction
+      .select({ id })
+      .from(attendanceRecords)
+      .where(and(isInRange, eq(staffId, sql.placeholder('staffId'))))
+      .orderBy(id)
+      .for('update')
+      .prepare('lock_staff_attendance_records'),
+    allStaff: transaction
+      .select({ id })
+      .from(attendanceRecords)
+      .where(isInRange)
+      .orderBy(id)
+      .for('update'),
+  };
+});
+
 /** Locks the records in a range: one person's, or everyone's when `staffId` is omitted. */
 export async function lockDayRecords(
   transaction: Executor,
-  { from, to }: DateRange,
+  range: DateRange,
   staffId?: string,
 ): Promise<void> {
-  const isSelectedStaff = staffId ? eq(attendanceRecords.staffId, staffId) : undefined;
-  await transaction
-    .select({ id: attendanceRecords.id })
-    .from(attendanceRecords)
-    .where(and(between(attendanceRecords.date, from, to), isSelectedStaff))
-    .orderBy(attendanceRecords.id)
-    .for('update');
+  const query = prepareLockQueries(transaction)[staffId ? 'singleStaff' : 'allStaff'];
+  await query.execute({ staffId, ...range });
 }
 
 export async function updateRecord(
   executor: Executor,
   id: string,
   values: Partial<NewAttendanceRow>,
-): Promise<AttendanceRow> {
+): Promise<AttendanceRecord> {
   const rows = await executor
     .update(attendanceRecords)
     .set(values)
     .where(eq(attendanceRecords.id, id))
-    .returning();
-  return getSingleRow(rows);
+    .returning({ record: recordJson });
+  return getSingleRow(rows).record;
 }
 
 export type StatusRow = DaySettings &

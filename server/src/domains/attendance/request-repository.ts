@@ -1,20 +1,13 @@
 import { and, between, eq, gte, lte, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-import type { DateRange } from '../../core/dates.ts';
-import type { Executor } from '../../database/client.ts';
-import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
-import { university } from '../../database/schema/calendar.ts';
+import { defineBatchedQuery } from '../../database/batched-query.ts';
+import { selectJsonObject } from '../../database/json.ts';
 import { leaveIntervals, leaveTypes, requests } from '../../database/schema/request.ts';
 import { staff } from '../../database/schema/staff.ts';
 import type { ApprovedLeave } from './day-requirement.ts';
 import type { DayExplanation } from './explanation-rules.ts';
 
 // What attendance reads from the request tables. Each subquery is correlated with a `staff` row.
-
-export interface PeriodRequests {
-  leaves: ApprovedLeave[];
-  explanations: DayExplanation[];
-}
 
 const isOwnExplanation = sql`${requests.staffId} = ${staff.id} and ${requests.kind} = 'explanation'`;
 
@@ -56,27 +49,12 @@ export function selectExplanations(from: SQLWrapper, to: SQLWrapper): SQL<DayExp
       and ${or(between(requests.date, from, to), between(addedWorkDate, from, to))})`;
 }
 
-const preparePeriodQuery = definePreparedQuery((executor) => {
-  const from = sql.placeholder('from');
-  const to = sql.placeholder('to');
-  return (
-    executor
-      .select({
-        leaves: selectApprovedLeaves(from, to),
-        explanations: selectExplanations(from, to),
-      })
-      .from(staff)
-      // Drizzle qualifies the columns of the subqueries only in a select that has a join.
-      .innerJoin(university, eq(university.id, 1))
-      .where(eq(staff.id, sql.placeholder('staffId')))
-      .prepare('get_period_requests')
-  );
-});
-
-export async function getPeriodRequests(
-  executor: Executor,
-  staffId: string,
-  range: DateRange,
-): Promise<PeriodRequests> {
-  return getSingleRow(await preparePeriodQuery(executor).execute({ staffId, ...range }));
-}
+export const getPeriodRequests = defineBatchedQuery(
+  'get_period_requests',
+  { staffId: 'uuid', from: 'date', to: 'date' },
+  ({ staffId, from, to }) =>
+    selectJsonObject(
+      { leaves: selectApprovedLeaves(from, to), explanations: selectExplanations(from, to) },
+      sql`from ${staff} where ${eq(staff.id, staffId)}`,
+    ),
+);

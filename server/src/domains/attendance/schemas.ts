@@ -4,7 +4,7 @@ import {
   clockTimeSchema,
   idempotencyKeySchema,
   instantInputSchema,
-  instantSchema,
+  jsonInstantSchema,
   monthSchema,
 } from '../../core/schemas.ts';
 import {
@@ -52,10 +52,10 @@ export const attendanceRecordSchema = z
     flags: z.array(z.enum(attendanceFlags).meta({ id: 'AttendanceFlag' })),
     expectedStartTime: clockTimeSchema.nullable().describe('Null when the day was not required'),
     expectedEndTime: clockTimeSchema.nullable(),
-    checkIn: instantSchema.nullable(),
-    checkOut: instantSchema.nullable(),
-    receivedAt: instantSchema.nullable().describe('When a queued check-in reached the server'),
-    checkOutReceivedAt: instantSchema.nullable(),
+    checkIn: jsonInstantSchema.nullable(),
+    checkOut: jsonInstantSchema.nullable(),
+    receivedAt: jsonInstantSchema.nullable().describe('When a queued check-in reached the server'),
+    checkOutReceivedAt: jsonInstantSchema.nullable(),
     campusName: z.string().nullable().describe('The additional campus of the check-in'),
     inLat: z.number().nullable(),
     inLng: z.number().nullable(),

@@ -9,8 +9,11 @@ import {
   getAvailableInterval,
   subtractLeaves,
 } from './day-requirement.ts';
-import type { Campus } from './schemas.ts';
+import type { AttendanceRecord, Campus } from './schemas.ts';
 import { computeAttendanceStatus, type DayRequirement, type StatusResult } from './status.ts';
+
+export type DayRecord = AttendanceRecord &
+  Pick<AttendanceRow, 'correction' | 'dayType' | 'isScheduled' | 'checkInKey' | 'checkOutKey'>;
 
 /** Everything that decides one person's attendance on one date. */
 export interface StaffDay {
@@ -26,7 +29,7 @@ export interface StaffDay {
   /** The uncancelled classes that the person teaches, in order. Null in fixed mode. */
   classes: DayClass[] | null;
   campuses: Campus[];
-  record: AttendanceRow | null;
+  record: DayRecord | null;
   leaves: ApprovedLeave[];
   isExplained: boolean;
 }
@@ -57,21 +60,22 @@ export function isOnLeaveAt(day: StaffDay, clockTime: string): boolean {
   return !available || clockTime < available.startTime || clockTime >= available.endTime;
 }
 
-/** Computes the status at `now`. `checkIn` overrides the record's, for one not yet stored. */
+/** Computes the status at `now`. `newChecks` holds a check that the record does not have yet. */
 export function computeStaffDayStatus(
   day: StaffDay,
   now: Date,
-  checkIn = day.record?.checkIn,
+  newChecks: Partial<Pick<AttendanceRow, 'checkIn' | 'checkOut'>> = {},
 ): StatusColumns | null {
+  const checkIn = newChecks.checkIn ?? day.record?.checkIn;
+  const checkOut = newChecks.checkOut ?? day.record?.checkOut;
   if (!day.isTracked && !checkIn && !day.isExplained) return null;
   const requirement = getDayRequirement(day);
   const isOnLeave = !requirement && isWorkingDay(day) && !subtractLeaves(day.settings, day.leaves);
-  const checkOut = day.record?.checkOut;
   const result = computeAttendanceStatus({
     dayType: day.settings.dayType,
     requirement,
-    checkInTime: checkIn ? getLocalTime(checkIn, day.timeZone) : null,
-    checkOutTime: checkOut ? getLocalTime(checkOut, day.timeZone) : null,
+    checkInTime: checkIn ? getLocalTime(new Date(checkIn), day.timeZone) : null,
+    checkOutTime: checkOut ? getLocalTime(new Date(checkOut), day.timeZone) : null,
     hasDayEnded: day.date < getLocalDate(now, day.timeZone),
     correction: day.record?.correction ?? null,
     isExplained: day.isExplained,

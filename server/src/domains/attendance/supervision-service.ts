@@ -11,7 +11,7 @@ import { listCalendarDays } from '../calendar/service.ts';
 import { findUnitName, getStaffSummary } from '../staff/directory-service.ts';
 import { findCorrectionRefusal } from './correction-rules.ts';
 import { getAttendancePeriod } from './history-service.ts';
-import { mapAttendanceRecord, mapDayLeave, mapDayLeaves } from './mappers.ts';
+import { mapDayLeave, mapDayLeaves } from './mappers.ts';
 import { computePresence } from './presence.ts';
 import { getDayRequirement, type StaffDay } from './staff-day.ts';
 import { listStaffDaysInRange, listUnitStaffDays } from './staff-day-repository.ts';
@@ -44,7 +44,7 @@ function buildMemberToday(
     presence: computePresence(day, currentTime),
     lateThreshold: getDayRequirement(day)?.lateThreshold ?? null,
     leaves: mapDayLeaves(day.leaves, day.calendarDay, language),
-    record: day.record && mapAttendanceRecord(day.record),
+    record: day.record,
   };
 }
 

@@ -86,7 +86,7 @@ export async function getActor(
   sessionId: string,
   language: Language,
 ): Promise<Actor> {
-  const actor = await repository.findActor(database, sessionId);
+  const actor = await repository.findActor(database, { sessionId });
   if (!actor)
     throw new ApiError('unauthenticated', 'The session is revoked or staff.active is false');
   return { ...actor, language };

@@ -1,7 +1,9 @@
-import { between, eq, sql } from 'drizzle-orm';
+import { between, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { DateRange } from '../../core/dates.ts';
+import { defineBatchedQuery } from '../../database/batched-query.ts';
 import type { Executor } from '../../database/client.ts';
+import { selectJsonObject, selectJsonRows } from '../../database/json.ts';
 import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
 import {
   type HolidayRow,
@@ -12,7 +14,6 @@ import {
   type UniversityRow,
 } from '../../database/schema/calendar.ts';
 import type { TimeZoneOption } from './schemas.ts';
-import type { WorkingWeeks } from './working-days.ts';
 
 const prepareUniversityQuery = definePreparedQuery((executor) =>
   executor.select().from(university).prepare('get_university'),
@@ -76,34 +77,27 @@ export function listHolidays(executor: Executor, { from, to }: DateRange): Promi
   return prepareHolidaysQuery(executor).execute({ from, to });
 }
 
-export const workingWeekColumns = {
+/** Requires a join with `university`. */
+export const workingWeeks = selectJsonObject({
   workingWeekdays: university.workingWeekdays,
   formerWorkingWeeks: university.formerWorkingWeeks,
-};
+});
 
-interface WorkingCalendar {
-  workingWeeks: WorkingWeeks;
-  holidays: Omit<HolidayRow, 'id'>[];
-}
-
-const prepareWorkingCalendarQuery = definePreparedQuery((executor) =>
-  executor
-    .select({ workingWeeks: workingWeekColumns, holiday: holidays })
-    .from(university)
-    .leftJoin(holidays, between(holidays.date, sql.placeholder('from'), sql.placeholder('to')))
-    .prepare('get_working_calendar'),
+export const getWorkingCalendar = defineBatchedQuery(
+  'get_working_calendar',
+  { from: 'date', to: 'date' },
+  ({ from, to }) =>
+    selectJsonObject(
+      {
+        workingWeeks,
+        holidays: selectJsonRows(
+          getTableColumns(holidays),
+          sql`from ${holidays} where ${between(holidays.date, from, to)}`,
+        ),
+      },
+      sql`from ${university}`,
+    ),
 );
-
-export async function getWorkingCalendar(
-  executor: Executor,
-  { from, to }: DateRange,
-): Promise<WorkingCalendar> {
-  const rows = await prepareWorkingCalendarQuery(executor).execute({ from, to });
-  return {
-    workingWeeks: getSingleRow(rows).workingWeeks,
-    holidays: rows.flatMap(({ holiday }) => holiday ?? []),
-  };
-}
 
 export async function lockHoliday(
   transaction: Executor,

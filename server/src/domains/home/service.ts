@@ -33,7 +33,7 @@ export async function getHome(context: AppContext, actor: Actor): Promise<Home> 
     countOpenProcesses(context, actor),
     countPendingApprovals(context, actor),
     countPendingProfileChanges(context, actor),
-    countUnreadNotifications(context.database, actor.staffId),
+    countUnreadNotifications(context.database, { staffId: actor.staffId }),
   ]);
   return {
     attendance,

@@ -15,7 +15,7 @@ export async function getFeed(
 ): Promise<Feed> {
   const [rows, unreadCount] = await Promise.all([
     repository.listFeed(database, actor.staffId, query),
-    repository.countUnreadNotifications(database, actor.staffId),
+    repository.countUnreadNotifications(database, { staffId: actor.staffId }),
   ]);
   const { items, nextCursor } = buildPage(rows, query.limit, (row) => [row.sequenceNumber]);
   return { items: items.map((row) => renderNotification(row, actor)), nextCursor, unreadCount };

@@ -1,6 +1,8 @@
-import { and, count, desc, eq, lt, not, sql } from 'drizzle-orm';
+import { and, desc, eq, lt, not, sql } from 'drizzle-orm';
 
+import { defineBatchedQuery } from '../../database/batched-query.ts';
 import type { Executor } from '../../database/client.ts';
+import { selectRowCount } from '../../database/json.ts';
 import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
 import {
   type DeviceRow,
@@ -30,38 +32,38 @@ export async function insertNotifications(
   return insertedRows.map(({ id }) => id);
 }
 
+const prepareFeedQuery = definePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(notifications)
+    .where(
+      and(
+        eq(notifications.staffId, sql.placeholder('staffId')),
+        lt(notifications.sequenceNumber, sql.placeholder('sequenceNumber')),
+      ),
+    )
+    .orderBy(desc(notifications.sequenceNumber))
+    .limit(sql.placeholder('rowCount'))
+    .prepare('list_notification_feed'),
+);
+
 export function listFeed(
   executor: Executor,
   staffId: string,
   { cursor, limit }: FeedQuery,
 ): Promise<NotificationRow[]> {
-  return executor
-    .select()
-    .from(notifications)
-    .where(
-      and(
-        eq(notifications.staffId, staffId),
-        cursor && lt(notifications.sequenceNumber, cursor[0]),
-      ),
-    )
-    .orderBy(desc(notifications.sequenceNumber))
-    .limit(limit + 1);
+  const sequenceNumber = cursor?.[0] ?? Number.MAX_SAFE_INTEGER;
+  return prepareFeedQuery(executor).execute({ staffId, sequenceNumber, rowCount: limit + 1 });
 }
 
-const prepareUnreadCount = definePreparedQuery((executor) =>
-  executor
-    .select({ unreadCount: count() })
-    .from(notifications)
-    .where(and(eq(notifications.staffId, sql.placeholder('staffId')), not(notifications.read)))
-    .prepare('count_unread_notifications'),
+export const countUnreadNotifications = defineBatchedQuery(
+  'count_unread_notifications',
+  { staffId: 'uuid' },
+  ({ staffId }) =>
+    selectRowCount(
+      sql`from ${notifications} where ${eq(notifications.staffId, staffId)} and not ${notifications.read}`,
+    ),
 );
-
-export async function countUnreadNotifications(
-  executor: Executor,
-  staffId: string,
-): Promise<number> {
-  return getSingleRow(await prepareUnreadCount(executor).execute({ staffId })).unreadCount;
-}
 
 export async function markNotificationRead(
   executor: Executor,

@@ -1,8 +1,10 @@
-import { and, count, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 
+import { defineBatchedQuery } from '../../database/batched-query.ts';
 import type { Executor } from '../../database/client.ts';
+import { selectRowCount } from '../../database/json.ts';
 import { selectPerson } from '../../database/person.ts';
-import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
+import { definePreparedQuery } from '../../database/queries.ts';
 import { processInstances, processSteps } from '../../database/schema/process.ts';
 import { matchPendingSteps, starter } from './eligibility-repository.ts';
 import type { DecidedStep, StepPageQuery, StepPosition } from './schemas.ts';
@@ -10,24 +12,15 @@ import type { DecidedStep, StepPageQuery, StepPosition } from './schemas.ts';
 const isStepInstance = eq(processInstances.id, processSteps.instanceId);
 const isInstanceStarter = eq(starter.id, processInstances.starterId);
 
-const preparePendingCountQuery = definePreparedQuery((executor) =>
-  executor
-    .select({ stepCount: count() })
-    .from(processSteps)
-    .innerJoin(processInstances, isStepInstance)
-    .innerJoin(starter, isInstanceStarter)
-    .where(matchPendingSteps(sql.placeholder('staffId'), sql.placeholder('today')))
-    .prepare('count_pending_process_steps'),
+export const countPendingSteps = defineBatchedQuery(
+  'count_pending_process_steps',
+  { staffId: 'uuid', today: 'date' },
+  ({ staffId, today }) =>
+    selectRowCount(sql`from ${processSteps}
+      join ${processInstances} on ${isStepInstance}
+      join staff as ${starter} on ${isInstanceStarter}
+      where ${matchPendingSteps(staffId, today)}`),
 );
-
-export async function countPendingSteps(
-  executor: Executor,
-  staffId: string,
-  today: string,
-): Promise<number> {
-  return getSingleRow(await preparePendingCountQuery(executor).execute({ staffId, today }))
-    .stepCount;
-}
 
 const preparePendingPageQuery = definePreparedQuery((executor) => {
   const { id, instanceId, activatedAt } = processSteps;

@@ -10,7 +10,7 @@ import type { DecidedStep, PendingStep, StepPageQuery, StepPosition } from './sc
 
 export function countPendingSteps({ database, clock }: AppContext, actor: Actor): Promise<number> {
   const today = getToday(clock, actor);
-  return repository.countPendingSteps(database, actor.staffId, today);
+  return repository.countPendingSteps(database, { staffId: actor.staffId, today });
 }
 
 /** Ascending by `activatedAt` and `id`. */

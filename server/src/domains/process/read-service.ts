@@ -97,7 +97,7 @@ export async function listProcesses(
 }
 
 export function countOpenProcesses({ database }: AppContext, actor: Actor): Promise<number> {
-  return repository.countOpenInstances(database, actor.staffId);
+  return repository.countOpenInstances(database, { starterId: actor.staffId });
 }
 
 export async function openProcessFile(

@@ -1,10 +1,12 @@
-import { and, count, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { Person } from '../../core/person.ts';
+import { defineBatchedQuery } from '../../database/batched-query.ts';
 import type { Executor } from '../../database/client.ts';
+import { selectRowCount } from '../../database/json.ts';
 import { selectOptionalPerson, selectPerson } from '../../database/person.ts';
-import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
+import { definePreparedQuery } from '../../database/queries.ts';
 import { type FileRow, files } from '../../database/schema/file.ts';
 import {
   type InstanceRow,
@@ -123,23 +125,13 @@ export function listStartedInstanceKeys(
     .limit(limit + 1);
 }
 
-const prepareOpenCountQuery = definePreparedQuery((executor) =>
-  executor
-    .select({ instanceCount: count() })
-    .from(processInstances)
-    .where(
-      and(
-        eq(processInstances.starterId, sql.placeholder('starterId')),
-        // A literal, because a generic plan cannot match a parameter to the partial index.
-        sql`${processInstances.status} = 'in_progress'`,
-      ),
-    )
-    .prepare('count_open_processes'),
+export const countOpenInstances = defineBatchedQuery(
+  'count_open_processes',
+  { starterId: 'uuid' },
+  ({ starterId }) =>
+    selectRowCount(sql`from ${processInstances}
+      where ${eq(processInstances.starterId, starterId)} and ${processInstances.status} = 'in_progress'`),
 );
-
-export async function countOpenInstances(executor: Executor, starterId: string): Promise<number> {
-  return getSingleRow(await prepareOpenCountQuery(executor).execute({ starterId })).instanceCount;
-}
 
 export async function listFiles(executor: Executor, fileIds: string[]): Promise<FileRow[]> {
   if (fileIds.length === 0) return [];

@@ -82,11 +82,10 @@ export async function getRequestSummary(
   actor: Actor,
 ): Promise<RequestSummary> {
   const year = getYear(getToday(clock, actor));
-  const { pendingCount, annualType, ...usage } = await getSummaryRow(
-    database,
-    actor.staffId,
-    getYearRange(year),
-  );
+  const { pendingCount, annualType, ...usage } = await getSummaryRow(database, {
+    staffId: actor.staffId,
+    ...getYearRange(year),
+  });
   return {
     pendingCount,
     remainingAnnualDays:

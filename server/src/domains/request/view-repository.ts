@@ -1,22 +1,14 @@
-import {
-  and,
-  asc,
-  count,
-  desc,
-  eq,
-  getTableColumns,
-  type SQL,
-  sql,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { and, asc, desc, eq, getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { alias, type PgColumn } from 'drizzle-orm/pg-core';
 
 import type { ChronologicalPageQuery } from '../../core/pagination.ts';
 import type { Person } from '../../core/person.ts';
 import { selectActingHeadId, selectQueueRequesterIds } from '../../database/approval-routing.ts';
+import { defineBatchedQuery } from '../../database/batched-query.ts';
 import type { Executor } from '../../database/client.ts';
+import { selectRowCount } from '../../database/json.ts';
 import { selectOptionalPerson, selectPerson } from '../../database/person.ts';
-import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
+import { definePreparedQuery } from '../../database/queries.ts';
 import { type FileRow, files } from '../../database/schema/file.ts';
 import { type RequestRow, requests } from '../../database/schema/request.ts';
 import { staff, units } from '../../database/schema/staff.ts';
@@ -62,8 +54,8 @@ const today = sql.placeholder('today');
 // notifications all read `eligibleApproverIds`.
 const isDecidingHead = sql`${head.id} = ${units.headStaffId} and ${head.active}
   and not exists (select from ${units} as headed_unit where headed_unit.head_staff_id = ${staff.id})`;
-const isActingHead = sql`${actingHead.id} = case when ${head.id} is not null
-  then ${selectActingHeadId(units.id, staff.id, today)} end`;
+const matchActingHead = (date: SQLWrapper): SQL => sql`${actingHead.id} = case
+  when ${head.id} is not null then ${selectActingHeadId(units.id, staff.id, date)} end`;
 const awaitsSubstitute = sql<boolean>`(${requests.substituteId} is not null and ${requests.acceptedAt} is null)`;
 const eligibleApproverIds = sql<string[]>`case
   when not ${staff.active} then '{}'::uuid[]
@@ -75,12 +67,14 @@ const eligibleApproverIds = sql<string[]>`case
     array(select hr.id from ${staff} as hr where hr.role = 'hr_admin' and hr.active), ${staff.id})
   end`;
 
-const substitutedStaffIds = sql`array(
-  select substitute_request.staff_id from ${requests} as substitute_request
-  where substitute_request.substitute_id = ${actorId} and substitute_request.status = 'pending')`;
-const isInQueue = sql`${requests.status} = 'pending'
-  and ${requests.staffId} = any(${selectQueueRequesterIds(actorId, today)} || ${substitutedStaffIds})
-  and ${actorId} = any(${eligibleApproverIds})`;
+function matchQueue(approverId: SQLWrapper, date: SQLWrapper): SQL {
+  const substitutedStaffIds = sql`array(
+    select substitute_request.staff_id from ${requests} as substitute_request
+    where substitute_request.substitute_id = ${approverId} and substitute_request.status = 'pending')`;
+  return sql`${requests.status} = 'pending'
+    and ${requests.staffId} = any(${selectQueueRequesterIds(approverId, date)} || ${substitutedStaffIds})
+    and ${approverId} = any(${eligibleApproverIds})`;
+}
 
 function defineViewQuery(
   name: string,
@@ -107,7 +101,7 @@ function defineViewQuery(
       .innerJoin(staff, eq(staff.id, requests.staffId))
       .innerJoin(units, eq(units.id, staff.unitId))
       .leftJoin(head, isDecidingHead)
-      .leftJoin(actingHead, isActingHead)
+      .leftJoin(actingHead, matchActingHead(today))
       .leftJoin(approver, eq(approver.id, requests.approverId))
       .leftJoin(onBehalfOf, eq(onBehalfOf.id, requests.onBehalfOfId))
       .leftJoin(substitute, eq(substitute.id, requests.substituteId))
@@ -176,20 +170,9 @@ const prepareDecidedQuery = definePageQuery(
 );
 const prepareQueueQuery = definePageQuery(
   'list_request_queue',
-  isInQueue,
+  matchQueue(actorId, today),
   requests.createdAt,
   'ascending',
-);
-const prepareCountQuery = definePreparedQuery((executor) =>
-  executor
-    .select({ rowCount: count() })
-    .from(requests)
-    .innerJoin(staff, eq(staff.id, requests.staffId))
-    .innerJoin(units, eq(units.id, staff.unitId))
-    .leftJoin(head, isDecidingHead)
-    .leftJoin(actingHead, isActingHead)
-    .where(isInQueue)
-    .prepare('count_request_queue'),
 );
 
 export async function findRequestView(
@@ -225,6 +208,14 @@ export function listQueuedRequests(
   return prepareQueueQuery(executor).execute(buildPageParameters(scope, query));
 }
 
-export async function countQueuedRequests(executor: Executor, scope: ViewScope): Promise<number> {
-  return getSingleRow(await prepareCountQuery(executor).execute({ ...scope })).rowCount;
-}
+export const countQueuedRequests = defineBatchedQuery(
+  'count_request_queue',
+  { actorId: 'uuid', today: 'date' },
+  (scope) =>
+    selectRowCount(sql`from ${requests}
+      join ${staff} on ${eq(staff.id, requests.staffId)}
+      join ${units} on ${eq(units.id, staff.unitId)}
+      left join ${staff} as ${head} on ${isDecidingHead}
+      left join ${staff} as ${actingHead} on ${matchActingHead(scope.today)}
+      where ${matchQueue(scope.actorId, scope.today)}`),
+);

@@ -99,6 +99,6 @@ export async function resolveScopeIds(
 ): Promise<ScopeIds> {
   if (scope === 'mine') return getPersonalScopeIds(actor.staffId);
   const unitIds = listActorUnitIds(actor);
-  const memberIds = await repository.listMemberIds(executor, unitIds);
+  const memberIds = await repository.listMemberIds(executor, { unitIds });
   return { assigneeIds: [...unitIds, ...memberIds], unitIds };
 }

@@ -1,4 +1,4 @@
-import { and, type AnyColumn, gte, lt, or, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { and, type AnyColumn, gte, lt, or, type SQL, sql } from 'drizzle-orm';
 
 import { tasks } from '../../database/schema/task.ts';
 import type { DueBounds, InstantRange } from './deadlines.ts';
@@ -16,23 +16,26 @@ export interface ScopeIds {
 /** Null for a task that is not done. */
 export const onTimeCondition = sql<boolean | null>`${tasks.completedAt} <= ${tasks.deadline}`;
 
-export function matchSenderUnits(unitIds: string[] | Placeholder): SQL {
-  return sql`${tasks.senderUnitIds} && ${sql.param(unitIds)}::uuid[]`;
+/** An `InstantRange` whose bounds may be query parameters. */
+export type SqlRange = Partial<Record<keyof InstantRange, Date | SQL>>;
+
+export function matchSenderUnits(unitIds: SQL): SQL {
+  return sql`cardinality(${unitIds}) > 0 and ${tasks.senderUnitIds} && ${unitIds}`;
 }
 
-export function matchScope({ assigneeIds, unitIds }: ScopeIds): SQL | undefined {
-  return or(sql`${tasks.assigneeId} = any(${sql.param(assigneeIds)})`, matchSenderUnits(unitIds));
+export function matchScope({ assigneeIds, unitIds }: Record<keyof ScopeIds, SQL>): SQL {
+  return sql`(${tasks.assigneeId} = any(${assigneeIds}) or ${matchSenderUnits(unitIds)})`;
 }
 
-export function matchRange(column: AnyColumn, { start, end }: InstantRange): SQL | undefined {
+export function matchRange(column: AnyColumn, { start, end }: SqlRange): SQL | undefined {
   return and(start && gte(column, start), end && lt(column, end));
 }
 
-export function matchPeriod(period: InstantRange): SQL | undefined {
+export function matchPeriod(period: SqlRange): SQL | undefined {
   return or(matchRange(tasks.deadline, period), matchRange(tasks.completedAt, period));
 }
 
-export function matchOverdue(now: Date | Placeholder): SQL | undefined {
+export function matchOverdue(now: Date | SQL): SQL | undefined {
   return and(tasks.isOpen, lt(tasks.deadline, now));
 }
 

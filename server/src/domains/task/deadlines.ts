@@ -1,5 +1,4 @@
 import { addDays, type DateRange, getInstant, getLocalDate } from '../../core/dates.ts';
-import type { TaskRow } from '../../database/schema/task.ts';
 import type { NewTask, Task } from './schemas.ts';
 
 const DUE_WINDOW_DAYS = 7;
@@ -32,6 +31,8 @@ export function getDueBounds(now: Date, timeZone: string): DueBounds {
   };
 }
 
+export function getInstantRange(range: DateRange, timeZone: string): Required<InstantRange>;
+export function getInstantRange(range: Partial<DateRange>, timeZone: string): InstantRange;
 export function getInstantRange({ from, to }: Partial<DateRange>, timeZone: string): InstantRange {
   return {
     start: from ? getDayStart(from, 0, timeZone) : undefined,
@@ -43,19 +44,24 @@ export function resolveDeadline(deadline: NewTask['deadline'], timeZone: string)
   return deadline instanceof Date ? deadline : getInstant(deadline.date, deadline.time, timeZone);
 }
 
-type DeadlineState = Pick<TaskRow, 'isOpen' | 'deadline'>;
+interface DeadlineState {
+  isOpen: boolean;
+  deadline: Date | string;
+}
 
-function getUrgency({ isOpen, deadline }: DeadlineState, bounds: DueBounds): Task['urgency'] {
-  if (!isOpen) return 'closed';
+function getUrgency(task: DeadlineState, bounds: DueBounds): Task['urgency'] {
+  if (!task.isOpen) return 'closed';
+  const deadline = new Date(task.deadline);
   if (deadline < bounds.now) return 'overdue';
   if (deadline < bounds.todayEnd) return 'today';
   return deadline < bounds.dueWindowEnd ? 'next_7_days' : 'later';
 }
 
+/** Changes `row`, because copying each row of a list is slow. */
 export function addUrgency<Row extends DeadlineState>(
   row: Row,
   bounds: DueBounds,
 ): Row & Pick<Task, 'urgency' | 'isOverdue'> {
   const urgency = getUrgency(row, bounds);
-  return { ...row, urgency, isOverdue: urgency === 'overdue' };
+  return Object.assign(row, { urgency, isOverdue: urgency === 'overdue' });
 }

@@ -1,17 +1,20 @@
-import { and, asc, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, lt, not, type SQL, sql } from 'drizzle-orm';
 
+import { defineBatchedQuery } from '../../database/batched-query.ts';
 import type { Executor } from '../../database/client.ts';
-import { definePreparedQuery } from '../../database/queries.ts';
-import { staff, units } from '../../database/schema/staff.ts';
+import { selectJsonRows } from '../../database/json.ts';
+import { getSingleRow } from '../../database/queries.ts';
+import { staff } from '../../database/schema/staff.ts';
 import { tasks } from '../../database/schema/task.ts';
 import { matchSearchWords } from '../../database/search.ts';
 import { matchDueFilter, matchPeriod, matchSenderUnits, type ScopeIds } from './conditions.ts';
 import type { DueBounds, InstantRange } from './deadlines.ts';
-import { assigneeJoin, listColumns, type TaskListRow, unitJoin } from './repository.ts';
-import type { TaskQuery } from './schemas.ts';
+import { assigneeColumns, assigneeJoin } from './repository.ts';
+import type { Task, TaskQuery } from './schemas.ts';
 
-/** PostgreSQL does not keep a statement with this name. */
-const UNNAMED_STATEMENT = '';
+export interface TaskListRow extends Omit<Task, 'urgency' | 'isOverdue'> {
+  isOpen: boolean;
+}
 
 export interface TaskListOptions extends Pick<
   TaskQuery,
@@ -24,9 +27,23 @@ export interface TaskListOptions extends Pick<
   rowCount: number;
 }
 
-interface ListQuery {
-  execute(parameters: Record<keyof ScopeIds | 'rowCount', unknown>): Promise<TaskListRow[]>;
-}
+const listFields = {
+  id: tasks.id,
+  title: tasks.title,
+  description: tasks.description,
+  assigneeStaffId: tasks.assigneeStaffId,
+  assigneeUnitId: tasks.assigneeUnitId,
+  ...assigneeColumns,
+  creatorId: tasks.creatorId,
+  deadline: tasks.deadline,
+  priority: tasks.priority,
+  status: tasks.status,
+  progress: tasks.progress,
+  isOpen: tasks.isOpen,
+  completedAt: tasks.completedAt,
+  createdAt: tasks.createdAt,
+  updatedAt: tasks.updatedAt,
+};
 
 function buildFilter({
   isOpen,
@@ -48,53 +65,73 @@ function buildFilter({
   );
 }
 
-function prepareListQuery(
-  executor: Executor,
-  statementName: string,
+const PAGE_PARAMETER_TYPES = {
+  assigneeIds: 'uuid[]',
+  unitIds: 'uuid[]',
+  rowCount: 'integer',
+} as const;
+
+function selectPage(
+  { assigneeIds, unitIds, rowCount }: Record<keyof typeof PAGE_PARAMETER_TYPES, SQL>,
   isOpen: boolean,
   filter?: SQL,
-): ListQuery {
+): SQL<TaskListRow[]> {
   const applyDirection = isOpen ? asc : desc;
-  const sortKeys = [applyDirection(tasks.deadline), applyDirection(tasks.id)];
-  const rowCount = sql.placeholder('rowCount');
-  const selectFirstKeys = (source: SQL): SQL =>
-    sql`${executor
-      .select({ id: tasks.id, deadline: tasks.deadline })
-      .from(tasks)
-      .where(and(source, eq(tasks.isOpen, isOpen), filter))
-      .orderBy(...sortKeys)
-      .limit(rowCount)}`;
+  const order = sql`order by ${applyDirection(tasks.deadline)}, ${applyDirection(tasks.id)}`;
+  const isInSection = isOpen ? tasks.isOpen : not(tasks.isOpen);
+  const selectFirstKeys = (source: SQL): SQL => sql`(
+    select ${tasks.id}, ${tasks.deadline} from ${tasks}
+    where ${and(source, isInSection, filter)} ${order} limit ${rowCount})`;
 
   // Reads one page per assignee from tasks_list_index and merges them, so the cost does not grow
-  // with the number of tasks. The alias `tasks` lets `sortKeys` order the merged keys too.
+  // with the number of tasks. The alias `tasks` lets `order` sort the merged keys too.
   const pageIds = sql`
     select id from (
-      select assigned.* from unnest(${sql.placeholder('assigneeIds')}::uuid[]) as scope_id
+      select assigned.* from unnest(${assigneeIds}) as scope_id
       cross join lateral ${selectFirstKeys(sql`${tasks.assigneeId} = scope_id`)} as assigned
-      union ${selectFirstKeys(matchSenderUnits(sql.placeholder('unitIds')))}
-    ) as tasks order by ${sql.join(sortKeys, sql`, `)} limit ${rowCount}`;
-
-  return executor
-    .select(listColumns)
-    .from(tasks)
-    .leftJoin(staff, assigneeJoin)
-    .innerJoin(units, unitJoin)
-    .where(sql`${tasks.id} = any(array(${pageIds}))`)
-    .orderBy(...sortKeys)
-    .prepare(statementName);
+      union ${selectFirstKeys(matchSenderUnits(unitIds))}
+    ) as tasks ${order} limit ${rowCount}`;
+  return selectJsonRows(
+    listFields,
+    sql`from ${tasks} left join ${staff} on ${assigneeJoin}
+      where ${tasks.id} = any(array(${pageIds})) ${order}`,
+  );
 }
 
-const prepareUnfilteredQueries = definePreparedQuery((executor) => ({
-  open: prepareListQuery(executor, 'list_open_tasks', true),
-  closed: prepareListQuery(executor, 'list_closed_tasks', false),
-}));
+const listOpenTasks = defineBatchedQuery('list_open_tasks', PAGE_PARAMETER_TYPES, (parameters) =>
+  selectPage(parameters, true),
+);
+const listClosedTasks = defineBatchedQuery(
+  'list_closed_tasks',
+  PAGE_PARAMETER_TYPES,
+  (parameters) => selectPage(parameters, false),
+);
+
+/** The first open tasks whose deadline is before `dueWindowEnd`. */
+export const listDueTasks = defineBatchedQuery(
+  'list_due_tasks',
+  { ...PAGE_PARAMETER_TYPES, dueWindowEnd: 'timestamptz' },
+  (parameters) => selectPage(parameters, true, lt(tasks.deadline, parameters.dueWindowEnd)),
+);
 
 /** Open tasks come by earliest deadline, and closed tasks by latest. */
-export function listTasks(executor: Executor, options: TaskListOptions): Promise<TaskListRow[]> {
+export async function listTasks(
+  executor: Executor,
+  options: TaskListOptions,
+): Promise<TaskListRow[]> {
   const { scopeIds, isOpen, rowCount } = options;
   const filter = buildFilter(options);
-  const query = filter
-    ? prepareListQuery(executor, UNNAMED_STATEMENT, isOpen, filter)
-    : prepareUnfilteredQueries(executor)[isOpen ? 'open' : 'closed'];
-  return query.execute({ ...scopeIds, rowCount });
+  if (!filter) {
+    const listSection = isOpen ? listOpenTasks : listClosedTasks;
+    return listSection(executor, { ...scopeIds, rowCount });
+  }
+  const parameters = {
+    assigneeIds: sql`${sql.param(scopeIds.assigneeIds)}::uuid[]`,
+    unitIds: sql`${sql.param(scopeIds.unitIds)}::uuid[]`,
+    rowCount: sql`${rowCount}`,
+  };
+  const { rows } = await executor.execute<{ page: TaskListRow[] }>(
+    sql`select ${selectPage(parameters, isOpen, filter)} as page`,
+  );
+  return getSingleRow(rows).page;
 }

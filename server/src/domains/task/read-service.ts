@@ -21,7 +21,7 @@ export async function listTasks(
   const scopeIds = await resolveScopeIds(database, actor, scope);
   const period = getInstantRange({ from, to }, actor.timeZone);
 
-  const rows: repository.TaskListRow[] = [];
+  const rows: listRepository.TaskListRow[] = [];
   const startsWithOpenTasks = cursor?.[0] ?? true;
   for (const isOpen of startsWithOpenTasks ? [true, false] : [false]) {
     const rowCount = limit + 1 - rows.length;

@@ -10,6 +10,7 @@ import {
   idParamsSchema,
   instantInputSchema,
   instantSchema,
+  jsonInstantSchema,
   searchSchema,
 } from '../../core/schemas.ts';
 import { taskPriorityEnum, taskStatusEnum } from '../../database/schema/task.ts';
@@ -45,15 +46,15 @@ export const taskSchema = z
     assigneeName: z.string().describe('The name of the person or of the unit'),
     assigneeStaff: personSchema.nullable(),
     creatorId: z.uuid(),
-    deadline: instantSchema,
+    deadline: jsonInstantSchema,
     priority: prioritySchema,
     status: statusSchema,
     progress: z.int(),
     isOverdue: z.boolean(),
     urgency: urgencySchema,
-    completedAt: instantSchema.nullable(),
-    createdAt: instantSchema,
-    updatedAt: instantSchema,
+    completedAt: jsonInstantSchema.nullable(),
+    createdAt: jsonInstantSchema,
+    updatedAt: jsonInstantSchema,
   })
   .meta({ id: 'Task' });
 
@@ -63,6 +64,10 @@ const attachmentSchema = storedFileSchema
 
 export const taskDetailSchema = taskSchema
   .extend({
+    deadline: instantSchema,
+    completedAt: instantSchema.nullable(),
+    createdAt: instantSchema,
+    updatedAt: instantSchema,
     creator: personSchema,
     isOnTime: z.boolean().nullable().describe('Null unless the task is done'),
     attachments: z.array(attachmentSchema),

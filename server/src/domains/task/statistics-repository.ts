@@ -1,8 +1,8 @@
-import { and, count, eq, gt, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, lt, type SQL, sql } from 'drizzle-orm';
 
-import type { Executor } from '../../database/client.ts';
+import { defineBatchedQuery } from '../../database/batched-query.ts';
+import { selectJsonObject, selectJsonRows } from '../../database/json.ts';
 import { selectPerson } from '../../database/person.ts';
-import { getSingleRow } from '../../database/queries.ts';
 import { staff } from '../../database/schema/staff.ts';
 import { tasks, type TaskStatus } from '../../database/schema/task.ts';
 import { collateAlphabetically } from '../../database/search.ts';
@@ -12,35 +12,35 @@ import {
   matchRange,
   matchScope,
   onTimeCondition,
-  type ScopeIds,
+  type SqlRange,
 } from './conditions.ts';
-import type { InstantRange } from './deadlines.ts';
-import type { TaskCounts, TaskStatistics, TaskWorkload } from './statistics-schemas.ts';
+import type { TaskCounts } from './statistics-schemas.ts';
 
-type Selection<Row> = {
-  [Key in keyof Row]: Row[Key] extends object ? Selection<Row[Key]> : SQL<Row[Key]>;
-};
+const SCOPE_TYPES = { assigneeIds: 'uuid[]', unitIds: 'uuid[]' } as const;
+const PERIOD_TYPES = { start: 'timestamptz', end: 'timestamptz', now: 'timestamptz' } as const;
 
 function countWhere(condition: SQL | undefined): SQL<number> {
-  return sql`count(*) filter (where ${condition})`.mapWith(Number);
+  return sql`count(*) filter (where ${condition})`;
 }
 
 function countStatus(status: TaskStatus): SQL<number> {
   return countWhere(eq(tasks.status, status));
 }
 
-function selectCounts(period: InstantRange, now: Date): Selection<TaskCounts> {
+function selectCounts(
+  period: SqlRange,
+  now: SQL,
+): { [Key in keyof TaskCounts]: SQL<TaskCounts[Key]> } {
   const completedInPeriod = matchRange(tasks.completedAt, period);
   const completedCount = countWhere(completedInPeriod);
   const onTimeCount = countWhere(and(completedInPeriod, onTimeCondition));
   return {
-    totalCount: count(tasks.id),
-    statusCounts: {
-      todo: countStatus('todo'),
-      in_progress: countStatus('in_progress'),
-      done: countStatus('done'),
-      cancelled: countStatus('cancelled'),
-    },
+    totalCount: sql`count(${tasks.id})`,
+    statusCounts: sql`json_build_object(
+      'todo', ${countStatus('todo')},
+      'in_progress', ${countStatus('in_progress')},
+      'done', ${countStatus('done')},
+      'cancelled', ${countStatus('cancelled')})`,
     overdueCount: countWhere(matchOverdue(now)),
     completedCount,
     onTimeCount,
@@ -48,67 +48,71 @@ function selectCounts(period: InstantRange, now: Date): Selection<TaskCounts> {
   };
 }
 
-export async function countPeriodTasks(
-  executor: Executor,
-  scopeIds: ScopeIds,
-  period: InstantRange,
-  now: Date,
-): Promise<TaskCounts> {
-  const rows = await executor
-    .select(selectCounts(period, now))
-    .from(tasks)
-    .where(and(matchScope(scopeIds), matchPeriod(period)));
-  return getSingleRow(rows);
-}
+export const countPeriodTasks = defineBatchedQuery(
+  'count_period_tasks',
+  { ...SCOPE_TYPES, ...PERIOD_TYPES },
+  ({ start, end, now, ...scopeIds }) =>
+    selectJsonObject(
+      selectCounts({ start, end }, now),
+      sql`from ${tasks} where ${matchScope(scopeIds)} and ${matchPeriod({ start, end })}`,
+    ),
+);
 
 /** A deactivated member is listed only with tasks in the period. */
-export function countPeriodTasksByMember(
-  executor: Executor,
-  unitIds: string[],
-  period: InstantRange,
-  now: Date,
-): Promise<TaskStatistics['members']> {
-  return executor
-    .select({ person: selectPerson(staff), ...selectCounts(period, now) })
-    .from(staff)
-    .leftJoin(tasks, and(eq(tasks.assigneeId, staff.id), matchPeriod(period)))
-    .where(inArray(staff.unitId, unitIds))
-    .groupBy(staff.id)
-    .having(or(staff.active, gt(count(tasks.id), 0)))
-    .orderBy(collateAlphabetically(staff.fullName), staff.id);
-}
-
-export async function countOpenTasks(
-  executor: Executor,
-  scopeIds: ScopeIds,
-  now: Date,
-): Promise<Omit<TaskWorkload, 'days'>> {
-  const rows = await executor
-    .select({
-      todoCount: countStatus('todo'),
-      inProgressCount: countStatus('in_progress'),
-      overdueCount: countWhere(matchOverdue(now)),
-    })
-    .from(tasks)
-    .where(and(matchScope(scopeIds), tasks.isOpen));
-  return getSingleRow(rows);
-}
+export const countPeriodTasksByMember = defineBatchedQuery(
+  'count_period_tasks_by_member',
+  { unitIds: 'uuid[]', ...PERIOD_TYPES },
+  ({ unitIds, now, ...period }) =>
+    selectJsonRows(
+      { person: selectPerson(staff), ...selectCounts(period, now) },
+      sql`from ${staff}
+        left join ${tasks} on ${eq(tasks.assigneeId, staff.id)} and ${matchPeriod(period)}
+        where ${staff.unitId} = any(${unitIds})
+        group by ${staff.id} having ${staff.active} or count(${tasks.id}) > 0
+        order by ${collateAlphabetically(staff.fullName)}, ${staff.id}`,
+    ),
+);
 
 /** Day `dayIndex` lasts from `dayBounds[dayIndex]` to the next bound. A day without tasks has no row. */
-export function countOpenTasksByDay(
-  executor: Executor,
-  scopeIds: ScopeIds,
-  dayBounds: Date[],
-): Promise<{ dayIndex: number; taskCount: number; highPriorityCount: number }[]> {
-  const range = { start: dayBounds[0], end: dayBounds.at(-1) };
-  const dayIndex = sql<number>`width_bucket(${tasks.deadline}, ${sql.param(dayBounds)}::timestamptz[]) - 1`;
-  return executor
-    .select({
-      dayIndex: dayIndex.as('day_index'),
-      taskCount: count(),
-      highPriorityCount: countWhere(eq(tasks.priority, 'high')),
-    })
-    .from(tasks)
-    .where(and(matchScope(scopeIds), tasks.isOpen, matchRange(tasks.deadline, range)))
-    .groupBy(sql`day_index`);
-}
+export const countOpenTasksByDay = defineBatchedQuery(
+  'count_open_tasks_by_day',
+  { ...SCOPE_TYPES, dayBounds: 'timestamptz[]' },
+  ({ dayBounds, ...scopeIds }) =>
+    selectJsonRows(
+      {
+        dayIndex: sql<number>`width_bucket(${tasks.deadline}, ${dayBounds}) - 1`,
+        taskCount: sql<number>`count(*)`,
+        highPriorityCount: countWhere(eq(tasks.priority, 'high')),
+      },
+      sql`from ${tasks} where ${matchScope(scopeIds)} and ${tasks.isOpen} group by "dayIndex"`,
+    ),
+);
+
+export const countOpenTasksByStatus = defineBatchedQuery(
+  'count_open_tasks_by_status',
+  { ...SCOPE_TYPES, now: 'timestamptz' },
+  ({ now, ...scopeIds }) =>
+    selectJsonObject(
+      {
+        todoCount: countStatus('todo'),
+        inProgressCount: countStatus('in_progress'),
+        overdueCount: countWhere(matchOverdue(now)),
+      },
+      sql`from ${tasks} where ${matchScope(scopeIds)} and ${tasks.isOpen}`,
+    ),
+);
+
+export const countOpenTasksByDeadline = defineBatchedQuery(
+  'count_open_tasks_by_deadline',
+  { staffId: 'uuid', now: 'timestamptz', todayEnd: 'timestamptz', dueWindowEnd: 'timestamptz' },
+  ({ staffId, now, todayEnd, dueWindowEnd }) =>
+    selectJsonObject(
+      {
+        openCount: sql<number>`count(*)`,
+        overdueCount: countWhere(matchOverdue(now)),
+        badgeCount: countWhere(lt(tasks.deadline, todayEnd)),
+        dueCount: countWhere(lt(tasks.deadline, dueWindowEnd)),
+      },
+      sql`from ${tasks} where ${eq(tasks.assigneeId, staffId)} and ${tasks.isOpen}`,
+    ),
+);

@@ -4,7 +4,7 @@ import { addDays, type DateRange, getLocalDate, listDates } from '../../core/dat
 import { ApiError } from '../../core/errors.ts';
 import { getPersonalScopeIds, resolveScopeIds } from './assignee-service.ts';
 import { addUrgency, getDayStart, getDueBounds, getInstantRange } from './deadlines.ts';
-import { listFirstOpenTasks } from './repository.ts';
+import { listDueTasks } from './list-repository.ts';
 import type { TaskScope } from './schemas.ts';
 import * as repository from './statistics-repository.ts';
 import type {
@@ -33,8 +33,8 @@ export async function getTaskStatistics(
   const period = getInstantRange({ from, to }, actor.timeZone);
   const scopeIds = await resolveScopeIds(database, actor, query.scope);
   const [counts, members] = await Promise.all([
-    repository.countPeriodTasks(database, scopeIds, period, now),
-    repository.countPeriodTasksByMember(database, scopeIds.unitIds, period, now),
+    repository.countPeriodTasks(database, { ...scopeIds, ...period, now }),
+    repository.countPeriodTasksByMember(database, { unitIds: scopeIds.unitIds, ...period, now }),
   ]);
   return { ...counts, from, to, members };
 }
@@ -47,7 +47,11 @@ export function getStaffTaskStatistics(
   timeZone: string,
 ): Promise<TaskCounts> {
   const period = getInstantRange(range, timeZone);
-  return repository.countPeriodTasks(database, getPersonalScopeIds(staffId), period, clock.now());
+  return repository.countPeriodTasks(database, {
+    ...getPersonalScopeIds(staffId),
+    ...period,
+    now: clock.now(),
+  });
 }
 
 export async function getTaskWorkload(
@@ -62,8 +66,8 @@ export async function getTaskWorkload(
   );
   const scopeIds = await resolveScopeIds(database, actor, scope);
   const [counts, dayRows] = await Promise.all([
-    repository.countOpenTasks(database, scopeIds, now),
-    repository.countOpenTasksByDay(database, scopeIds, dayBounds),
+    repository.countOpenTasksByStatus(database, { ...scopeIds, now }),
+    repository.countOpenTasksByDay(database, { ...scopeIds, dayBounds }),
   ]);
   const dates = listDates({ from: today, to: addDays(today, WORKLOAD_DAYS - 1) });
   const days = dates.map((date, index) => ({
@@ -81,8 +85,16 @@ export async function getTaskSummary(
   actor: Actor,
 ): Promise<TaskSummary> {
   const bounds = getDueBounds(clock.now(), actor.timeZone);
-  const rows = await listFirstOpenTasks(database, actor.staffId, bounds, SUMMARY_TASK_COUNT);
-  const counts = rows[0]?.counts ?? { openCount: 0, overdueCount: 0, badgeCount: 0, dueCount: 0 };
-  const dueTasks = rows.slice(0, counts.dueCount).map((row) => addUrgency(row, bounds));
-  return { ...counts, dueTasks };
+  const { now, todayEnd, dueWindowEnd } = bounds;
+  const scopeIds = getPersonalScopeIds(actor.staffId);
+  const [counts, rows] = await Promise.all([
+    repository.countOpenTasksByDeadline(database, {
+      staffId: actor.staffId,
+      now,
+      todayEnd,
+      dueWindowEnd,
+    }),
+    listDueTasks(database, { ...scopeIds, dueWindowEnd, rowCount: SUMMARY_TASK_COUNT }),
+  ]);
+  return { ...counts, dueTasks: rows.map((row) => addUrgency(row, bounds)) };
 }

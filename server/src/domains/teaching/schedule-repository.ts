@@ -1,7 +1,7 @@
 import { and, count, eq, gte, lt, not, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/client.ts';
-import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
+import { definePreparedQuery } from '../../database/queries.ts';
 import { staff } from '../../database/schema/staff.ts';
 import {
   semesters,
@@ -45,56 +45,6 @@ export function listWeekSessions(
   parameters: StaffWeek & StatusParameters,
 ): Promise<TeachingSession[]> {
   return prepareWeekQuery(executor).execute(parameters);
-}
-
-const prepareWeekAndNextQuery = definePreparedQuery((executor) =>
-  executor
-    .select()
-    .from(teachingSessions)
-    .where(and(isPlanned, isInWeek))
-    .unionAll(
-      executor
-        .select()
-        .from(teachingSessions)
-        .where(and(isPlanned, gte(teachingSessions.startsAt, sql.placeholder('weekEnd'))))
-        .orderBy(teachingSessions.startsAt)
-        .limit(1),
-    )
-    .orderBy(sql`starts_at`)
-    .prepare('list_week_and_next_sessions'),
-);
-
-/** The week's uncancelled sessions in order, followed by the first one after the week. */
-export function listWeekAndNextSessions(
-  executor: Executor,
-  week: StaffWeek,
-): Promise<TeachingSessionRow[]> {
-  return prepareWeekAndNextQuery(executor).execute(week);
-}
-
-const prepareMakeUpCountQuery = definePreparedQuery((executor) =>
-  executor
-    .select({ rowCount: count() })
-    .from(teachingSessions)
-    .innerJoin(semesters, eq(semesters.id, teachingSessions.semesterId))
-    .where(
-      and(
-        isOfStaff,
-        // A literal, so that the generic plan can use the partial index.
-        sql`${teachingSessions.makeUpStatus} = 'pending'`,
-        gte(semesters.end, sql.placeholder('today')),
-      ),
-    )
-    .prepare('count_pending_make_ups'),
-);
-
-/** Omits ended semesters, whose classes can no longer be made up. */
-export async function countPendingMakeUps(
-  executor: Executor,
-  staffId: string,
-  today: string,
-): Promise<number> {
-  return getSingleRow(await prepareMakeUpCountQuery(executor).execute({ staffId, today })).rowCount;
 }
 
 export async function findSessionDetail(

@@ -20,6 +20,8 @@ import type {
   TeachingSummary,
 } from './schedule-schemas.ts';
 import { listSemesters } from './semester-repository.ts';
+import { decodeSessionInstants } from './session-columns.ts';
+import { getHomeSummary, getScheduleSummary } from './summary-repository.ts';
 import { listFollowingSessions, updateSession } from './timetable-repository.ts';
 import { findWeekNumber } from './timetable-rules.ts';
 
@@ -40,23 +42,16 @@ export async function getSchedule(
 ): Promise<Schedule> {
   const { timeZone } = actor;
   const now = clock.now();
-  const week = getWeekRange(date ?? getLocalDate(now, timeZone));
+  const today = getLocalDate(now, timeZone);
+  const week = getWeekRange(date ?? today);
   const staffWeek = getStaffWeek(actor, week);
-  const [items, plannedSessions, days, semesters, pendingMakeUpCount] = await Promise.all([
+  const [items, days, semesters, summary] = await Promise.all([
     repository.listWeekSessions(database, { ...staffWeek, now, timeZone }),
-    repository.listWeekAndNextSessions(database, staffWeek),
     listCalendarDays(database, week),
     listSemesters(database),
-    repository.countPendingMakeUps(database, actor.staffId, getLocalDate(now, timeZone)),
+    getScheduleSummary(database, { today, timeZone, ...staffWeek }),
   ]);
-  const nextSession = plannedSessions.find(({ startsAt }) => startsAt >= staffWeek.weekEnd);
-  return {
-    items,
-    days,
-    pendingMakeUpCount,
-    weekNumber: findWeekNumber(semesters, week),
-    nextSessionDate: nextSession ? getLocalDate(nextSession.startsAt, timeZone) : null,
-  };
+  return { items, days, weekNumber: findWeekNumber(semesters, week), ...summary };
 }
 
 export async function getTeachingSummary(
@@ -66,18 +61,13 @@ export async function getTeachingSummary(
   const now = clock.now();
   const today = getLocalDate(now, actor.timeZone);
   const staffWeek = getStaffWeek(actor, getWeekRange(today));
-  const [sessions, pendingMakeUpCount] = await Promise.all([
-    repository.listWeekAndNextSessions(database, staffWeek),
-    repository.countPendingMakeUps(database, actor.staffId, today),
-  ]);
-  return {
-    pendingMakeUpCount,
-    nextSession: sessions.find(({ endsAt }) => endsAt > now) ?? null,
-    todaySessionCount: sessions.filter(
-      ({ startsAt }) => getLocalDate(startsAt, actor.timeZone) === today,
-    ).length,
-    weekSessionCount: sessions.filter(({ startsAt }) => startsAt < staffWeek.weekEnd).length,
-  };
+  const { nextSession, ...counts } = await getHomeSummary(database, {
+    now,
+    today,
+    timeZone: actor.timeZone,
+    ...staffWeek,
+  });
+  return { nextSession: nextSession && decodeSessionInstants(nextSession), ...counts };
 }
 
 function canOverrideHeld(actor: Actor, session: TeachingSession): boolean {

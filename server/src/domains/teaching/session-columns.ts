@@ -1,6 +1,7 @@
 import { and, eq, exists, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 
+import type { JsonRow } from '../../database/json.ts';
 import { selectPerson } from '../../database/person.ts';
 import { attendanceRecords } from '../../database/schema/attendance.ts';
 import { leaveIntervals, requests } from '../../database/schema/request.ts';
@@ -73,7 +74,9 @@ const linked = alias(teachingSessions, 'linked');
 const linkedLecturer = alias(staff, 'linked_lecturer');
 
 /** JSON carries the instants as strings. */
-function decodeLinkedSession(session: LinkedSession): LinkedSession | null {
+export function decodeSessionInstants<Session extends Record<'startsAt' | 'endsAt', string>>(
+  session: Session,
+): Omit<Session, 'startsAt' | 'endsAt'> & Record<'startsAt' | 'endsAt', Date> {
   return { ...session, startsAt: new Date(session.startsAt), endsAt: new Date(session.endsAt) };
 }
 
@@ -86,7 +89,7 @@ function selectLinkedSession(condition: SQL): SQL<LinkedSession | null> {
     .from(linked)
     .innerJoin(linkedLecturer, eq(linkedLecturer.id, linked.staffId))
     .where(condition);
-  return sql`${subquery}`.mapWith(decodeLinkedSession);
+  return sql`${subquery}`.mapWith(decodeSessionInstants<JsonRow<LinkedSession>>);
 }
 
 const pendingRequestId = new QueryBuilder()

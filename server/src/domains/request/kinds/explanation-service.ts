@@ -49,7 +49,7 @@ async function requireDailyLimit(
   { addedWorkDate: date, addedWorkHours }: ExplanationPayload,
 ): Promise<void> {
   if (date === null || addedWorkHours === null) return;
-  const { explanations } = await getPeriodRequests(executor, staffId, { from: date, to: date });
+  const { explanations } = await getPeriodRequests(executor, { staffId, from: date, to: date });
   const claimedHours = explanations
     .filter(({ addedWorkDate }) => addedWorkDate === date)
     .reduce((sum, explanation) => sum + (explanation.addedWorkHours ?? 0), 0);
