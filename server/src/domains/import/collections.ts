@@ -18,7 +18,7 @@ export async function forEachYielding<Item>(
 }
 
 export function getOrInsert<Key, Value>(
-  map: Map<Key, Value>,
+  map: { get: (key: Key) => Value | undefined; set: (key: Key, value: Value) => unknown },
   key: Key,
   createValue: () => NoInfer<Value>,
 ): Value {

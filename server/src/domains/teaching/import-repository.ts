@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/client.ts';
@@ -33,6 +35,15 @@ export type TaughtClass = Pick<TeachingSessionRow, keyof typeof classColumns>;
 export type ImportedSession = Pick<TeachingSessionRow, keyof typeof sessionColumns>;
 export type UpdatedSession = ImportedSession & { id: string };
 export type StoredSession = UpdatedSession & { isReplaceable: boolean; isOverridden: boolean };
+
+/** A statement that `executeWrites` has yet to run. */
+export type SessionWrite = SQL;
+
+export interface SessionChanges {
+  created: ImportedSession[];
+  updated: UpdatedSession[];
+  removed: StoredSession[];
+}
 
 /** The only sessions that a revised timetable may change or remove. */
 function matchReplaceableSessions(now: Date): SQL<boolean> {
@@ -112,10 +123,16 @@ export async function detachImportedSession(
 }
 
 /** A batch is one JSON parameter, which is many times faster to build than a parameter per value. */
-function buildRecordSet(sessions: ImportedSession[]): SQL {
-  // Serializing a Date costs more than the rest of its row, so instants go as epoch seconds.
+function buildRecordSet(sessions: (ImportedSession & { id?: string })[]): SQL {
   const records = sessions.map((session) => ({
-    ...session,
+    // For a new session. This is several times faster than the column's default.
+    id: session.id ?? randomUUID(),
+    staffId: session.staffId,
+    course: session.course,
+    sectionCode: session.sectionCode,
+    room: session.room,
+    seriesId: session.seriesId,
+    // Serializing a Date costs more than the rest of its row, so instants go as epoch seconds.
     startsAt: session.startsAt.getTime() / 1000,
     endsAt: session.endsAt.getTime() / 1000,
   }));
@@ -124,38 +141,42 @@ function buildRecordSet(sessions: ImportedSession[]): SQL {
     "startsAt" float8, "endsAt" float8, "seriesId" uuid)`;
 }
 
-export async function insertImportedSessions(
-  executor: Executor,
-  semesterId: string,
-  sessions: ImportedSession[],
-): Promise<void> {
-  for (const batch of splitIntoBatches(sessions)) {
-    await executor.execute(sql`
-      insert into ${teachingSessions} (semester_id, is_imported, staff_id, course, section_code,
-        room, starts_at, ends_at, series_id)
-      select ${semesterId}, true, "staffId", course, "sectionCode", room,
-        to_timestamp("startsAt"), to_timestamp("endsAt"), "seriesId"
-      from ${buildRecordSet(batch)}`);
-  }
+function buildInsert(semesterId: string, sessions: ImportedSession[]): SQL {
+  return sql`
+    insert into ${teachingSessions} (semester_id, is_imported, id, staff_id, course, section_code,
+      room, starts_at, ends_at, series_id)
+    select ${semesterId}, true, id, "staffId", course, "sectionCode", room,
+      to_timestamp("startsAt"), to_timestamp("endsAt"), "seriesId"
+    from ${buildRecordSet(sessions)}`;
 }
 
-export async function updateImportedSessions(
-  executor: Executor,
-  sessions: UpdatedSession[],
-): Promise<void> {
-  for (const batch of splitIntoBatches(sessions)) {
-    await executor.execute(sql`
-      update ${teachingSessions} set course = imported.course,
-        section_code = imported."sectionCode", room = imported.room,
-        starts_at = to_timestamp(imported."startsAt"), ends_at = to_timestamp(imported."endsAt"),
-        series_id = imported."seriesId"
-      from ${buildRecordSet(batch)}
-      where ${teachingSessions.id} = imported.id`);
-  }
+function buildUpdate(sessions: UpdatedSession[]): SQL {
+  return sql`
+    update ${teachingSessions} set course = imported.course,
+      section_code = imported."sectionCode", room = imported.room,
+      starts_at = to_timestamp(imported."startsAt"), ends_at = to_timestamp(imported."endsAt"),
+      series_id = imported."seriesId"
+    from ${buildRecordSet(sessions)}
+    where ${teachingSessions.id} = imported.id`;
 }
 
-export async function deleteImportedSessions(executor: Executor, ids: string[]): Promise<void> {
-  for (const batch of splitIntoBatches(ids)) {
-    await executor.delete(teachingSessions).where(inArray(teachingSessions.id, batch));
-  }
+function buildDelete(sessions: StoredSession[]): SQL {
+  const ids = sessions.map(({ id }) => id);
+  return sql`delete from ${teachingSessions} where ${teachingSessions.id} = any(${sql.param(ids)})`;
+}
+
+/** Separate from `executeWrites`, so that a batch is serialized while the previous one runs. */
+export function buildWrites(semesterId: string, changes: SessionChanges[]): SessionWrite[] {
+  const removedSessions = changes.flatMap(({ removed }) => removed);
+  const updatedSessions = changes.flatMap(({ updated }) => updated);
+  const createdSessions = changes.flatMap(({ created }) => created);
+  return [
+    ...splitIntoBatches(removedSessions).map(buildDelete),
+    ...splitIntoBatches(updatedSessions).map(buildUpdate),
+    ...splitIntoBatches(createdSessions).map((batch) => buildInsert(semesterId, batch)),
+  ];
+}
+
+export async function executeWrites(executor: Executor, writes: SessionWrite[]): Promise<void> {
+  for (const write of writes) await executor.execute(write);
 }

@@ -1,9 +1,10 @@
 import type { z } from 'zod';
 
+import { getOrInsert } from '../collections.ts';
 import { CellError } from '../issue-log.ts';
 import type { CellLocation } from '../schemas.ts';
 import type { SheetRow } from './sheet.ts';
-import { convertToText, type RawValue } from './text.ts';
+import type { RawValue } from './text.ts';
 
 const PLACEHOLDER_PATTERN = /^(null|#?n\/a|\*+|[-–—]+)$/i;
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+\d+$/i;
@@ -23,8 +24,8 @@ function getColumnLetter(columnIndex: number): string {
 }
 
 export function locateCell(sheet: string, row: SheetRow, columnIndex: number, header = ''): Cell {
-  const rawValue = row.values[columnIndex] ?? null;
-  const text = convertToText(rawValue).slice(0, MAX_VALUE_LENGTH);
+  const content = row.cells[columnIndex];
+  const text = content?.text.slice(0, MAX_VALUE_LENGTH) ?? '';
   const isPlaceholder = PLACEHOLDER_PATTERN.test(text);
   return {
     sheet,
@@ -32,9 +33,15 @@ export function locateCell(sheet: string, row: SheetRow, columnIndex: number, he
     column: getColumnLetter(columnIndex),
     header,
     value: isPlaceholder ? '' : text,
-    rawValue,
+    rawValue: content?.rawValue ?? null,
     isPlaceholder,
   };
+}
+
+/** Parses each distinct value once. An error is not cached, so it names every cell that has it. */
+export function memoizeParser<Result>(parseCell: (cell: Cell) => Result): (cell: Cell) => Result {
+  const resultsByValue = new Map<RawValue, Result>();
+  return (cell) => getOrInsert(resultsByValue, cell.rawValue, () => parseCell(cell));
 }
 
 export function requireValue(cell: Cell): Cell {

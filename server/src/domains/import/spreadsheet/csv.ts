@@ -9,7 +9,8 @@ import type { Upload } from '../../file/transfer.ts';
 import { createIssue, type IssueLog } from '../issue-log.ts';
 import { createLimitError } from '../limits.ts';
 import { locateCell } from './cell.ts';
-import { type Sheet, Workbook } from './sheet.ts';
+import { createCellContent, type Sheet, Workbook } from './sheet.ts';
+import { convertToText } from './text.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHUNK_LENGTH = 65_536;
@@ -26,7 +27,7 @@ function decodeUtf8(bytes: Buffer): string {
 function detectDelimiter(text: string, countHeaders: (values: string[]) => number): string {
   const headerCounts = DELIMITERS.map((delimiter) => {
     const { data } = Papa.parse<string[]>(text.slice(0, CHUNK_LENGTH), { delimiter, preview: 100 });
-    return Math.max(0, ...data.map(countHeaders));
+    return Math.max(0, ...data.map((values) => countHeaders(values.map(convertToText))));
   });
   return DELIMITERS[headerCounts.indexOf(Math.max(...headerCounts))] ?? ',';
 }
@@ -59,8 +60,8 @@ export async function readCsv(
       newline: '\n',
       step: ({ data: values, errors }) => {
         rowNumber += 1;
-        const row = { number: rowNumber, values };
-        if (errors.length === 0) return workbook.addRow(name, row);
+        if (errors.length === 0) return workbook.addRow(name, rowNumber, values);
+        const row = { number: rowNumber, cells: values.map(createCellContent) };
         const cell = locateCell(name, row, values.length - 1);
         log.errors.addIssue(createIssue('malformed_quotes', cell));
       },

@@ -2,10 +2,10 @@ import { Info } from 'luxon';
 
 import { addDays } from '../../../core/dates.ts';
 import { dateSchema } from '../../../core/schemas.ts';
-import { forEachYielding, getOrInsert } from '../collections.ts';
+import { forEachYielding } from '../collections.ts';
 import { CellError, type IssueLog } from '../issue-log.ts';
 import type { Answers } from '../schemas.ts';
-import { type Cell, getIntegerText, requireValue } from './cell.ts';
+import { type Cell, getIntegerText, memoizeParser, requireValue } from './cell.ts';
 import type { TableRow } from './table.ts';
 import { foldText } from './text.ts';
 
@@ -110,12 +110,9 @@ export async function createDateParser<Field>(
     return [...provenOrders][0] ?? log.requireAnswer('dateOrder', cell);
   }
 
-  const datesByText = new Map<string, string>();
-  return (cell) =>
-    getOrInsert(datesByText, requireValue(cell).value, () => {
-      const date = convertToIsoDate(getIntegerText(cell), now.getUTCFullYear(), () =>
-        getOrder(cell),
-      );
+  return memoizeParser((cell) => {
+      const text = getIntegerText(requireValue(cell));
+      const date = convertToIsoDate(text, now.getUTCFullYear(), () => getOrder(cell));
       if (!isValidDate(date)) throw new CellError('invalid_date', cell);
       return date;
     });

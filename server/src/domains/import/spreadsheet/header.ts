@@ -2,8 +2,8 @@ import type { Language } from '../../../core/language.ts';
 import { createIssue } from '../issue-log.ts';
 import type { Issue } from '../schemas.ts';
 import { locateCell } from './cell.ts';
-import type { Sheet, SheetRow } from './sheet.ts';
-import { convertToText, foldText, type RawValue } from './text.ts';
+import { listTexts, type Sheet, type SheetRow } from './sheet.ts';
+import { foldText } from './text.ts';
 import { findWeekdayByName } from './weekdays.ts';
 
 /** The header is among this many non-blank rows at the top of a sheet. */
@@ -38,7 +38,7 @@ function getHeaderKey(header: string): string {
 
 function findPrintedGrid(sheetName: string, rows: SheetRow[]): Issue | undefined {
   for (const row of rows) {
-    const weekdays = row.values.map((value) => findWeekdayByName(convertToText(value)));
+    const weekdays = listTexts(row).map(findWeekdayByName);
     if (new Set(weekdays.filter(Boolean)).size >= 3) {
       return createIssue('printed_grid', locateCell(sheetName, row, weekdays.findIndex(Boolean)));
     }
@@ -59,9 +59,9 @@ export class HeaderMatcher<Field extends string> {
     }
   }
 
-  matchColumns(values: RawValue[]): Map<Field, Column> {
+  matchColumns(headers: string[]): Map<Field, Column> {
     const columns = new Map<Field, Column>();
-    for (const [index, header] of values.map(convertToText).entries()) {
+    for (const [index, header] of headers.entries()) {
       const match = header === '' ? undefined : this.fieldsByKey.get(getHeaderKey(header));
       if (!match) continue;
       const column = columns.get(match.field);
@@ -79,17 +79,17 @@ export class HeaderMatcher<Field extends string> {
     const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
     let issue = createIssue(
       'header_not_found',
-      locateCell(name, rows[0] ?? { number: 1, values: [] }, 0),
+      locateCell(name, rows[0] ?? { number: 1, cells: [] }, 0),
     );
     let bestColumnCount = 1;
     for (const row of topRows) {
-      const columns = this.matchColumns(row.values);
+      const columns = this.matchColumns(listTexts(row));
       const [missingField] = this.format.listMissingFields((field) => columns.has(field));
       if (missingField === undefined) return { row, columns };
       if (columns.size <= bestColumnCount) continue;
       bestColumnCount = columns.size;
       const [value] = this.format.columns[missingField][language];
-      issue = createIssue('column_missing', { ...locateCell(name, row, row.values.length), value });
+      issue = createIssue('column_missing', { ...locateCell(name, row, row.cells.length), value });
     }
     return findPrintedGrid(name, topRows) ?? issue;
   }

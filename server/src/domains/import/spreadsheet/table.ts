@@ -8,8 +8,7 @@ import type { Issue } from '../schemas.ts';
 import { type Cell, locateCell } from './cell.ts';
 import { readCsv } from './csv.ts';
 import { type Header, HeaderMatcher, type TableFormat } from './header.ts';
-import type { Sheet, SheetRow } from './sheet.ts';
-import { convertToText } from './text.ts';
+import { listTexts, type Sheet, type SheetRow } from './sheet.ts';
 import { readXlsx } from './xlsx.ts';
 
 const TEXT_EXTENSIONS = ['.csv', '.tsv', '.txt'];
@@ -32,7 +31,7 @@ export class TableRow<Field> {
     return locateCell(
       this.sheetName,
       this.row,
-      column?.index ?? this.row.values.length,
+      column?.index ?? this.row.cells.length,
       column?.header,
     );
   }
@@ -48,13 +47,12 @@ export class TableRow<Field> {
   /** Returns the next cell if its column has no header, as under a header merged across both. */
   findUnnamedCellAfter(field: Field): Cell | undefined {
     const column = this.header.columns.get(field);
-    if (!column || convertToText(this.header.row.values[column.index + 1] ?? null) !== '')
-      return undefined;
+    if (!column || this.header.row.cells[column.index + 1]?.text) return undefined;
     return locateCell(this.sheetName, this.row, column.index + 1);
   }
 
   getFirstFilledCell(): Cell {
-    const index = this.row.values.findIndex((value) => convertToText(value) !== '');
+    const index = this.row.cells.findIndex(({ text }) => text !== '');
     return locateCell(this.sheetName, this.row, Math.max(index, 0));
   }
 
@@ -80,7 +78,7 @@ function logUnusedColumns<Field>(
       createIssue('column_duplicate', locateCell(sheetName, row, duplicateIndex)),
     );
   }
-  for (const [index, header] of row.values.map(convertToText).entries()) {
+  for (const [index, header] of listTexts(row).entries()) {
     if (header !== '' && !usedIndexes.has(index)) log.ignoredColumns.add(header);
   }
 }

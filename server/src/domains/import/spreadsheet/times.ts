@@ -38,7 +38,7 @@ function findClockTime({ rawValue, value }: Cell): string | undefined {
   return convertToClockTime(foldText(value).replace(/^\d+[/.-]\d+[/.-]\d+[t ]/, ''));
 }
 
-function parseClockTime(cell: Cell): string {
+export function parseClockTime(cell: Cell): string {
   const clockTime = findClockTime(requireValue(cell));
   if (clockTime === undefined) throw new CellError('invalid_time', cell);
   return clockTime;
@@ -47,11 +47,6 @@ function parseClockTime(cell: Cell): string {
 export function requirePositiveDuration(range: TimeRange, cell: Cell): TimeRange {
   if (range.end <= range.start) throw new CellError('end_before_start', cell);
   return range;
-}
-
-export function parseStartAndEnd(startCell: Cell, endCell: Cell): TimeRange {
-  const range = { start: parseClockTime(startCell), end: parseClockTime(endCell) };
-  return requirePositiveDuration(range, endCell);
 }
 
 export function parseTimeRange(cell: Cell): TimeRange {

@@ -41,7 +41,7 @@ export async function readXlsx(filePath: string): Promise<Sheet[]> {
           throw new ApiError('import_file_unreadable', `file is not XLSX: ${message.reason}`);
         case 'rows':
           for (const [index, values] of message.rows.entries()) {
-            workbook.addRow(message.sheet, { number: message.firstRowNumber + index, values });
+            workbook.addRow(message.sheet, message.firstRowNumber + index, values);
           }
       }
     }

@@ -1,8 +1,8 @@
 import type { StaffIdentity } from '../../staff/import-repository.ts';
 import { createIssue, type IssueLog } from '../issue-log.ts';
 import { listChoices } from '../schemas.ts';
-import { type Cell, getIntegerText } from '../spreadsheet/cell.ts';
-import type { StaffIndex } from '../staff-index.ts';
+import { type Cell, getIntegerText, memoizeParser } from '../spreadsheet/cell.ts';
+import { StaffIndex } from '../staff-index.ts';
 
 function findLecturer(
   index: StaffIndex<StaffIdentity>,
@@ -27,25 +27,33 @@ function splitReferences(index: StaffIndex<StaffIdentity>, text: string): string
   });
 }
 
-/** Returns the ids of the active staff that `cell` names by code or e-mail, and logs the others. */
-export function resolveLecturerIds(
-  cell: Cell,
-  index: StaffIndex<StaffIdentity>,
+/** The reader returns the ids of the active staff that a cell names, and logs the others. */
+export function createLecturerReader(
+  members: StaffIdentity[],
   log: IssueLog,
-): string[] {
-  const staffIds = new Set<string>();
-  for (const reference of splitReferences(index, getIntegerText(cell))) {
-    const lecturer = findLecturer(index, reference);
-    if (lecturer?.active) {
-      staffIds.add(lecturer.id);
-      continue;
+): (cell: Cell) => string[] {
+  const index = new StaffIndex(members);
+  const matchReferences = memoizeParser((cell) =>
+    splitReferences(index, getIntegerText(cell)).map((reference) => ({
+      reference,
+      lecturer: findLecturer(index, reference),
+    })),
+  );
+
+  return (cell) => {
+    const staffIds = new Set<string>();
+    for (const { reference, lecturer } of matchReferences(cell)) {
+      if (lecturer?.active) {
+        staffIds.add(lecturer.id);
+        continue;
+      }
+      const issue = createIssue(lecturer ? 'inactive_lecturer' : 'unknown_lecturer', {
+        ...cell,
+        value: reference,
+      });
+      log.addQuestion('unknownLecturers', issue, listChoices('unknownLecturers'), 'refuse');
+      (log.answers.unknownLecturers === 'skip' ? log.skippedRows : log.errors).addIssue(issue);
     }
-    const issue = createIssue(lecturer ? 'inactive_lecturer' : 'unknown_lecturer', {
-      ...cell,
-      value: reference,
-    });
-    log.addQuestion('unknownLecturers', issue, listChoices('unknownLecturers'), 'refuse');
-    (log.answers.unknownLecturers === 'skip' ? log.skippedRows : log.errors).addIssue(issue);
-  }
-  return [...staffIds];
+    return [...staffIds];
+  };
 }

@@ -4,11 +4,10 @@ import type { StaffIdentity } from '../../staff/import-repository.ts';
 import { newSessionSchema } from '../../teaching/timetable-schemas.ts';
 import { forEachYielding } from '../collections.ts';
 import { createIssue, type IssueLog } from '../issue-log.ts';
-import { type Cell, parseCode, parseText, requireValue } from '../spreadsheet/cell.ts';
+import { type Cell, memoizeParser, parseCode, parseText, requireValue } from '../spreadsheet/cell.ts';
 import { createDateParser } from '../spreadsheet/dates.ts';
-import { StaffIndex } from '../staff-index.ts';
 import type { TimetableRow } from './format.ts';
-import { resolveLecturerIds } from './lecturers.ts';
+import { createLecturerReader } from './lecturers.ts';
 import { DATE_FIELDS, DateReader } from './session-dates.ts';
 import { createTimeReader, TIME_FIELDS } from './session-times.ts';
 import { Timetable } from './timetable.ts';
@@ -54,7 +53,8 @@ export async function parseTimetable(
   rows: TimetableRow[],
   { university, semester, members, now, log }: ParserContext,
 ): Promise<Timetable> {
-  const staffIndex = new StaffIndex(members);
+  const readLecturerIds = createLecturerReader(members, log);
+  const readSectionCode = memoizeParser((cell) => parseCode(cell, fieldSchemas.sectionCode.unwrap().unwrap()));
   const parseDate = await createDateParser(rows, ['date', 'firstDate', 'lastDate'], now, log);
   const dateReader = new DateReader(semester, parseDate, log);
   const readTimes = await createTimeReader(rows, university.periods, log);
@@ -68,7 +68,7 @@ export async function parseTimetable(
     const courseCell = row.getCell('course');
     const course = parseText(requireValue(courseCell), fieldSchemas.course);
     const sectionCode =
-      parseCode(row.getCell('section'), fieldSchemas.sectionCode.unwrap().unwrap()) || null;
+      readSectionCode(row.getCell('section')) || null;
 
     const unscheduledCell = findUnscheduledCell(scheduleCells);
     if (unscheduledCell) {
@@ -83,7 +83,7 @@ export async function parseTimetable(
       log.skippedRows.addIssue(createIssue('no_lecturer', { ...lecturerCell, value: course }));
     }
     const staffIds =
-      lecturerCell.value === '' ? [] : resolveLecturerIds(lecturerCell, staffIndex, log);
+      lecturerCell.value === '' ? [] : readLecturerIds(lecturerCell);
     if (staffIds.length === 0) {
       const cell = row.getCell('section');
       if (sectionCode)

@@ -1,16 +1,13 @@
 import { getLocalDate } from '../../../core/dates.ts';
 import type {
   ImportedSession,
+  SessionChanges,
   StoredSession,
-  UpdatedSession,
 } from '../../teaching/import-repository.ts';
 import { getOrInsert } from '../collections.ts';
 import { ClassNames, type ClassSet } from './class-set.ts';
 
-export interface SessionPlan {
-  created: ImportedSession[];
-  updated: UpdatedSession[];
-  removed: StoredSession[];
+export interface SessionPlan extends SessionChanges {
   unchangedCount: number;
   ignoredPastCount: number;
 }

@@ -79,18 +79,6 @@ async function loadStoredSessions(
   );
 }
 
-async function writePlans(
-  { transaction, semester }: ImportContext,
-  plans: SessionPlan[],
-): Promise<void> {
-  const removedIds = plans.flatMap(({ removed }) => removed.map(({ id }) => id));
-  const updatedSessions = plans.flatMap(({ updated }) => updated);
-  const createdSessions = plans.flatMap(({ created }) => created);
-  await repository.deleteImportedSessions(transaction, removedIds);
-  await repository.updateImportedSessions(transaction, updatedSessions);
-  await repository.insertImportedSessions(transaction, semester.id, createdSessions);
-}
-
 async function reconcileSessions(
   context: ImportContext,
   timetable: Timetable,
@@ -116,16 +104,13 @@ async function reconcileSessions(
     planner.releaseUnlistedSlots(timetable.listSessions(staffId), slots);
   });
   const outcome: ImportOutcome = { summary: createEmptySummary(), affectedStaffIds: [] };
-  let unwrittenPlans: SessionPlan[] = [];
-  while (lecturers.length > 0) {
-    const batch = lecturers.splice(0, LECTURER_BATCH_SIZE);
-    const batchIds = batch.map(({ id }) => id).filter((id) => scheduledStaffIds.has(id));
-    const sessionsByStaffId = await loadStoredSessions(context, batchIds);
-    // PostgreSQL writes the previous batch while this one is planned.
-    const writePromise = writePlans(context, unwrittenPlans);
-    await Promise.race([writePromise, setImmediate()]);
+
+  async function planBatch(
+    batch: StaffIdentity[],
+    sessionsByStaffId: Map<string, repository.StoredSession[]>,
+  ): Promise<repository.SessionWrite[]> {
     const plans: SessionPlan[] = [];
-    const planningPromise = forEachYielding(batch, ({ id, fullName }) => {
+    await forEachYielding(batch, ({ id, fullName }) => {
       const plan = planner.planSessions(
         timetable.listSessions(id),
         sessionsByStaffId.get(id) ?? [],
@@ -134,10 +119,20 @@ async function reconcileSessions(
       addToSummary(outcome.summary, plan, fullName);
       if (hasChanges(plan)) outcome.affectedStaffIds.push(id);
     });
-    await Promise.all([writePromise, planningPromise]);
-    if (!dryRun) unwrittenPlans = plans;
+    return dryRun ? [] : repository.buildWrites(semester.id, plans);
   }
-  await writePlans(context, unwrittenPlans);
+
+  let pendingWrites: repository.SessionWrite[] = [];
+  while (lecturers.length > 0) {
+    const batch = lecturers.splice(0, LECTURER_BATCH_SIZE);
+    const batchIds = batch.map(({ id }) => id).filter((id) => scheduledStaffIds.has(id));
+    const sessionsByStaffId = await loadStoredSessions(context, batchIds);
+    // PostgreSQL writes the previous batch while this one is planned.
+    const writePromise = repository.executeWrites(transaction, pendingWrites);
+    await Promise.race([writePromise, setImmediate()]);
+    [pendingWrites] = await Promise.all([planBatch(batch, sessionsByStaffId), writePromise]);
+  }
+  await repository.executeWrites(transaction, pendingWrites);
   return outcome;
 }
 

@@ -1,9 +1,9 @@
 import type { UniversityRow } from '../../../database/schema/calendar.ts';
 import { forEachYielding, listIntegers } from '../collections.ts';
 import { CellError, type IssueLog } from '../issue-log.ts';
-import { type Cell, getIntegerText, parsePositiveInteger } from '../spreadsheet/cell.ts';
+import { type Cell, getIntegerText, memoizeParser, parsePositiveInteger } from '../spreadsheet/cell.ts';
 import {
-  parseStartAndEnd,
+  parseClockTime,
   parseTimeRange,
   requirePositiveDuration,
   type TimeRange,
@@ -93,16 +93,22 @@ export async function createTimeReader(
     hasDigitRuns = runText !== AMBIGUOUS_RUN && DIGIT_RUNS.has(runText);
   });
 
+  const readClockTime = memoizeParser(parseClockTime);
+  const readTimeRange = memoizeParser(parseTimeRange);
+  const readPeriodRange = memoizeParser((cell) => parsePeriodRange(cell, hasDigitRuns, log));
   return (row) => {
     const field = row.getPreferredField(...TIME_FIELDS);
     const cell = row.getCell(field);
     switch (field) {
-      case 'startTime':
-        return parseStartAndEnd(cell, row.getCell('endTime'));
+      case 'startTime': {
+        const endCell = row.getCell('endTime');
+        const range = { start: readClockTime(cell), end: readClockTime(endCell) };
+        return requirePositiveDuration(range, endCell);
+      }
       case 'timeRange':
-        return parseTimeRange(cell);
+        return readTimeRange(cell);
       case 'periods':
-        return convertToTimeRange(parsePeriodRange(cell, hasDigitRuns, log), periods, cell);
+        return convertToTimeRange(readPeriodRange(cell), periods, cell);
       case 'firstPeriod':
         return convertToTimeRange(parsePeriodColumns(row), periods, cell);
     }

@@ -24,7 +24,7 @@ export class Timetable {
   readonly unassignedSections: (TaughtClass & { cell: Cell })[] = [];
   /** Per lecturer, the entries of each class and start time. */
   private readonly entriesByStaffId = new Map<string, Map<string, TimetableEntry[]>>();
-  private readonly instants = new Map<string, Date>();
+  private readonly instantsByDate = new Map<string, Map<string, Date>>();
   private readonly names = new ClassNames();
   private sessionCount = 0;
 
@@ -73,8 +73,7 @@ export class Timetable {
 
   /** Zone arithmetic is slow, and a semester has few distinct dates and times. */
   private getInstant(date: string, clockTime: string): Date {
-    return getOrInsert(this.instants, date + clockTime, () =>
-      getInstant(date, clockTime, this.timeZone),
-    );
+    const instants = getOrInsert(this.instantsByDate, date, () => new Map());
+    return getOrInsert(instants, clockTime, () => getInstant(date, clockTime, this.timeZone));
   }
 }
