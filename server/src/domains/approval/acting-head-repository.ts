@@ -5,6 +5,13 @@ import type { DateRange } from '../../core/dates.ts';
 import { isAppointmentValid, matchCurrentAppointments } from '../../database/approval-routing.ts';
 import type { Executor } from '../../database/client.ts';
 import { selectPerson } from '../../database/person.ts';
+import {
+  buildPageParameters,
+  createPlaceholders,
+  matchAfterCursor,
+  type PreparedQuery,
+} from '../../database/placeholders.ts';
+import { definePreparedQuery } from '../../database/queries.ts';
 import { actingHeads, type NewActingHeadRow } from '../../database/schema/acting-head.ts';
 import { staff, type UnitRow, units } from '../../database/schema/staff.ts';
 import type { ActingHead, ActingHeadQuery } from './acting-head-schemas.ts';
@@ -15,39 +22,70 @@ const MAX_CURRENT_APPOINTMENT_COUNT = 20;
 
 const head = alias(staff, 'head');
 
-function listAppointments(
-  executor: Executor,
+function defineAppointmentsQuery(
+  name: string,
   condition: SQL | undefined,
-  limit: number,
-): Promise<Appointment[]> {
-  return executor
-    .select({
-      id: actingHeads.id,
-      unitId: units.id,
-      unitName: units.name,
-      person: selectPerson(staff),
-      head: selectPerson(head),
-      from: actingHeads.fromDate,
-      to: actingHeads.toDate,
-    })
-    .from(actingHeads)
-    .innerJoin(units, eq(units.id, actingHeads.unitId))
-    .innerJoin(staff, eq(staff.id, actingHeads.staffId))
-    .innerJoin(head, eq(head.id, actingHeads.headStaffId))
-    .where(condition)
-    .orderBy(actingHeads.fromDate, actingHeads.id)
-    .limit(limit);
+): PreparedQuery<Appointment> {
+  return definePreparedQuery((executor) =>
+    executor
+      .select({
+        id: actingHeads.id,
+        unitId: units.id,
+        unitName: units.name,
+        person: selectPerson(staff),
+        head: selectPerson(head),
+        from: actingHeads.fromDate,
+        to: actingHeads.toDate,
+      })
+      .from(actingHeads)
+      .innerJoin(units, eq(units.id, actingHeads.unitId))
+      .innerJoin(staff, eq(staff.id, actingHeads.staffId))
+      .innerJoin(head, eq(head.id, actingHeads.headStaffId))
+      .where(condition)
+      .orderBy(actingHeads.fromDate, actingHeads.id)
+      .limit(sql.placeholder('limit'))
+      .prepare(name),
+  );
 }
 
-function matchParty(staffId: string): SQL | undefined {
-  return or(eq(actingHeads.staffId, staffId), eq(actingHeads.headStaffId, staffId));
-}
+const placeholders = createPlaceholders('id', 'unitId', 'partyId', 'today', 'from', 'to');
+const isParty = or(
+  eq(actingHeads.staffId, placeholders.partyId),
+  eq(actingHeads.headStaffId, placeholders.partyId),
+);
+const isUnexpired = and(
+  gte(actingHeads.toDate, placeholders.today),
+  isAppointmentValid,
+  matchAfterCursor(actingHeads.fromDate, actingHeads.id, 'ascending'),
+);
+
+const prepareSingleQuery = defineAppointmentsQuery(
+  'find_appointment',
+  eq(actingHeads.id, placeholders.id),
+);
+const prepareOverlapQuery = defineAppointmentsQuery(
+  'find_overlapping_appointment',
+  and(
+    eq(actingHeads.unitId, placeholders.unitId),
+    gte(actingHeads.toDate, placeholders.from),
+    lte(actingHeads.fromDate, placeholders.to),
+  ),
+);
+const prepareUnexpiredQuery = defineAppointmentsQuery('list_unexpired_appointments', isUnexpired);
+const prepareOwnUnexpiredQuery = defineAppointmentsQuery(
+  'list_own_unexpired_appointments',
+  and(isParty, isUnexpired),
+);
+const prepareCurrentQuery = defineAppointmentsQuery(
+  'list_current_appointments',
+  and(isParty, matchCurrentAppointments(placeholders.today)),
+);
 
 export async function findAppointment(
   executor: Executor,
   id: string,
 ): Promise<Appointment | undefined> {
-  const [appointment] = await listAppointments(executor, eq(actingHeads.id, id), 1);
+  const [appointment] = await prepareSingleQuery(executor).execute({ id, limit: 1 });
   return appointment;
 }
 
@@ -56,12 +94,7 @@ export async function findOverlappingAppointment(
   unitId: string,
   { from, to }: DateRange,
 ): Promise<Appointment | undefined> {
-  const condition = and(
-    eq(actingHeads.unitId, unitId),
-    gte(actingHeads.toDate, from),
-    lte(actingHeads.fromDate, to),
-  );
-  const [appointment] = await listAppointments(executor, condition, 1);
+  const [appointment] = await prepareOverlapQuery(executor).execute({ unitId, from, to, limit: 1 });
   return appointment;
 }
 
@@ -70,15 +103,10 @@ export function listUnexpiredAppointments(
   executor: Executor,
   partyId: string | null,
   today: string,
-  { cursor, limit }: ActingHeadQuery,
+  query: ActingHeadQuery,
 ): Promise<Appointment[]> {
-  const condition = and(
-    gte(actingHeads.toDate, today),
-    isAppointmentValid,
-    partyId === null ? undefined : matchParty(partyId),
-    cursor && sql`(${actingHeads.fromDate}, ${actingHeads.id}) > ${cursor}`,
-  );
-  return listAppointments(executor, condition, limit + 1);
+  const prepareQuery = partyId === null ? prepareUnexpiredQuery : prepareOwnUnexpiredQuery;
+  return prepareQuery(executor).execute({ ...buildPageParameters(query), partyId, today });
 }
 
 export function listCurrentAppointments(
@@ -86,8 +114,8 @@ export function listCurrentAppointments(
   partyId: string,
   today: string,
 ): Promise<Appointment[]> {
-  const condition = and(matchParty(partyId), matchCurrentAppointments(today));
-  return listAppointments(executor, condition, MAX_CURRENT_APPOINTMENT_COUNT);
+  const limit = MAX_CURRENT_APPOINTMENT_COUNT;
+  return prepareCurrentQuery(executor).execute({ partyId, today, limit });
 }
 
 /** Serializes the appointments of one unit, so the overlap check holds until the commit. */

@@ -38,10 +38,9 @@ export async function listPendingApprovals(
   actor: Actor,
   query: ChronologicalPageQuery,
 ): Promise<ApprovalQueue> {
-  const [requests, steps, pendingCount, actingHeads] = await Promise.all([
+  const [requests, steps, actingHeads] = await Promise.all([
     listQueuedRequests(context, actor, query),
     listPendingSteps(context, actor, query),
-    countPendingApprovals(context, actor),
     listCurrentActingHeads(context, actor),
   ]);
   const items = [
@@ -59,6 +58,8 @@ export async function listPendingApprovals(
     })),
   ];
   const page = buildPage(items.sort(compareSortKeys), query.limit, getCursorKey);
+  const isWholeQueue = !query.cursor && page.nextCursor === null;
+  const pendingCount = isWholeQueue ? items.length : await countPendingApprovals(context, actor);
   return { ...page, pendingCount, actingHeads };
 }
 

@@ -1,6 +1,7 @@
 import { and, count, eq, getTableColumns, sql, sum } from 'drizzle-orm';
 
 import type { Executor } from '../../database/client.ts';
+import { definePreparedQuery } from '../../database/queries.ts';
 import { documents, type NewDocumentRow } from '../../database/schema/document.ts';
 import { files } from '../../database/schema/file.ts';
 import { collateAlphabetically, matchSearchWords } from '../../database/search.ts';
@@ -39,11 +40,8 @@ export function listDocuments(
     .limit(limit + 1);
 }
 
-export function summarizeDocumentsByCourse(
-  executor: Executor,
-  staffId: string,
-): Promise<DocumentCourse[]> {
-  return executor
+const prepareCoursesQuery = definePreparedQuery((executor) =>
+  executor
     .select({
       course: documents.course,
       documentCount: count(),
@@ -51,19 +49,32 @@ export function summarizeDocumentsByCourse(
     })
     .from(documents)
     .innerJoin(files, eq(files.id, documents.fileId))
-    .where(eq(documents.staffId, staffId))
-    .groupBy(documents.course);
+    .where(eq(documents.staffId, sql.placeholder('staffId')))
+    .groupBy(documents.course)
+    .prepare('summarize_documents'),
+);
+
+export function summarizeDocumentsByCourse(
+  executor: Executor,
+  staffId: string,
+): Promise<DocumentCourse[]> {
+  return prepareCoursesQuery(executor).execute({ staffId });
 }
+
+const prepareDocumentQuery = definePreparedQuery((executor) =>
+  executor
+    .select(documentColumns)
+    .from(documents)
+    .innerJoin(files, eq(files.id, documents.fileId))
+    .where(eq(documents.id, sql.placeholder('id')))
+    .prepare('find_document'),
+);
 
 export async function findDocument(
   executor: Executor,
   id: string,
 ): Promise<StoredDocument | undefined> {
-  const [document] = await executor
-    .select(documentColumns)
-    .from(documents)
-    .innerJoin(files, eq(files.id, documents.fileId))
-    .where(eq(documents.id, id));
+  const [document] = await prepareDocumentQuery(executor).execute({ id });
   return document;
 }
 

@@ -1,28 +1,41 @@
 import { and, eq, lt, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/client.ts';
-import { getSingleRow } from '../../database/queries.ts';
+import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
 import { type FileRow, files, type NewFileRow } from '../../database/schema/file.ts';
 
 export async function insertFile(executor: Executor, values: NewFileRow): Promise<FileRow> {
   return getSingleRow(await executor.insert(files).values(values).returning());
 }
 
+const prepareFileQuery = definePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(files)
+    .where(eq(files.id, sql.placeholder('fileId')))
+    .prepare('find_file'),
+);
+
 export async function findFile(executor: Executor, fileId: string): Promise<FileRow | undefined> {
-  const [file] = await executor.select().from(files).where(eq(files.id, fileId));
+  const [file] = await prepareFileQuery(executor).execute({ fileId });
   return file;
 }
+
+const prepareReferenceUpdate = definePreparedQuery((executor) =>
+  executor
+    .update(files)
+    .set({ referenceCount: sql`${files.referenceCount} + ${sql.placeholder('delta')}` })
+    .where(eq(files.id, sql.placeholder('fileId')))
+    .returning()
+    .prepare('adjust_file_reference_count'),
+);
 
 export async function adjustReferenceCount(
   executor: Executor,
   fileId: string,
   delta: 1 | -1,
 ): Promise<FileRow | undefined> {
-  const [file] = await executor
-    .update(files)
-    .set({ referenceCount: sql`${files.referenceCount} + ${delta}` })
-    .where(eq(files.id, fileId))
-    .returning();
+  const [file] = await prepareReferenceUpdate(executor).execute({ fileId, delta });
   return file;
 }
 

@@ -10,6 +10,7 @@ import {
 } from '../../database/approval-routing.ts';
 import type { Executor } from '../../database/client.ts';
 import { selectPerson } from '../../database/person.ts';
+import { definePreparedQuery } from '../../database/queries.ts';
 import { processSteps, type TemplateStep } from '../../database/schema/process.ts';
 import { staff } from '../../database/schema/staff.ts';
 import type { StepAssignee, TemplateDetail } from './template-schemas.ts';
@@ -117,6 +118,25 @@ export function matchPendingSteps(staffId: SqlValue, today: SqlValue): SQL {
     and ${staffId} = any(${selectEligibleIds(processSteps, today)})`;
 }
 
+const prepareAssigneesQuery = definePreparedQuery((executor) => {
+  const rule: StepRule = {
+    actorRole: sql`(step ->> 'actorRole')`,
+    unitScoped: sql`(step ->> 'unitScoped')::boolean`,
+    actorUnitId: sql`(step ->> 'actorUnitId')::uuid`,
+    namedStaffId: sql`null::uuid`,
+  };
+  return executor
+    .select({
+      step: sql<TemplateStep>`step`,
+      assignee: selectAssignee(rule, sql.placeholder('today')),
+    })
+    .from(starter)
+    .crossJoin(sql`jsonb_array_elements(${sql.placeholder('stepsJson')}::jsonb) step`)
+    .where(eq(starter.id, sql.placeholder('starterId')))
+    .orderBy(sql`step -> 'order'`)
+    .prepare('resolve_template_steps');
+});
+
 /** Adds who would decide each of a template's steps if `starterId` started it now. */
 export async function resolveTemplateSteps(
   executor: Executor,
@@ -124,17 +144,7 @@ export async function resolveTemplateSteps(
   starterId: string,
   today: string,
 ): Promise<TemplateDetail['steps']> {
-  const rule: StepRule = {
-    actorRole: sql`(step ->> 'actorRole')`,
-    unitScoped: sql`(step ->> 'unitScoped')::boolean`,
-    actorUnitId: sql`(step ->> 'actorUnitId')::uuid`,
-    namedStaffId: sql`null::uuid`,
-  };
-  const rows = await executor
-    .select({ step: sql<TemplateStep>`step`, assignee: selectAssignee(rule, today) })
-    .from(starter)
-    .crossJoin(sql`jsonb_array_elements(${JSON.stringify(steps)}::jsonb) step`)
-    .where(eq(starter.id, starterId))
-    .orderBy(sql`step -> 'order'`);
+  const stepsJson = JSON.stringify(steps);
+  const rows = await prepareAssigneesQuery(executor).execute({ stepsJson, starterId, today });
   return rows.map(({ step, assignee }) => ({ ...step, assignee }));
 }

@@ -4,6 +4,7 @@ import { defineBatchedQuery } from '../../database/batched-query.ts';
 import type { Executor } from '../../database/client.ts';
 import { selectRowCount } from '../../database/json.ts';
 import { selectPerson } from '../../database/person.ts';
+import { buildPageParameters, matchAfterCursor } from '../../database/placeholders.ts';
 import { definePreparedQuery } from '../../database/queries.ts';
 import { processInstances, processSteps } from '../../database/schema/process.ts';
 import { matchPendingSteps, starter } from './eligibility-repository.ts';
@@ -25,14 +26,12 @@ export const countPendingSteps = defineBatchedQuery(
 const preparePendingPageQuery = definePreparedQuery((executor) => {
   const { id, instanceId, activatedAt } = processSteps;
   const isPending = matchPendingSteps(sql.placeholder('staffId'), sql.placeholder('today'));
-  const cursorInstant = sql`coalesce(${sql.placeholder('cursorInstant')}::timestamptz, '-infinity')`;
-  const isAfterCursor = sql`(${activatedAt}, ${id}) > (${cursorInstant}, ${sql.placeholder('cursorId')})`;
   return executor
     .select({ id, instanceId, activatedAt: sql`${activatedAt}`.mapWith(activatedAt) })
     .from(processSteps)
     .innerJoin(processInstances, isStepInstance)
     .innerJoin(starter, isInstanceStarter)
-    .where(and(isPending, isAfterCursor))
+    .where(and(isPending, matchAfterCursor(activatedAt, id, 'ascending')))
     .orderBy(activatedAt, id)
     .limit(sql.placeholder('limit'))
     .prepare('list_pending_process_steps');
@@ -42,11 +41,13 @@ export function listPendingSteps(
   executor: Executor,
   staffId: string,
   today: string,
-  { cursor, limit }: StepPageQuery,
+  query: StepPageQuery,
 ): Promise<{ id: string; instanceId: string; activatedAt: Date }[]> {
-  const [cursorInstant, cursorId] = cursor ?? [null, null];
-  const parameters = { staffId, today, cursorInstant, cursorId, limit: limit + 1 };
-  return preparePendingPageQuery(executor).execute(parameters);
+  return preparePendingPageQuery(executor).execute({
+    ...buildPageParameters(query),
+    staffId,
+    today,
+  });
 }
 
 export async function findStepPosition(
@@ -60,11 +61,7 @@ export async function findStepPosition(
   return position;
 }
 
-export function listDecidedSteps(
-  executor: Executor,
-  actorId: string,
-  { cursor, limit }: StepPageQuery,
-): Promise<DecidedStep[]> {
+const prepareDecidedPageQuery = definePreparedQuery((executor) => {
   const { id, actedAt } = processSteps;
   return executor
     .select({
@@ -81,7 +78,21 @@ export function listDecidedSteps(
     .from(processSteps)
     .innerJoin(processInstances, isStepInstance)
     .innerJoin(starter, isInstanceStarter)
-    .where(and(eq(processSteps.actorId, actorId), cursor && sql`(${actedAt}, ${id}) < ${cursor}`))
+    .where(
+      and(
+        eq(processSteps.actorId, sql.placeholder('actorId')),
+        matchAfterCursor(actedAt, id, 'descending'),
+      ),
+    )
     .orderBy(desc(actedAt), desc(id))
-    .limit(limit + 1);
+    .limit(sql.placeholder('limit'))
+    .prepare('list_decided_process_steps');
+});
+
+export function listDecidedSteps(
+  executor: Executor,
+  actorId: string,
+  query: StepPageQuery,
+): Promise<DecidedStep[]> {
+  return prepareDecidedPageQuery(executor).execute({ ...buildPageParameters(query), actorId });
 }

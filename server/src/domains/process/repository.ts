@@ -6,11 +6,17 @@ import { defineBatchedQuery } from '../../database/batched-query.ts';
 import type { Executor } from '../../database/client.ts';
 import { selectRowCount } from '../../database/json.ts';
 import { selectOptionalPerson, selectPerson } from '../../database/person.ts';
+import {
+  buildPageParameters,
+  createPlaceholders,
+  matchAfterCursor,
+  matchAnyId,
+  matchOptionalValue,
+} from '../../database/placeholders.ts';
 import { definePreparedQuery } from '../../database/queries.ts';
 import { type FileRow, files } from '../../database/schema/file.ts';
 import {
   type InstanceRow,
-  type NewInstanceRow,
   type NewStepRow,
   processInstances,
   processSteps,
@@ -57,7 +63,7 @@ const prepareInstancesQuery = definePreparedQuery((executor) =>
     .innerJoin(starter, eq(starter.id, processInstances.starterId))
     .innerJoin(units, eq(units.id, starter.unitId))
     .innerJoin(processTemplates, eq(processTemplates.id, processInstances.templateId))
-    .where(sql`${processInstances.id} = any(${sql.placeholder('instanceIds')})`)
+    .where(matchAnyId(processInstances.id, 'instanceIds'))
     .orderBy(desc(processInstances.createdAt), desc(processInstances.id))
     .prepare('list_process_instances'),
 );
@@ -76,7 +82,7 @@ const prepareStepsQuery = definePreparedQuery((executor) =>
     .innerJoin(starter, eq(starter.id, processInstances.starterId))
     .leftJoin(stepActor, eq(stepActor.id, processSteps.actorId))
     .leftJoin(onBehalfOf, eq(onBehalfOf.id, processSteps.onBehalfOfId))
-    .where(sql`${processSteps.instanceId} = any(${sql.placeholder('instanceIds')})`)
+    .where(matchAnyId(processSteps.instanceId, 'instanceIds'))
     .orderBy(processSteps.order)
     .prepare('list_process_steps'),
 );
@@ -96,33 +102,44 @@ export async function listInstances(
   }));
 }
 
-/** Makes other decisions and cancellations of the instance wait until `transaction` ends. */
-export async function lockInstance(transaction: Executor, instanceId: string): Promise<void> {
-  await transaction
+const prepareLockQuery = definePreparedQuery((executor) =>
+  executor
     .select({ id: processInstances.id })
     .from(processInstances)
-    .where(eq(processInstances.id, instanceId))
-    .for('no key update');
+    .where(eq(processInstances.id, sql.placeholder('instanceId')))
+    .for('no key update')
+    .prepare('lock_process_instance'),
+);
+
+/** Makes other decisions and cancellations of the instance wait until `transaction` ends. */
+export async function lockInstance(transaction: Executor, instanceId: string): Promise<void> {
+  await prepareLockQuery(transaction).execute({ instanceId });
 }
 
-export function listStartedInstanceKeys(
-  executor: Executor,
-  starterId: string,
-  { status, cursor, limit }: ProcessQuery,
-): Promise<Pick<InstanceRow, 'id' | 'createdAt'>[]> {
-  const { id, createdAt } = processInstances;
+const prepareKeysQuery = definePreparedQuery((executor) => {
+  const { id, starterId, status, createdAt } = processInstances;
   return executor
     .select({ id, createdAt })
     .from(processInstances)
     .where(
       and(
-        eq(processInstances.starterId, starterId),
-        status && eq(processInstances.status, status),
-        cursor && sql`(${createdAt}, ${id}) < ${cursor}`,
+        eq(starterId, sql.placeholder('starterId')),
+        matchOptionalValue(status, 'status'),
+        matchAfterCursor(createdAt, id, 'descending'),
       ),
     )
     .orderBy(desc(createdAt), desc(id))
-    .limit(limit + 1);
+    .limit(sql.placeholder('limit'))
+    .prepare('list_started_processes');
+});
+
+export function listStartedInstanceKeys(
+  executor: Executor,
+  starterId: string,
+  query: ProcessQuery,
+): Promise<Pick<InstanceRow, 'id' | 'createdAt'>[]> {
+  const { status = null } = query;
+  return prepareKeysQuery(executor).execute({ ...buildPageParameters(query), starterId, status });
 }
 
 export const countOpenInstances = defineBatchedQuery(
@@ -149,27 +166,58 @@ export async function listNamedStaff(
     .where(inArray(staff.id, staffIds));
 }
 
+const instanceProgress = createPlaceholders('currentStep', 'status', 'finishedAt');
+const stepProgress = createPlaceholders(
+  'state',
+  'activatedAt',
+  'actorId',
+  'onBehalfOfId',
+  'comment',
+  'actedAt',
+);
+
+const prepareInstanceInsert = definePreparedQuery((executor) =>
+  executor
+    .insert(processInstances)
+    .values({
+      ...createPlaceholders('id', 'templateId', 'starterId', 'name', 'group', 'createdAt'),
+      formSchema: sql.placeholder('formSchema'),
+      formData: sql.placeholder('formData'),
+    })
+    .prepare('insert_process_instance'),
+);
+
 export async function insertInstance(
   transaction: Executor,
-  instance: NewInstanceRow,
+  instance: Omit<InstanceRow, keyof typeof instanceProgress>,
   steps: NewStepRow[],
 ): Promise<void> {
-  await transaction.insert(processInstances).values(instance);
+  await prepareInstanceInsert(transaction).execute(instance);
   await transaction.insert(processSteps).values(steps);
 }
 
-export async function updateInstance(
-  transaction: Executor,
-  instanceId: string,
-  values: Partial<NewInstanceRow>,
-): Promise<void> {
-  await transaction.update(processInstances).set(values).where(eq(processInstances.id, instanceId));
+const prepareInstanceUpdate = definePreparedQuery((executor) =>
+  executor
+    .update(processInstances)
+    .set(instanceProgress)
+    .where(eq(processInstances.id, sql.placeholder('id')))
+    .prepare('update_process_instance'),
+);
+
+/** Writes every column that can change. `instance` must have been read under its lock. */
+export async function updateInstance(transaction: Executor, instance: InstanceRow): Promise<void> {
+  await prepareInstanceUpdate(transaction).execute(instance);
 }
 
-export async function updateStep(
-  transaction: Executor,
-  stepId: string,
-  values: Partial<NewStepRow>,
-): Promise<void> {
-  await transaction.update(processSteps).set(values).where(eq(processSteps.id, stepId));
+const prepareStepUpdate = definePreparedQuery((executor) =>
+  executor
+    .update(processSteps)
+    .set(stepProgress)
+    .where(eq(processSteps.id, sql.placeholder('id')))
+    .prepare('update_process_step'),
+);
+
+/** Writes every column that can change. `step` must have been read under its instance's lock. */
+export async function updateStep(transaction: Executor, step: StepRow): Promise<void> {
+  await prepareStepUpdate(transaction).execute(step);
 }

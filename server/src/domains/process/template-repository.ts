@@ -1,7 +1,7 @@
-import { eq, inArray, not } from 'drizzle-orm';
+import { eq, inArray, not, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/client.ts';
-import { getSingleRow } from '../../database/queries.ts';
+import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
 import {
   type NewTemplateRow,
   processTemplates,
@@ -20,13 +20,32 @@ export function listTemplates(executor: Executor, includeArchived = false): Prom
     .orderBy(collateAlphabetically(processTemplates.name), processTemplates.id);
 }
 
+const isSelectedTemplate = eq(processTemplates.id, sql.placeholder('templateId'));
+
+const prepareTemplateQuery = definePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(processTemplates)
+    .where(isSelectedTemplate)
+    .prepare('find_process_template'),
+);
+
+const prepareLockQuery = definePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(processTemplates)
+    .where(isSelectedTemplate)
+    .for('no key update')
+    .prepare('lock_process_template'),
+);
+
 export async function findTemplate(
   executor: Executor,
   templateId: string,
   { forUpdate = false } = {},
 ): Promise<TemplateRow | undefined> {
-  const query = executor.select().from(processTemplates).where(eq(processTemplates.id, templateId));
-  const [template] = await (forUpdate ? query.for('no key update') : query);
+  const prepareQuery = forUpdate ? prepareLockQuery : prepareTemplateQuery;
+  const [template] = await prepareQuery(executor).execute({ templateId });
   return template;
 }
 

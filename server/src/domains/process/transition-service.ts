@@ -37,8 +37,8 @@ export async function activateStep(
   stepNumber: number,
 ): Promise<void> {
   const step = getStep(instance, stepNumber);
-  await repository.updateStep(transaction, step.id, { state: 'active', activatedAt: now });
-  await repository.updateInstance(transaction, instance.id, { currentStep: stepNumber });
+  await repository.updateStep(transaction, { ...step, state: 'active', activatedAt: now });
+  await repository.updateInstance(transaction, { ...instance, currentStep: stepNumber });
   await notifyStaff(transaction, processStepActivatedKind, [
     {
       senderId: actor.staffId,
@@ -62,7 +62,7 @@ async function finishInstance(
   decision: Decision['decision'],
   comment: string | null,
 ): Promise<void> {
-  await repository.updateInstance(transaction, instance.id, { status: decision, finishedAt: now });
+  await repository.updateInstance(transaction, { ...instance, status: decision, finishedAt: now });
   await notifyStaff(transaction, processDecidedKind, [
     {
       senderId: actor.staffId,
@@ -95,10 +95,11 @@ export async function decideStep(
     const transition = { instance, actor, now: context.clock.now() };
     const comment = input.comment?.length ? input.comment : null;
     const { person, onBehalfOf } = step.assignee;
-    await repository.updateStep(transaction, step.id, {
+    await repository.updateStep(transaction, {
+      ...step,
       state: input.decision,
       actorId: actor.staffId,
-      onBehalfOfId: person?.id === actor.staffId ? onBehalfOf?.id : null,
+      onBehalfOfId: person?.id === actor.staffId ? (onBehalfOf?.id ?? null) : null,
       comment,
       actedAt: transition.now,
     });
@@ -131,8 +132,9 @@ export async function cancelProcess(
     }
 
     const firstStep = getStep(instance, 1);
-    await repository.updateStep(transaction, firstStep.id, { state: 'waiting' });
-    await repository.updateInstance(transaction, instanceId, {
+    await repository.updateStep(transaction, { ...firstStep, state: 'waiting' });
+    await repository.updateInstance(transaction, {
+      ...instance,
       status: 'cancelled',
       finishedAt: context.clock.now(),
     });

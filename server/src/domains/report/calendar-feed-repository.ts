@@ -1,6 +1,7 @@
-import { and, between, desc, eq, gt, inArray, lte, not } from 'drizzle-orm';
+import { and, between, desc, eq, gt, inArray, lte, not, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/client.ts';
+import { definePreparedQuery } from '../../database/queries.ts';
 import {
   type LeaveIntervalRow,
   leaveIntervals,
@@ -25,21 +26,26 @@ export interface NamedLeave {
   names: LeaveTypeNames;
 }
 
-export function listPlannedSessions(
-  executor: Executor,
-  { staffId, start, end }: AgendaScope,
-): Promise<TeachingSessionRow[]> {
-  return executor
+const prepareSessionsQuery = definePreparedQuery((executor) =>
+  executor
     .select()
     .from(teachingSessions)
     .where(
       and(
-        eq(teachingSessions.staffId, staffId),
-        between(teachingSessions.startsAt, start, end),
+        eq(teachingSessions.staffId, sql.placeholder('staffId')),
+        between(teachingSessions.startsAt, sql.placeholder('start'), sql.placeholder('end')),
         not(teachingSessions.cancelled),
       ),
     )
-    .orderBy(teachingSessions.startsAt, teachingSessions.id);
+    .orderBy(teachingSessions.startsAt, teachingSessions.id)
+    .prepare('list_planned_sessions'),
+);
+
+export function listPlannedSessions(
+  executor: Executor,
+  { staffId, start, end }: AgendaScope,
+): Promise<TeachingSessionRow[]> {
+  return prepareSessionsQuery(executor).execute({ staffId, start, end });
 }
 
 /** The open tasks that are assigned to the person or to their whole unit. */

@@ -2,7 +2,7 @@ import { and, between, desc, gte, isNull, not, sql } from 'drizzle-orm';
 
 import { addMilliseconds, DAY_MS } from '../../core/dates.ts';
 import type { Executor } from '../../database/client.ts';
-import { getSingleRow } from '../../database/queries.ts';
+import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
 import { auditEntries } from '../../database/schema/audit.ts';
 import { holidays, university } from '../../database/schema/calendar.ts';
 import { processTemplates } from '../../database/schema/process.ts';
@@ -18,13 +18,13 @@ type TableFigures = Omit<
   'accounts' | 'hrAdminCount' | 'pendingProfileChangeCount' | 'nextHoliday' | 'lastChangeAt'
 >;
 
-export async function getTableFigures(executor: Executor, now: Date): Promise<TableFigures> {
+const prepareFiguresQuery = definePreparedQuery((executor) => {
   const isCurrentUnit = not(units.archived);
   const isUpcomingSession = and(
-    between(teachingSessions.startsAt, now, addMilliseconds(now, UPCOMING_WINDOW_MS)),
+    between(teachingSessions.startsAt, sql.placeholder('now'), sql.placeholder('windowEnd')),
     not(teachingSessions.cancelled),
   );
-  const rows = await executor
+  return executor
     .select({
       unitCount: executor.$count(units, isCurrentUnit),
       unitWithoutHeadCount: executor.$count(units, and(isCurrentUnit, isNull(units.headStaffId))),
@@ -37,8 +37,13 @@ export async function getTableFigures(executor: Executor, now: Date): Promise<Ta
       templateCount: executor.$count(processTemplates, not(processTemplates.archived)),
       periodCount: sql<number>`jsonb_array_length(${university.periods})`,
     })
-    .from(university);
-  return getSingleRow(rows);
+    .from(university)
+    .prepare('get_admin_figures');
+});
+
+export async function getTableFigures(executor: Executor, now: Date): Promise<TableFigures> {
+  const windowEnd = addMilliseconds(now, UPCOMING_WINDOW_MS);
+  return getSingleRow(await prepareFiguresQuery(executor).execute({ now, windowEnd }));
 }
 
 export async function findNextHoliday(

@@ -2,7 +2,8 @@ import { and, count, eq, gte, lte, or, type SQL, sql, type SQLWrapper } from 'dr
 
 import type { Executor } from '../../database/client.ts';
 import { selectAvatarPath } from '../../database/person.ts';
-import { getSingleRow } from '../../database/queries.ts';
+import { matchAnyId } from '../../database/placeholders.ts';
+import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
 import { staff, units } from '../../database/schema/staff.ts';
 import { collateAlphabetically, matchSearchWords } from '../../database/search.ts';
 import { selectExplanations } from '../attendance/request-repository.ts';
@@ -62,14 +63,8 @@ export function listStaffPage(
     .execute(scope);
 }
 
-/** The rows are in the order of `staffIds`. */
-export function listStaffMonthRows(
-  executor: Executor,
-  scope: TimesheetScope,
-  staffIds: string[],
-): Promise<StaffMonthRow[]> {
-  const ids = sql`${sql.param(staffIds)}::uuid[]`;
-  return executor
+const prepareMonthRowsQuery = definePreparedQuery((executor) =>
+  executor
     .select({
       id: staff.id,
       fullName: staff.fullName,
@@ -87,9 +82,18 @@ export function listStaffMonthRows(
     })
     .from(staff)
     .innerJoin(units, eq(units.id, staff.unitId))
-    .where(sql`${staff.id} = any(${ids})`)
-    .orderBy(sql`array_position(${ids}, ${staff.id})`)
-    .execute(scope);
+    .where(matchAnyId(staff.id, 'staffIds'))
+    .orderBy(sql`array_position(${sql.placeholder('staffIds')}::uuid[], ${staff.id})`)
+    .prepare('list_timesheet_rows'),
+);
+
+/** The rows are in the order of `staffIds`. */
+export function listStaffMonthRows(
+  executor: Executor,
+  scope: TimesheetScope,
+  staffIds: string[],
+): Promise<StaffMonthRow[]> {
+  return prepareMonthRowsQuery(executor).execute({ ...scope, staffIds });
 }
 
 export async function getSummary(

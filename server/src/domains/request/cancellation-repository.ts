@@ -2,6 +2,8 @@ import { and, eq, gte, inArray, sql } from 'drizzle-orm';
 
 import { addDays } from '../../core/dates.ts';
 import type { Executor } from '../../database/client.ts';
+import { matchAnyId } from '../../database/placeholders.ts';
+import { definePreparedQuery } from '../../database/queries.ts';
 import { leaveIntervals, type RequestRow, requests } from '../../database/schema/request.ts';
 import type { LeaveCancellation } from './leave-schemas.ts';
 
@@ -16,16 +18,8 @@ export async function findLeaveRequest(
   return row;
 }
 
-/** Lists the pending and approved cancellations of `leaves`, ascending by `from`. */
-export async function listCancellations(
-  executor: Executor,
-  leaves: Pick<RequestRow, 'id' | 'staffId' | 'status'>[],
-): Promise<(LeaveCancellation & { leaveRequestId: string })[]> {
-  const approvedLeaves = leaves.filter(({ status }) => status === 'approved');
-  if (approvedLeaves.length === 0) return [];
-  const staffIds = approvedLeaves.map(({ staffId }) => staffId);
-  const leaveIds = approvedLeaves.map(({ id }) => id);
-  const leaveRequestId = sql<string>`${requests.payload} ->> 'leaveRequestId'`;
+const prepareCancellationsQuery = definePreparedQuery((executor) => {
+  const leaveRequestId = sql<string>`(${requests.payload} ->> 'leaveRequestId')::uuid`;
   return executor
     .select({
       leaveRequestId,
@@ -37,13 +31,27 @@ export async function listCancellations(
     .from(requests)
     .where(
       and(
-        inArray(requests.staffId, staffIds),
-        eq(requests.kind, 'leave_cancellation'),
+        matchAnyId(requests.staffId, 'staffIds'),
+        // A literal: given a parameter with a rare value, PostgreSQL plans every execution anew.
+        sql`${requests.kind} = 'leave_cancellation'`,
         inArray(requests.status, ['pending', 'approved']),
-        inArray(leaveRequestId, leaveIds),
+        matchAnyId(leaveRequestId, 'leaveIds'),
       ),
     )
-    .orderBy(requests.date);
+    .orderBy(requests.date)
+    .prepare('list_leave_cancellations');
+});
+
+/** Lists the pending and approved cancellations of `leaves`, ascending by `from`. */
+export async function listCancellations(
+  executor: Executor,
+  leaves: Pick<RequestRow, 'id' | 'staffId' | 'status'>[],
+): Promise<(LeaveCancellation & { leaveRequestId: string })[]> {
+  const approvedLeaves = leaves.filter(({ status }) => status === 'approved');
+  if (approvedLeaves.length === 0) return [];
+  const staffIds = approvedLeaves.map(({ staffId }) => staffId);
+  const leaveIds = approvedLeaves.map(({ id }) => id);
+  return prepareCancellationsQuery(executor).execute({ staffIds, leaveIds });
 }
 
 /** Removes the time of a leave from `date` on. `dayStart` is the instant at which `date` begins. */

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/client.ts';
 import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
@@ -20,11 +20,19 @@ export function listLeaveTypes(executor: Executor): Promise<LeaveTypeRow[]> {
   return prepareListQuery(executor).execute();
 }
 
+const prepareCodeQuery = definePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(leaveTypes)
+    .where(eq(leaveTypes.code, sql.placeholder('code')))
+    .prepare('find_leave_type'),
+);
+
 export async function findLeaveTypeByCode(
   executor: Executor,
   code: string,
 ): Promise<LeaveTypeRow | undefined> {
-  const [leaveType] = await executor.select().from(leaveTypes).where(eq(leaveTypes.code, code));
+  const [leaveType] = await prepareCodeQuery(executor).execute({ code });
   return leaveType;
 }
 

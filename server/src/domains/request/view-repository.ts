@@ -8,10 +8,17 @@ import { defineBatchedQuery } from '../../database/batched-query.ts';
 import type { Executor } from '../../database/client.ts';
 import { selectRowCount } from '../../database/json.ts';
 import { selectOptionalPerson, selectPerson } from '../../database/person.ts';
+import {
+  buildPageParameters,
+  matchAfterCursor,
+  matchOptionalValue,
+  type PreparedQuery,
+} from '../../database/placeholders.ts';
 import { definePreparedQuery } from '../../database/queries.ts';
-import { type FileRow, files } from '../../database/schema/file.ts';
+import { files } from '../../database/schema/file.ts';
 import { type RequestRow, requests } from '../../database/schema/request.ts';
 import { staff, units } from '../../database/schema/staff.ts';
+import type { StoredFile } from '../file/schemas.ts';
 import type { RequestQuery } from './schemas.ts';
 
 export interface RequestViewRow extends RequestRow {
@@ -29,17 +36,13 @@ export interface RequestViewRow extends RequestRow {
   eligibleApproverIds: string[];
   approver: Person | null;
   onBehalfOf: Person | null;
-  attachment: FileRow | null;
+  attachment: StoredFile | null;
 }
 
 export interface ViewScope {
   actorId: string;
   /** The date for which acting heads are resolved. */
   today: string;
-}
-
-interface ViewQuery {
-  execute(parameters: Record<string, unknown>): Promise<RequestViewRow[]>;
 }
 
 const head = alias(staff, 'head');
@@ -80,7 +83,7 @@ function defineViewQuery(
   name: string,
   condition: SQL | undefined,
   order: SQL[] = [],
-): (executor: Executor) => ViewQuery {
+): PreparedQuery<RequestViewRow> {
   return definePreparedQuery((executor) =>
     executor
       .select({
@@ -95,7 +98,12 @@ function defineViewQuery(
         eligibleApproverIds,
         approver: selectOptionalPerson(approver),
         onBehalfOf: selectOptionalPerson(onBehalfOf),
-        attachment: files,
+        attachment: {
+          id: files.id,
+          name: files.name,
+          mimeType: files.mimeType,
+          sizeBytes: files.sizeBytes,
+        },
       })
       .from(requests)
       .innerJoin(staff, eq(staff.id, requests.staffId))
@@ -118,37 +126,13 @@ function definePageQuery(
   condition: SQL | undefined,
   sortColumn: PgColumn,
   direction: 'ascending' | 'descending',
-): (executor: Executor) => ViewQuery {
-  const instant = sql.placeholder('cursorInstant');
-  const id = sql.placeholder('cursorId');
-  const [applyDirection, isAfterCursor] =
-    direction === 'ascending'
-      ? [
-          asc,
-          sql`(${sortColumn}, ${requests.id}) > (coalesce(${instant}::timestamptz, '-infinity'), ${id})`,
-        ]
-      : [
-          desc,
-          sql`(${sortColumn}, ${requests.id}) < (coalesce(${instant}::timestamptz, 'infinity'), ${id})`,
-        ];
+): PreparedQuery<RequestViewRow> {
+  const applyDirection = direction === 'ascending' ? asc : desc;
+  const isAfterCursor = matchAfterCursor(sortColumn, requests.id, direction);
   return defineViewQuery(name, and(condition, isAfterCursor), [
     applyDirection(sortColumn),
     applyDirection(requests.id),
   ]);
-}
-
-function matchOptionalFilter(column: SQLWrapper, name: string): SQL {
-  return sql`${column} = coalesce(${sql.placeholder(name)}, ${column})`;
-}
-
-/** Asks for one row more than `limit`, as `buildPage` expects. */
-function buildPageParameters(
-  scope: ViewScope,
-  { cursor, limit }: ChronologicalPageQuery,
-): Record<string, unknown> {
-  // Without a cursor the instant is infinite and decides the comparison, so any id serves.
-  const [cursorInstant, cursorId] = cursor ?? [null, scope.actorId];
-  return { ...scope, cursorInstant, cursorId, limit: limit + 1 };
 }
 
 const prepareSingleQuery = defineViewQuery('find_request', eq(requests.id, sql.placeholder('id')));
@@ -156,8 +140,8 @@ const prepareOwnQuery = definePageQuery(
   'list_own_requests',
   and(
     eq(requests.staffId, actorId),
-    matchOptionalFilter(requests.kind, 'kind'),
-    matchOptionalFilter(requests.status, 'status'),
+    matchOptionalValue(requests.kind, 'kind'),
+    matchOptionalValue(requests.status, 'status'),
   ),
   requests.createdAt,
   'descending',
@@ -189,7 +173,12 @@ export function listOwnRequests(
   query: RequestQuery,
 ): Promise<RequestViewRow[]> {
   const { kind = null, status = null } = query;
-  return prepareOwnQuery(executor).execute({ ...buildPageParameters(scope, query), kind, status });
+  return prepareOwnQuery(executor).execute({
+    ...scope,
+    ...buildPageParameters(query),
+    kind,
+    status,
+  });
 }
 
 export function listDecidedRequests(
@@ -197,7 +186,7 @@ export function listDecidedRequests(
   scope: ViewScope,
   query: ChronologicalPageQuery,
 ): Promise<RequestViewRow[]> {
-  return prepareDecidedQuery(executor).execute(buildPageParameters(scope, query));
+  return prepareDecidedQuery(executor).execute({ ...scope, ...buildPageParameters(query) });
 }
 
 export function listQueuedRequests(
@@ -205,7 +194,7 @@ export function listQueuedRequests(
   scope: ViewScope,
   query: ChronologicalPageQuery,
 ): Promise<RequestViewRow[]> {
-  return prepareQueueQuery(executor).execute(buildPageParameters(scope, query));
+  return prepareQueueQuery(executor).execute({ ...scope, ...buildPageParameters(query) });
 }
 
 export const countQueuedRequests = defineBatchedQuery(

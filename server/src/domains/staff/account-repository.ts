@@ -1,7 +1,6 @@
-import { and, eq, gt, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/client.ts';
-import { getSingleRow } from '../../database/queries.ts';
 import { credentials } from '../../database/schema/auth.ts';
 import { staff } from '../../database/schema/staff.ts';
 import type { AccountCounts, AccountStatus } from './schemas.ts';
@@ -26,19 +25,20 @@ export async function countAccounts(
   now: Date,
   unitId?: string,
 ): Promise<AccountCounts> {
-  const countStatus = (status: AccountStatus): SQL<number> =>
-    sql`count(*) filter (where ${eq(selectAccountStatus(now), status)})`.mapWith(Number);
   const rows = await executor
-    .select({
-      activeCount: sql`count(*)`.mapWith(Number),
-      passwordSetCount: countStatus('password_set'),
-      invitedCount: countStatus('invited'),
-      uninvitedCount: countStatus('uninvited'),
-    })
+    .select({ status: selectAccountStatus(now).as('status'), staffCount: count() })
     .from(staff)
     .leftJoin(credentials, eq(credentials.staffId, staff.id))
-    .where(and(staff.active, unitId ? eq(staff.unitId, unitId) : undefined));
-  return getSingleRow(rows);
+    .where(and(staff.active, unitId ? eq(staff.unitId, unitId) : undefined))
+    .groupBy(({ status }) => status);
+  const getCount = (status: AccountStatus): number =>
+    rows.find((row) => row.status === status)?.staffCount ?? 0;
+  return {
+    activeCount: rows.reduce((sum, { staffCount }) => sum + staffCount, 0),
+    passwordSetCount: getCount('password_set'),
+    invitedCount: getCount('invited'),
+    uninvitedCount: getCount('uninvited'),
+  };
 }
 
 /** Returns the ids of the staff that `filter` matches. */

@@ -3,6 +3,7 @@ import { and, eq, not, sql } from 'drizzle-orm';
 import type { Person } from '../../core/person.ts';
 import type { Executor } from '../../database/client.ts';
 import { selectAvatarPath, selectPerson } from '../../database/person.ts';
+import { definePreparedQuery } from '../../database/queries.ts';
 import { staff, units } from '../../database/schema/staff.ts';
 import { collateAlphabetically, matchSearchWords } from '../../database/search.ts';
 import type { Colleague, DirectoryQuery, UnitName } from './directory-schemas.ts';
@@ -51,27 +52,37 @@ export function listUnitNames(executor: Executor): Promise<UnitName[]> {
     .orderBy(collateAlphabetically(units.name));
 }
 
+const prepareAvatarQuery = definePreparedQuery((executor) =>
+  executor
+    .select({ avatarFileId: staff.avatarFileId })
+    .from(staff)
+    .where(eq(staff.id, sql.placeholder('staffId')))
+    .prepare('find_avatar_file_id'),
+);
+
 export async function findAvatarFileId(
   executor: Executor,
   staffId: string,
 ): Promise<string | null> {
-  const [row] = await executor
-    .select({ avatarFileId: staff.avatarFileId })
-    .from(staff)
-    .where(eq(staff.id, staffId));
+  const [row] = await prepareAvatarQuery(executor).execute({ staffId });
   return row?.avatarFileId ?? null;
 }
 
+const prepareUnitNameQuery = definePreparedQuery((executor) =>
+  executor
+    .select({ name: units.name })
+    .from(units)
+    .where(eq(units.id, sql.placeholder('id')))
+    .prepare('find_unit_name'),
+);
+
 export async function findUnitName(executor: Executor, id: string): Promise<string | undefined> {
-  const [unit] = await executor.select({ name: units.name }).from(units).where(eq(units.id, id));
+  const [unit] = await prepareUnitNameQuery(executor).execute({ id });
   return unit?.name;
 }
 
-export async function findStaffSummary(
-  executor: Executor,
-  id: string,
-): Promise<StaffSummary | undefined> {
-  const [member] = await executor
+const prepareSummaryQuery = definePreparedQuery((executor) =>
+  executor
     .select({
       person: selectPerson(staff),
       unitId: staff.unitId,
@@ -80,6 +91,14 @@ export async function findStaffSummary(
     })
     .from(staff)
     .innerJoin(units, eq(units.id, staff.unitId))
-    .where(eq(staff.id, id));
+    .where(eq(staff.id, sql.placeholder('id')))
+    .prepare('find_staff_summary'),
+);
+
+export async function findStaffSummary(
+  executor: Executor,
+  id: string,
+): Promise<StaffSummary | undefined> {
+  const [member] = await prepareSummaryQuery(executor).execute({ id });
   return member;
 }

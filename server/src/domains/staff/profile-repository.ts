@@ -32,11 +32,8 @@ const profileValueColumns = {
   address: staff.address,
 };
 
-export async function getProfileRecord(
-  executor: Executor,
-  staffId: string,
-): Promise<Omit<Profile, 'pendingChange' | 'rejectedChange' | 'hasEligibleVerifier'>> {
-  const rows = await executor
+const prepareProfileQuery = definePreparedQuery((executor) =>
+  executor
     .select({
       ...profileValueColumns,
       id: staff.id,
@@ -48,7 +45,15 @@ export async function getProfileRecord(
     })
     .from(staff)
     .innerJoin(units, eq(units.id, staff.unitId))
-    .where(eq(staff.id, staffId));
+    .where(eq(staff.id, sql.placeholder('staffId')))
+    .prepare('get_profile'),
+);
+
+export async function getProfileRecord(
+  executor: Executor,
+  staffId: string,
+): Promise<Omit<Profile, 'pendingChange' | 'rejectedChange' | 'hasEligibleVerifier'>> {
+  const rows = await prepareProfileQuery(executor).execute({ staffId });
   return getSingleRow(rows);
 }
 
@@ -72,24 +77,36 @@ export async function updateProfile(
   await executor.update(staff).set(values).where(eq(staff.id, staffId));
 }
 
-export async function listVerifierIds(executor: Executor, ownerId: string): Promise<string[]> {
-  const rows = await executor
+const prepareVerifiersQuery = definePreparedQuery((executor) =>
+  executor
     .select({ id: staff.id })
     .from(staff)
-    .where(and(eq(staff.role, 'hr_admin'), staff.active, ne(staff.id, ownerId)));
+    .where(
+      and(sql`${staff.role} = 'hr_admin'`, staff.active, ne(staff.id, sql.placeholder('ownerId'))),
+    )
+    .prepare('list_profile_verifiers'),
+);
+
+export async function listVerifierIds(executor: Executor, ownerId: string): Promise<string[]> {
+  const rows = await prepareVerifiersQuery(executor).execute({ ownerId });
   return rows.map(({ id }) => id);
 }
+
+const prepareLatestChangeQuery = definePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(profileChanges)
+    .where(eq(profileChanges.staffId, sql.placeholder('staffId')))
+    .orderBy(desc(profileChanges.sequenceNumber))
+    .limit(1)
+    .prepare('find_latest_profile_change'),
+);
 
 export async function findLatestChange(
   executor: Executor,
   staffId: string,
 ): Promise<ProfileChangeRow | undefined> {
-  const [change] = await executor
-    .select()
-    .from(profileChanges)
-    .where(eq(profileChanges.staffId, staffId))
-    .orderBy(desc(profileChanges.sequenceNumber))
-    .limit(1);
+  const [change] = await prepareLatestChangeQuery(executor).execute({ staffId });
   return change;
 }
 

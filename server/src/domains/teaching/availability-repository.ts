@@ -1,14 +1,15 @@
-import { and, desc, eq, gt, inArray, lt, ne, not, notExists, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne, not, notExists, or, type SQL, sql } from 'drizzle-orm';
 
-import { addMilliseconds, DAY_MS } from '../../core/dates.ts';
 import type { Executor } from '../../database/client.ts';
 import { selectPerson } from '../../database/person.ts';
+import { createPlaceholders } from '../../database/placeholders.ts';
+import { definePreparedQuery } from '../../database/queries.ts';
 import { leaveIntervals } from '../../database/schema/request.ts';
 import { staff, units } from '../../database/schema/staff.ts';
 import { type TeachingSessionRow, teachingSessions } from '../../database/schema/teaching.ts';
 import { collateAlphabetically } from '../../database/search.ts';
 import type { SubstituteSuggestion } from './rearrangement-schemas.ts';
-import { matchLeaveOverlap } from './session-columns.ts';
+import { matchLeaveOverlap, matchSessionOverlap } from './session-columns.ts';
 import type { Interval } from './timetable-rules.ts';
 
 /** Codes such as `01` or `L02` recur in every course; a longer code names one group of students. */
@@ -20,13 +21,11 @@ export type BusyInterval = Interval & { reason: BusyReason };
 
 const { staffId, course, sectionCode, room, startsAt, endsAt } = teachingSessions;
 
-function matchPlannedOverlap(interval: Interval): SQL | undefined {
+function matchPlannedOverlap(interval: Record<keyof Interval, unknown>): SQL | undefined {
   return and(
     // A session that awaits a make-up keeps its slot: a substitute or cancelled leave restores it.
     or(not(teachingSessions.cancelled), eq(teachingSessions.makeUpStatus, 'pending')),
-    gt(startsAt, addMilliseconds(interval.startsAt, -DAY_MS)),
-    lt(startsAt, interval.endsAt),
-    gt(endsAt, interval.startsAt),
+    matchSessionOverlap(interval),
   );
 }
 
@@ -73,12 +72,8 @@ export async function listBusyIntervals(
   return [...leaves, ...sessions];
 }
 
-/** Free colleagues who teach the course or belong to `unitId`, the former first. */
-export function listFreeColleagues(
-  executor: Executor,
-  session: TeachingSessionRow,
-  unitId: string,
-): Promise<SubstituteSuggestion[]> {
+const prepareFreeColleaguesQuery = definePreparedQuery((executor) => {
+  const session = createPlaceholders('staffId', 'semesterId', 'course', 'startsAt', 'endsAt');
   const courseLecturerIds = executor
     .selectDistinct({ id: staffId })
     .from(teachingSessions)
@@ -86,7 +81,7 @@ export function listFreeColleagues(
   const candidateIds = executor
     .select({ id: staff.id })
     .from(staff)
-    .where(eq(staff.unitId, unitId))
+    .where(eq(staff.unitId, sql.placeholder('unitId')))
     .union(courseLecturerIds);
   const overlappingSessions = executor
     .select({ id: teachingSessions.id })
@@ -113,5 +108,15 @@ export function listFreeColleagues(
       ),
     )
     .orderBy(desc(teachesCourse), collateAlphabetically(staff.fullName))
-    .limit(MAX_SUBSTITUTE_COUNT);
+    .limit(MAX_SUBSTITUTE_COUNT)
+    .prepare('list_free_colleagues');
+});
+
+/** Free colleagues who teach the course or belong to `unitId`, the former first. */
+export function listFreeColleagues(
+  executor: Executor,
+  session: TeachingSessionRow,
+  unitId: string,
+): Promise<SubstituteSuggestion[]> {
+  return prepareFreeColleaguesQuery(executor).execute({ ...session, unitId });
 }

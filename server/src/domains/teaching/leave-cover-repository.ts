@@ -5,16 +5,17 @@ import {
   gt,
   inArray,
   isNotNull,
-  lt,
   not,
   notExists,
   or,
   type SQL,
   sql,
 } from 'drizzle-orm';
+import type { PgUpdate } from 'drizzle-orm/pg-core';
 
-import { addMilliseconds, DAY_MS } from '../../core/dates.ts';
 import type { Executor } from '../../database/client.ts';
+import { createPlaceholders, matchAnyId } from '../../database/placeholders.ts';
+import { definePreparedQuery } from '../../database/queries.ts';
 import { leaveIntervals } from '../../database/schema/request.ts';
 import { semesters, teachingSessions } from '../../database/schema/teaching.ts';
 import type { CoveredSession } from './schedule-schemas.ts';
@@ -22,6 +23,7 @@ import {
   coveringLeave,
   isCoveringLeave,
   matchCoverage,
+  matchSessionOverlap,
   sessionColumns,
 } from './session-columns.ts';
 import type { Interval } from './timetable-rules.ts';
@@ -33,14 +35,12 @@ const { id, staffId, course, sectionCode, room, startsAt, endsAt, cancelled, mak
 
 const isNotMarkedHeld = sql`${teachingSessions.heldOverride} is not true`;
 
-function matchInterval(interval: StaffInterval): SQL | undefined {
-  return and(
-    eq(staffId, interval.staffId),
-    gt(startsAt, addMilliseconds(interval.startsAt, -DAY_MS)),
-    lt(startsAt, interval.endsAt),
-    gt(endsAt, interval.startsAt),
-  );
+function matchInterval(interval: Record<keyof StaffInterval, unknown>): SQL {
+  return sql`${staffId} = ${interval.staffId} and ${matchSessionOverlap(interval)}`;
 }
+
+const intervalPlaceholders = createPlaceholders('staffId', 'startsAt', 'endsAt');
+const isInInterval = matchInterval(intervalPlaceholders);
 
 const { replacement } = sessionColumns;
 const coveredColumns = {
@@ -57,53 +57,75 @@ const coveredColumns = {
 /** Excludes the sessions that HR cancelled and those that are marked held. */
 const isAffectedByLeave = and(or(not(cancelled), isNotNull(makeUpStatus)), isNotMarkedHeld);
 
+const preparePreviewQuery = definePreparedQuery((executor) => {
+  const isCovered = matchCoverage({ ...intervalPlaceholders, time: sql.placeholder('time') });
+  return executor
+    .select(coveredColumns)
+    .from(teachingSessions)
+    .where(and(isInInterval, isCovered, isAffectedByLeave))
+    .orderBy(startsAt, id)
+    .prepare('preview_covered_sessions');
+});
+
 /** The sessions that `leave`, which is not stored, would cover. */
 export function previewCoveredSessions(
   executor: Executor,
   leave: StaffInterval & { time: string | null },
 ): Promise<CoveredSession[]> {
-  return executor
-    .select(coveredColumns)
-    .from(teachingSessions)
-    .where(and(matchInterval(leave), matchCoverage(leave), isAffectedByLeave))
-    .orderBy(startsAt, id);
+  return preparePreviewQuery(executor).execute({ ...leave });
 }
+
+const prepareCoveredQuery = definePreparedQuery((executor) =>
+  executor
+    .select({ ...coveredColumns, requestId: leaveIntervals.requestId })
+    .from(leaveIntervals)
+    .innerJoin(teachingSessions, and(isCoveringLeave, matchSessionOverlap(leaveIntervals)))
+    .where(and(matchAnyId(leaveIntervals.requestId, 'requestIds'), isAffectedByLeave))
+    .orderBy(startsAt, id)
+    .prepare('list_covered_sessions'),
+);
 
 /** Rejected, withdrawn and cancelled leave has no interval, so it covers nothing. */
 export function listCoveredSessions(
   executor: Executor,
   requestIds: string[],
 ): Promise<(CoveredSession & { requestId: string })[]> {
-  // Implied by the overlap, but bounds the index scan.
-  const startsNearLeave = sql`${startsAt} between ${leaveIntervals.startsAt} - interval '24 hours' and ${leaveIntervals.endsAt}`;
-  return executor
-    .select({ ...coveredColumns, requestId: leaveIntervals.requestId })
-    .from(leaveIntervals)
-    .innerJoin(teachingSessions, and(isCoveringLeave, startsNearLeave))
-    .where(and(inArray(leaveIntervals.requestId, requestIds), isAffectedByLeave))
-    .orderBy(startsAt, id);
+  return prepareCoveredQuery(executor).execute({ requestIds });
 }
 
-/** Takes the lock of `lockSemester` on every semester with a session in `interval`. */
-async function lockSemesters(transaction: Executor, interval: StaffInterval): Promise<void> {
-  const semesterIds = transaction
+const prepareLockQuery = definePreparedQuery((executor) => {
+  const semesterIds = executor
     .select({ id: teachingSessions.semesterId })
     .from(teachingSessions)
-    .where(matchInterval(interval));
-  await transaction
+    .where(isInInterval);
+  return executor
     .select({ id: semesters.id })
     .from(semesters)
     .where(inArray(semesters.id, semesterIds))
     .orderBy(semesters.id)
-    .for('no key update');
+    .for('no key update')
+    .prepare('lock_interval_semesters');
+});
+
+/** Takes the lock of `lockSemester` on every semester with a session in `interval`. */
+async function lockSemesters(transaction: Executor, interval: StaffInterval): Promise<void> {
+  await prepareLockQuery(transaction).execute({ ...interval });
 }
 
-async function cancelSessionsOnLeave(transaction: Executor, scope: SQL | undefined): Promise<void> {
-  await transaction
+function buildCancellationUpdate(
+  transaction: Executor,
+  scope: SQL | undefined,
+): PgUpdate<typeof teachingSessions> {
+  return transaction
     .update(teachingSessions)
     .set({ cancelled: true, makeUpStatus: 'pending' })
-    .where(and(scope, not(cancelled), isNotMarkedHeld, exists(coveringLeave)));
+    .where(and(scope, not(cancelled), isNotMarkedHeld, exists(coveringLeave)))
+    .$dynamic();
 }
+
+const prepareCancellationUpdate = definePreparedQuery((executor) =>
+  buildCancellationUpdate(executor, isInInterval).prepare('cancel_covered_sessions'),
+);
 
 async function restoreSessionsOutsideLeave(
   transaction: Executor,
@@ -123,12 +145,15 @@ export async function cancelCoveredSessions(
   interval: StaffInterval,
 ): Promise<void> {
   await lockSemesters(transaction, interval);
-  await cancelSessionsOnLeave(transaction, matchInterval(interval));
+  await prepareCancellationUpdate(transaction).execute({ ...interval });
 }
 
 /** Applies approved leave to sessions that were just placed. The caller holds the semester's lock. */
-export function cancelCoveredSessionsById(transaction: Executor, ids: string[]): Promise<void> {
-  return cancelSessionsOnLeave(transaction, inArray(id, ids));
+export async function cancelCoveredSessionsById(
+  transaction: Executor,
+  ids: string[],
+): Promise<void> {
+  await buildCancellationUpdate(transaction, inArray(id, ids));
 }
 
 /** Reconciles a semester's imported future sessions with leave. The caller holds its lock. */
@@ -143,7 +168,7 @@ export async function applyLeaveToImportedSessions(
     gt(startsAt, now),
   );
   await restoreSessionsOutsideLeave(transaction, scope);
-  await cancelSessionsOnLeave(transaction, scope);
+  await buildCancellationUpdate(transaction, scope);
 }
 
 /** Restores the sessions in `interval` that await a make-up outside any leave. Returns their ids. */

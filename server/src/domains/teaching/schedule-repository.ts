@@ -47,12 +47,8 @@ export function listWeekSessions(
   return prepareWeekQuery(executor).execute(parameters);
 }
 
-export async function findSessionDetail(
-  executor: Executor,
-  id: string,
-  parameters: StatusParameters,
-): Promise<SessionDetailRow | undefined> {
-  const [row] = await executor
+const prepareDetailQuery = definePreparedQuery((executor) =>
+  executor
     .select({
       ...entryColumns,
       unitId: staff.unitId,
@@ -62,16 +58,21 @@ export async function findSessionDetail(
     .from(teachingSessions)
     .innerJoin(staff, eq(staff.id, teachingSessions.staffId))
     .innerJoin(semesters, eq(semesters.id, teachingSessions.semesterId))
-    .where(eq(teachingSessions.id, id))
-    .execute(parameters);
+    .where(eq(teachingSessions.id, sql.placeholder('id')))
+    .prepare('find_session_detail'),
+);
+
+export async function findSessionDetail(
+  executor: Executor,
+  id: string,
+  parameters: StatusParameters,
+): Promise<SessionDetailRow | undefined> {
+  const [row] = await prepareDetailQuery(executor).execute({ ...parameters, id });
   return row;
 }
 
-export function listCourseLoads(
-  executor: Executor,
-  parameters: StatusParameters & { staffId: string; semesterId: string },
-): Promise<CourseLoad[]> {
-  return executor
+const prepareCourseLoadsQuery = definePreparedQuery((executor) =>
+  executor
     .select({
       course: teachingSessions.course,
       plannedHours: sql`sum(${sessionHours})`.mapWith(Number),
@@ -84,19 +85,31 @@ export function listCourseLoads(
       upcomingCount: sql`count(*) filter (where ${sessionStatus} = 'scheduled')`.mapWith(Number),
     })
     .from(teachingSessions)
-    .where(and(isPlanned, eq(teachingSessions.semesterId, parameters.semesterId)))
+    .where(and(isPlanned, eq(teachingSessions.semesterId, sql.placeholder('semesterId'))))
     .groupBy(teachingSessions.course)
     .orderBy(collateAlphabetically(teachingSessions.course))
-    .execute(parameters);
+    .prepare('list_course_loads'),
+);
+
+export function listCourseLoads(
+  executor: Executor,
+  parameters: StatusParameters & { staffId: string; semesterId: string },
+): Promise<CourseLoad[]> {
+  return prepareCourseLoadsQuery(executor).execute(parameters);
 }
+
+const prepareCoursesQuery = definePreparedQuery((executor) =>
+  executor
+    .select({ course: teachingSessions.course })
+    .from(teachingSessions)
+    .where(isOfStaff)
+    .groupBy(teachingSessions.course)
+    .orderBy(collateAlphabetically(teachingSessions.course))
+    .prepare('list_courses'),
+);
 
 /** Every course on a staff member's timetable, in any semester. */
 export async function listCourses(executor: Executor, staffId: string): Promise<string[]> {
-  const rows = await executor
-    .select({ course: teachingSessions.course })
-    .from(teachingSessions)
-    .where(eq(teachingSessions.staffId, staffId))
-    .groupBy(teachingSessions.course)
-    .orderBy(collateAlphabetically(teachingSessions.course));
+  const rows = await prepareCoursesQuery(executor).execute({ staffId });
   return rows.map(({ course }) => course);
 }

@@ -1,4 +1,4 @@
-import { desc, eq, max, min } from 'drizzle-orm';
+import { desc, eq, max, min, sql } from 'drizzle-orm';
 
 import type { Executor } from '../../database/client.ts';
 import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
@@ -22,11 +22,19 @@ export function listSemesters(executor: Executor): Promise<SemesterRow[]> {
   return prepareSemestersQuery(executor).execute();
 }
 
+const prepareSemesterQuery = definePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(semesters)
+    .where(eq(semesters.id, sql.placeholder('id')))
+    .prepare('find_semester'),
+);
+
 export async function findSemester(
   executor: Executor,
   id: string,
 ): Promise<SemesterRow | undefined> {
-  const [semester] = await executor.select().from(semesters).where(eq(semesters.id, id));
+  const [semester] = await prepareSemesterQuery(executor).execute({ id });
   return semester;
 }
 

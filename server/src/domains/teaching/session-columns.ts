@@ -14,6 +14,15 @@ export type StatusParameters = { now: Date; timeZone: string };
 
 const { staffId, startsAt, endsAt, cancelled, heldOverride } = teachingSessions;
 
+/**
+ * Matches the sessions that overlap `interval`, whose fields are values or SQL. A session lasts at
+ * most 24 hours, which bounds the index scan.
+ */
+export function matchSessionOverlap(interval: Record<'startsAt' | 'endsAt', unknown>): SQL {
+  return sql`${startsAt} > ${interval.startsAt}::timestamptz - interval '24 hours'
+    and ${startsAt} < ${interval.endsAt} and ${endsAt} > ${interval.startsAt}`;
+}
+
 /** Matches pending and approved leave. Each field of `interval` is a value or a column. */
 export function matchLeaveOverlap(
   interval: Record<'staffId' | 'startsAt' | 'endsAt', unknown>,

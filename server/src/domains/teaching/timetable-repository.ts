@@ -1,12 +1,13 @@
 import { and, eq, gt, gte, inArray, lt, not, notInArray, or, type SQL, sql } from 'drizzle-orm';
 
-import { addDays, addMilliseconds, DAY_MS, getInstant } from '../../core/dates.ts';
+import { addDays, getInstant } from '../../core/dates.ts';
 import type { Executor } from '../../database/client.ts';
+import { definePreparedQuery } from '../../database/queries.ts';
 import { staff } from '../../database/schema/staff.ts';
 import { type TeachingSessionRow, teachingSessions } from '../../database/schema/teaching.ts';
 import { matchSearchWords } from '../../database/search.ts';
 import type { TimetableEntry } from './schedule-schemas.ts';
-import { entryColumns, type StatusParameters } from './session-columns.ts';
+import { entryColumns, matchSessionOverlap, type StatusParameters } from './session-columns.ts';
 import type { TimetableQuery } from './timetable-schemas.ts';
 
 const { course, sectionCode, room, startsAt, endsAt } = teachingSessions;
@@ -53,9 +54,7 @@ function matchClash(candidate: TeachingSessionRow): SQL | undefined {
   const isCoTaught = sql`(${course} = ${candidate.course} and ${sectionCode} = ${candidate.sectionCode}) is true`;
   const isRoomTaken = sql`(lower(${room}) = lower(${candidate.room}) and not ${isCoTaught})`;
   return and(
-    gt(startsAt, addMilliseconds(candidate.startsAt, -DAY_MS)),
-    lt(startsAt, candidate.endsAt),
-    gt(endsAt, candidate.startsAt),
+    matchSessionOverlap(candidate),
     or(eq(teachingSessions.staffId, candidate.staffId), candidate.room ? isRoomTaken : undefined),
   );
 }
@@ -77,14 +76,19 @@ export async function listClashes(
   return selectEntries(executor, condition, MAX_CLASH_COUNT, parameters);
 }
 
+const prepareSessionQuery = definePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(teachingSessions)
+    .where(eq(teachingSessions.id, sql.placeholder('id')))
+    .prepare('find_teaching_session'),
+);
+
 export async function findSession(
   executor: Executor,
   id: string,
 ): Promise<TeachingSessionRow | undefined> {
-  const [session] = await executor
-    .select()
-    .from(teachingSessions)
-    .where(eq(teachingSessions.id, id));
+  const [session] = await prepareSessionQuery(executor).execute({ id });
   return session;
 }
 

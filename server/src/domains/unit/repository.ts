@@ -1,8 +1,10 @@
-import { and, eq, getTableColumns, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, ne, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { Executor } from '../../database/client.ts';
 import { selectOptionalPerson } from '../../database/person.ts';
+import { type PreparedQuery } from '../../database/placeholders.ts';
+import { definePreparedQuery } from '../../database/queries.ts';
 import { campuses, unitCampuses } from '../../database/schema/campus.ts';
 import { type NewUnitRow, staff, units } from '../../database/schema/staff.ts';
 import { collateAlphabetically } from '../../database/search.ts';
@@ -16,18 +18,33 @@ const allowedCampuses = sql<Unit['campuses']>`(
   from ${unitCampuses} join ${campuses} on ${eq(campuses.id, unitCampuses.campusId)}
   where ${eq(unitCampuses.unitId, units.id)})`;
 
-export function listUnits(executor: Executor, id?: string): Promise<Unit[]> {
-  return executor
-    .select({
-      ...getTableColumns(units),
-      campuses: allowedCampuses,
-      head: selectOptionalPerson(heads),
-      activeStaffCount: executor.$count(staff, and(eq(staff.unitId, units.id), staff.active)),
-    })
-    .from(units)
-    .leftJoin(heads, eq(heads.id, units.headStaffId))
-    .where(id ? eq(units.id, id) : undefined)
-    .orderBy(units.archived, collateAlphabetically(units.name));
+function defineUnitsQuery(name: string, condition?: SQL): PreparedQuery<Unit> {
+  return definePreparedQuery((executor) =>
+    executor
+      .select({
+        ...getTableColumns(units),
+        campuses: allowedCampuses,
+        head: selectOptionalPerson(heads),
+        activeStaffCount: executor.$count(staff, and(eq(staff.unitId, units.id), staff.active)),
+      })
+      .from(units)
+      .leftJoin(heads, eq(heads.id, units.headStaffId))
+      .where(condition)
+      .orderBy(units.archived, collateAlphabetically(units.name))
+      .prepare(name),
+  );
+}
+
+const prepareListQuery = defineUnitsQuery('list_units');
+const prepareSingleQuery = defineUnitsQuery('find_unit', eq(units.id, sql.placeholder('id')));
+
+export function listUnits(executor: Executor): Promise<Unit[]> {
+  return prepareListQuery(executor).execute({});
+}
+
+export async function findUnit(executor: Executor, id: string): Promise<Unit | undefined> {
+  const [unit] = await prepareSingleQuery(executor).execute({ id });
+  return unit;
 }
 
 export async function isNameInUse(

@@ -17,8 +17,7 @@ import { requireConsistentUnit } from './rules.ts';
 import type { NewUnit, Unit, UnitPatch } from './schemas.ts';
 
 async function requireUnit(executor: Executor, id: string): Promise<Unit> {
-  const [unit] = await repository.listUnits(executor, id);
-  return requireFound(unit, `Unit ${id}`);
+  return requireFound(await repository.findUnit(executor, id), `Unit ${id}`);
 }
 
 export function listUnits({ database }: AppContext, actor: Actor): Promise<Unit[]> {
