@@ -3,20 +3,18 @@ import { type ReactNode, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { TimeZoneOption } from '@/core/api/generated';
 import { matchesSearch } from '@/core/search';
 import type { UniversityFormValues } from '@/domains/calendar/forms';
 import { useTimeZonesQuery } from '@/domains/calendar/queries';
 import { formatTimeZoneName, formatUtcOffset } from '@/domains/calendar/timeZones';
 
-import { RowCard } from '../ui/Card';
 import { Field } from '../ui/form/Field';
 import { PickerButton } from '../ui/form/PickerButton';
 import { ListRow } from '../ui/ListRow';
-import { NoMatches } from '../ui/NoMatches';
-import { QueryState } from '../ui/QueryState';
-import { SearchField, useSearch } from '../ui/SearchField';
+import { SearchableOptions } from '../ui/SearchableOptions';
+import { useSearch } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
 
 const MAX_OPTION_COUNT = 40;
 
@@ -30,35 +28,32 @@ function TimeZoneOptions({ currentTimeZone, onSelect }: TimeZoneOptionsProps): R
   const { t } = useTranslation();
   const search = useSearch();
   const query = useTimeZonesQuery();
-
-  function renderOptions(options: TimeZoneOption[]): ReactNode {
-    const currentOffset =
-      options.find(({ name }) => name === currentTimeZone)?.utcOffsetMinutes ?? 0;
-    const matches = options.filter(({ name, utcOffsetMinutes }) =>
-      search.term
-        ? matchesSearch(`${name} ${formatUtcOffset(utcOffsetMinutes)}`, search.term)
-        : utcOffsetMinutes === currentOffset,
-    );
-    if (matches.length === 0) return <NoMatches onClear={() => search.setText('')} />;
-    return (
-      <RowCard>
-        {matches.slice(0, MAX_OPTION_COUNT).map(({ name, utcOffsetMinutes }) => (
-          <ListRow
-            key={name}
-            title={formatTimeZoneName(name)}
-            subtitle={formatUtcOffset(utcOffsetMinutes)}
-            onPress={() => onSelect(name)}
-          />
-        ))}
-      </RowCard>
-    );
-  }
-
+  const options = query.data?.items ?? [];
+  const currentOffset = options.find(({ name }) => name === currentTimeZone)?.utcOffsetMinutes ?? 0;
+  const matches = options.filter(({ name, utcOffsetMinutes }) =>
+    search.term
+      ? matchesSearch(`${name} ${formatUtcOffset(utcOffsetMinutes)}`, search.term)
+      : utcOffsetMinutes === currentOffset,
+  );
   return (
-    <>
-      <SearchField label={t('calendar.university.searchTimeZones')} search={search} />
-      <QueryState query={query}>{({ items }) => renderOptions(items)}</QueryState>
-    </>
+    <SearchableOptions
+      searchLabel={t('calendar.university.searchTimeZones')}
+      search={search}
+      query={query}
+    >
+      {matches.slice(0, MAX_OPTION_COUNT).map(({ name, utcOffsetMinutes }) => (
+        <ListRow
+          key={name}
+          title={formatTimeZoneName(name)}
+          trailing={
+            <Text variant="time" color="secondaryText">
+              {formatUtcOffset(utcOffsetMinutes)}
+            </Text>
+          }
+          onPress={() => onSelect(name)}
+        />
+      ))}
+    </SearchableOptions>
   );
 }
 

@@ -10,14 +10,11 @@ import { useColleaguesQuery } from '@/domains/staff/directory';
 import { sizes } from '@/tokens';
 
 import { Avatar } from '../ui/Avatar';
-import { RowCard } from '../ui/Card';
 import { type BoundFieldProps, Field } from '../ui/form/Field';
 import { PickerButton } from '../ui/form/PickerButton';
 import { ListRow } from '../ui/ListRow';
-import { NextPageIndicator } from '../ui/NextPageIndicator';
-import { NoMatches } from '../ui/NoMatches';
-import { QueryState } from '../ui/QueryState';
-import { SearchField, useSearch } from '../ui/SearchField';
+import { SearchableOptions } from '../ui/SearchableOptions';
+import { useSearch } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 
 interface StaffFilter {
@@ -34,31 +31,20 @@ export function StaffOptions({
   const { t } = useTranslation();
   const search = useSearch();
   const query = useColleaguesQuery({ unitId, search: search.term });
-  const rows = listPageItems(query.data)
-    .filter(({ id }) => id !== excludedStaffId)
-    .map((colleague) => (
-      <ListRow
-        key={colleague.id}
-        leading={<Avatar person={colleague} />}
-        title={colleague.fullName}
-        subtitle={joinMetadata(colleague.unitName, colleague.email)}
-        onPress={() => onSelect(colleague)}
-      />
-    ));
+  const colleagues = listPageItems(query.data).filter(({ id }) => id !== excludedStaffId);
   return (
-    <>
-      <SearchField label={t('pickers.searchPeople')} search={search} />
-      <QueryState query={query}>
-        {() =>
-          rows.length > 0 ? (
-            <RowCard>{rows}</RowCard>
-          ) : (
-            <NoMatches onClear={() => search.setText('')} />
-          )
-        }
-      </QueryState>
-      <NextPageIndicator query={query} />
-    </>
+    <SearchableOptions searchLabel={t('pickers.searchPeople')} search={search} query={query}>
+      {colleagues.map((colleague) => (
+        <ListRow
+          key={colleague.id}
+          leading={<Avatar person={colleague} />}
+          title={colleague.fullName}
+          subtitle={joinMetadata(colleague.unitName, colleague.email)}
+          trailing={false}
+          onPress={() => onSelect(colleague)}
+        />
+      ))}
+    </SearchableOptions>
   );
 }
 

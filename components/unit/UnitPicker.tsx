@@ -8,13 +8,11 @@ import { matchesSearch } from '@/core/search';
 import { useUnitNamesQuery } from '@/domains/staff/directory';
 import { getCategoryTone } from '@/tokens';
 
-import { RowCard } from '../ui/Card';
 import { type BoundFieldProps, Field } from '../ui/form/Field';
 import { PickerButton } from '../ui/form/PickerButton';
 import { ListRow } from '../ui/ListRow';
-import { NoMatches } from '../ui/NoMatches';
-import { QueryState } from '../ui/QueryState';
-import { SearchField, useSearch } from '../ui/SearchField';
+import { SearchableOptions } from '../ui/SearchableOptions';
+import { useSearch } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 
 interface UnitOptionsProps {
@@ -28,32 +26,22 @@ export function UnitOptions({ unitIds, onSelect }: UnitOptionsProps): ReactNode 
   const { t } = useTranslation();
   const search = useSearch();
   const query = useUnitNamesQuery();
-  const rows = (query.data?.items ?? [])
-    .filter(
-      ({ id, name }) => (!unitIds || unitIds.includes(id)) && matchesSearch(name, search.term),
-    )
-    .map((unit) => (
-      <ListRow
-        key={unit.id}
-        icon={Building}
-        tone={getCategoryTone(unit.name)}
-        title={unit.name}
-        onPress={() => onSelect(unit)}
-      />
-    ));
+  const units = (query.data?.items ?? []).filter(
+    ({ id, name }) => (!unitIds || unitIds.includes(id)) && matchesSearch(name, search.term),
+  );
   return (
-    <>
-      <SearchField label={t('pickers.searchUnits')} search={search} />
-      <QueryState query={query}>
-        {() =>
-          rows.length > 0 ? (
-            <RowCard>{rows}</RowCard>
-          ) : (
-            <NoMatches onClear={() => search.setText('')} />
-          )
-        }
-      </QueryState>
-    </>
+    <SearchableOptions searchLabel={t('pickers.searchUnits')} search={search} query={query}>
+      {units.map((unit) => (
+        <ListRow
+          key={unit.id}
+          icon={Building}
+          tone={getCategoryTone(unit.name)}
+          title={unit.name}
+          trailing={false}
+          onPress={() => onSelect(unit)}
+        />
+      ))}
+    </SearchableOptions>
   );
 }
 
