@@ -90,7 +90,10 @@ export function getMonthRange(month: string): DateRange {
 
 export function listDates({ from, to }: DateRange): string[] {
   const dates: string[] = [];
-  for (let date = from; date <= to; date = addDays(date, 1)) dates.push(date);
+  const lastTime = Date.parse(to);
+  for (let time = Date.parse(from); time <= lastTime; time += DAY_MS) {
+    dates.push(formatUtcDate(new Date(time)));
+  }
   return dates;
 }
 

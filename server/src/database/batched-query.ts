@@ -5,7 +5,7 @@ import type { Executor } from './client.ts';
 import { definePreparedQuery } from './queries.ts';
 
 /** Spreads a burst over several connections, so PostgreSQL works while Node does. */
-const MAX_BATCH_SIZE = 16;
+const MAX_BATCH_SIZE = 25;
 
 interface ValuesBySqlType {
   uuid: string;
@@ -15,19 +15,35 @@ interface ValuesBySqlType {
   timestamptz: Date;
   'timestamptz[]': Date[];
   integer: number;
+  bigint: number;
 }
 
 type SqlTypes = Record<string, keyof ValuesBySqlType>;
 type Values<Types extends SqlTypes> = { [Name in keyof Types]: ValuesBySqlType[Types[Name]] };
 
 /**
- * Defines a read whose calls in one turn of the event loop share one prepared statement. A round
- * trip costs more than most reads, so a burst of requests becomes cheaper per request. Nothing is
- * cached: the statement starts after each of its calls.
+ * Groups the calls that one turn of the event loop makes on one executor. A round trip costs more
+ * than most statements, so a burst of requests becomes cheaper per request. Nothing is cached: a
+ * batch starts after each of its calls.
  *
- * `selectResult` builds one expression from the parameters. A value that PostgreSQL refuses fails
- * the whole batch, so every value must have been validated.
+ * `runBatch` returns one result per call, in order. An error fails every call of the batch, so a
+ * call must hold only validated values.
  */
+export function defineBatch<Call, Result>(
+  runBatch: (executor: Executor, calls: readonly Call[]) => Promise<Result[]>,
+): (executor: Executor, call: Call) => Promise<Result> {
+  const getLoader = definePreparedQuery(
+    (executor) =>
+      new DataLoader<Call, Result>((calls) => runBatch(executor, calls), {
+        cache: false,
+        maxBatchSize: MAX_BATCH_SIZE,
+        batchScheduleFn: setImmediate,
+      }),
+  );
+  return (executor, call) => getLoader(executor).load(call);
+}
+
+/** A read whose batch is one prepared statement, which evaluates `selectResult` for each call. */
 export function defineBatchedQuery<const Types extends SqlTypes, Result>(
   statementName: string,
   parameterTypes: Types,
@@ -42,20 +58,16 @@ export function defineBatchedQuery<const Types extends SqlTypes, Result>(
     json_to_recordset(${sql.placeholder('calls')}) as (${sql.join(definitions, sql`, `)})
   ) with ordinality as batch`;
 
-  const getLoader = definePreparedQuery((executor) => {
-    const query = executor
+  const prepareQuery = definePreparedQuery((executor) =>
+    executor
       // The outer `sql` keeps Drizzle from removing the table names from the expression's columns.
       .select({ result: sql<Result>`${selectResult(parameters)}` })
       .from(batch)
       .orderBy(sql`batch.ordinality`)
-      .prepare(statementName);
-    return new DataLoader<Values<Types>, Result>(
-      async (calls) => {
-        const rows = await query.execute({ calls: JSON.stringify(calls) });
-        return rows.map(({ result }) => result);
-      },
-      { cache: false, maxBatchSize: MAX_BATCH_SIZE, batchScheduleFn: setImmediate },
-    );
+      .prepare(statementName),
+  );
+  return defineBatch(async (executor, calls) => {
+    const rows = await prepareQuery(executor).execute({ calls: JSON.stringify(calls) });
+    return rows.map(({ result }) => result);
   });
-  return (executor, values) => getLoader(executor).load(values);
 }

@@ -1,52 +1,32 @@
-import { eq, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 
-import { defineBatchedQuery } from '../../database/batched-query.ts';
-import type { Executor } from '../../database/client.ts';
+import { eq } from 'drizzle-orm';
+
+import { defineBatch, defineBatchedQuery } from '../../database/batched-query.ts';
 import { definePreparedQuery } from '../../database/queries.ts';
-import { attendanceRecords, type AttendanceRow } from '../../database/schema/attendance.ts';
-import { recordJson, selectStaffRecord } from './record-columns.ts';
-import type { AttendanceRecord } from './schemas.ts';
-
-const checkInPlaceholders = {
-  staffId: sql.placeholder('staffId'),
-  date: sql.placeholder('date'),
-  status: sql.placeholder('status'),
-  isScheduled: sql.placeholder('isScheduled'),
-  expectedStartTime: sql.placeholder('expectedStartTime'),
-  expectedEndTime: sql.placeholder('expectedEndTime'),
-  flags: sql.placeholder('flags'),
-  checkIn: sql.placeholder('checkIn'),
-  // Wrapped in `sql` to bypass Drizzle's timestamp encoder, which throws on a null placeholder.
-  checkInReceivedAt: sql`${sql.placeholder('checkInReceivedAt')}`,
-  checkInKey: sql.placeholder('checkInKey'),
-  checkInMode: sql.placeholder('checkInMode'),
-  campusName: sql.placeholder('campusName'),
-  inLat: sql.placeholder('inLat'),
-  inLng: sql.placeholder('inLng'),
-  dayType: sql.placeholder('dayType'),
-  lateThreshold: sql.placeholder('lateThreshold'),
-  morningEndTime: sql.placeholder('morningEndTime'),
-  afternoonStartTime: sql.placeholder('afternoonStartTime'),
-  workdayEndTime: sql.placeholder('workdayEndTime'),
-};
+import { attendanceRecords, type NewAttendanceRow } from '../../database/schema/attendance.ts';
+import { newRecordRows, recordJson, selectStaffRecord } from './record-columns.ts';
 
 const prepareCheckInInsert = definePreparedQuery((executor) =>
   executor
     .insert(attendanceRecords)
-    .values(checkInPlaceholders)
+    .select(newRecordRows)
     .onConflictDoNothing()
     .returning({ record: recordJson })
-    .prepare('insert_check_in'),
+    .prepare('insert_check_ins'),
 );
 
-/** Returns undefined when the day already has a record. */
-export async function insertCheckIn(
-  executor: Executor,
-  values: Pick<AttendanceRow, keyof typeof checkInPlaceholders>,
-): Promise<AttendanceRecord | undefined> {
-  const [row] = await prepareCheckInInsert(executor).execute(values);
-  return row?.record;
-}
+/** Resolves to undefined when the day already has a record. */
+export const insertCheckIn = defineBatch(
+  async (executor, checkIns: readonly NewAttendanceRow[]) => {
+    const rows = checkIns.map((checkIn) => ({ id: randomUUID(), ...checkIn }));
+    const insertedRows = await prepareCheckInInsert(executor).execute({
+      rows: JSON.stringify(rows),
+    });
+    const recordsById = new Map(insertedRows.map(({ record }) => [record.id, record]));
+    return rows.map(({ id }) => recordsById.get(id));
+  },
+);
 
 const KEY_PARAMETER_TYPES = { staffId: 'uuid', idempotencyKey: 'text' } as const;
 

@@ -21,14 +21,14 @@ export function getExplanationWindow(today: string): DateRange {
 export function findExplanationRefusal(
   { date, status, correction }: Partial<AttendanceRecord> & { date: string },
   explanations: DayExplanation[],
-  today: string,
+  window: DateRange,
 ):
   | 'explanation_too_old'
   | 'day_corrected'
   | 'explanation_not_allowed'
   | 'explanation_already_pending'
   | null {
-  if (date < getExplanationWindow(today).from) return 'explanation_too_old';
+  if (date < window.from) return 'explanation_too_old';
   if (status !== 'late' && status !== 'missing') return 'explanation_not_allowed';
   if (correction) return 'day_corrected';
   const hasExplanation = explanations.some((explanation) => explanation.date === date);

@@ -25,7 +25,7 @@ export async function listExplainableDays(
     getPeriodRequests(database, { staffId, ...range }),
   ]);
   return records
-    .filter((record) => findExplanationRefusal(record, explanations, today) === null)
+    .filter((record) => findExplanationRefusal(record, explanations, range) === null)
     .map((record) => ({ ...record, suggestedIssue: suggestExplanationIssue(record) }))
     .reverse();
 }
@@ -39,7 +39,11 @@ export async function requireExplainableDay(
   const range = { from: date, to: date };
   const [record] = await listRecords(executor, { staffId, ...range });
   const { explanations } = await getPeriodRequests(executor, { staffId, ...range });
-  const code = findExplanationRefusal({ ...record, date }, explanations, today);
+  const code = findExplanationRefusal(
+    { ...record, date },
+    explanations,
+    getExplanationWindow(today),
+  );
   if (code) {
     throw new ApiError(
       code,

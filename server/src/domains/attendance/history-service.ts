@@ -5,7 +5,11 @@ import type { DateRange } from '../../core/dates.ts';
 import { requireFound } from '../../core/errors.ts';
 import type { CalendarDay } from '../calendar/schemas.ts';
 import { listCalendarDays } from '../calendar/service.ts';
-import { findExplanationRefusal, sumAddedWorkHours } from './explanation-rules.ts';
+import {
+  findExplanationRefusal,
+  getExplanationWindow,
+  sumAddedWorkHours,
+} from './explanation-rules.ts';
 import { mapDayLeaves } from './mappers.ts';
 import { findRecordWithOwner, listRecords } from './repository.ts';
 import { getPeriodRequests } from './request-repository.ts';
@@ -26,8 +30,11 @@ export async function getAttendanceToday(
   const requirement = getDayRequirement(day);
   const firstClass =
     requirement && day.classes?.find(({ endTime }) => endTime > requirement.lateThreshold);
+  const { date, dayType, holidayName } = day.calendarDay;
   return {
-    ...day.calendarDay,
+    date,
+    dayType,
+    holidayName,
     lateThreshold: requirement?.lateThreshold ?? null,
     expectedEndTime: requirement?.expectedEndTime ?? null,
     leaves: mapDayLeaves(day.leaves, day.calendarDay, actor.language),
@@ -55,7 +62,7 @@ export async function getAttendancePeriod(
   range: DateRange,
   staffId = actor.staffId,
 ): Promise<AttendancePeriod> {
-  const today = getToday(clock, actor);
+  const explanationWindow = getExplanationWindow(getToday(clock, actor));
   const [records, calendarDays, { leaves, explanations }] = await Promise.all([
     listRecords(database, { staffId, ...range }),
     listCalendarDays(database, range),
@@ -75,7 +82,7 @@ export async function getAttendancePeriod(
       addedWorkHours: sumAddedWorkHours(explanations, date),
       canExplain:
         staffId === actor.staffId &&
-        findExplanationRefusal(record ?? { date }, explanations, today) === null,
+        findExplanationRefusal(record ?? { date }, explanations, explanationWindow) === null,
     };
   }
 

@@ -1,5 +1,6 @@
 import { eq, type SQL, sql } from 'drizzle-orm';
 
+import { selectRowsFromJson } from '../../database/bulk-insert.ts';
 import { selectJsonObject, selectJsonRow } from '../../database/json.ts';
 import { attendanceRecords as records } from '../../database/schema/attendance.ts';
 import type { AttendanceRecord } from './schemas.ts';
@@ -34,3 +35,10 @@ export function selectStaffRecord(staffId: SQL, condition: SQL): SQL<AttendanceR
     sql`from ${records} where ${eq(records.staffId, staffId)} and ${condition}`,
   );
 }
+
+/**
+ * The records in the parameter `rows`. Every insert takes them in this order, so two that share
+ * records cannot deadlock.
+ */
+export const newRecordRows = sql`${selectRowsFromJson(records, sql.placeholder('rows'))}
+  order by "staffId", date, "checkIn"`;

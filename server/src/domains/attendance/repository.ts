@@ -13,7 +13,7 @@ import {
 } from '../../database/schema/attendance.ts';
 import { staff } from '../../database/schema/staff.ts';
 import type { DaySettings } from './day-requirement.ts';
-import { recordFields, recordJson, selectStaffRecord } from './record-columns.ts';
+import { newRecordRows, recordFields, recordJson, selectStaffRecord } from './record-columns.ts';
 import type { AttendanceRecord } from './schemas.ts';
 
 export const listRecords = defineBatchedQuery(
@@ -140,30 +140,28 @@ export type StatusRow = DaySettings &
     | 'expectedEndTime'
   >;
 
-/**
- * A row without `id` is new: it yields to a record that a concurrent check-in has inserted.
- * A batch is one JSON parameter, which is many times faster to build than a parameter per value.
- */
+const prepareStatusUpsert = definePreparedQuery((executor) =>
+  executor
+    .insert(attendanceRecords)
+    .select(newRecordRows)
+    .onConflictDoUpdate({
+      target: [attendanceRecords.staffId, attendanceRecords.date],
+      set: {
+        status: sql`excluded.status`,
+        missingReason: sql`excluded.missing_reason`,
+        isScheduled: sql`excluded.is_scheduled`,
+        expectedStartTime: sql`excluded.expected_start_time`,
+        expectedEndTime: sql`excluded.expected_end_time`,
+        dayType: sql`excluded.day_type`,
+      },
+      setWhere: sql`${attendanceRecords.id} = excluded.id`,
+    })
+    .prepare('upsert_attendance_statuses'),
+);
+
+/** A row without `id` is new: it yields to a record that a concurrent check-in has inserted. */
 export async function upsertStatuses(executor: Executor, rows: StatusRow[]): Promise<void> {
-  for (const batch of splitIntoBatches(rows)) {
-    await executor.execute(sql`
-      insert into ${attendanceRecords} (id, staff_id, date, status, missing_reason, is_scheduled,
-        expected_start_time, expected_end_time, day_type, late_threshold, morning_end_time,
-        afternoon_start_time, workday_end_time)
-      select coalesce(id, gen_random_uuid()), "staffId", date, status, "missingReason",
-        coalesce("isScheduled", true), "expectedStartTime", "expectedEndTime", "dayType",
-        "lateThreshold", "morningEndTime", "afternoonStartTime", "workdayEndTime"
-      from json_to_recordset(${JSON.stringify(batch)}) as statuses (
-        id uuid, "staffId" uuid, date date, status attendance_status,
-        "missingReason" missing_reason, "isScheduled" boolean, "expectedStartTime" time,
-        "expectedEndTime" time, "dayType" day_type, "lateThreshold" time, "morningEndTime" time,
-        "afternoonStartTime" time, "workdayEndTime" time)
-      on conflict (staff_id, date) do update set status = excluded.status,
-        missing_reason = excluded.missing_reason, is_scheduled = excluded.is_scheduled,
-        expected_start_time = excluded.expected_start_time,
-        expected_end_time = excluded.expected_end_time, day_type = excluded.day_type
-      where ${attendanceRecords.id} = excluded.id`);
-  }
+  if (rows.length > 0) await prepareStatusUpsert(executor).execute({ rows: JSON.stringify(rows) });
 }
 
 export async function deleteRecords(executor: Executor, ids: string[]): Promise<void> {

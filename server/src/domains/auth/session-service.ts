@@ -89,7 +89,7 @@ export async function getActor(
   const actor = await repository.findActor(database, { sessionId });
   if (!actor)
     throw new ApiError('unauthenticated', 'The session is revoked or staff.active is false');
-  return { ...actor, language };
+  return { language, ...actor };
 }
 
 export async function getAccount({ database }: AppContext, actor: Actor): Promise<Account> {

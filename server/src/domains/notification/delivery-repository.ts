@@ -1,19 +1,21 @@
-import { and, eq, inArray, not, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Language } from '../../core/language.ts';
+import { defineBatch, defineBatchedQuery } from '../../database/batched-query.ts';
 import type { Executor } from '../../database/client.ts';
-import { getSingleRow } from '../../database/queries.ts';
+import { selectJsonRows } from '../../database/json.ts';
+import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
 import { sessions } from '../../database/schema/auth.ts';
 import { university } from '../../database/schema/calendar.ts';
 import {
   type DeviceRow,
   devices,
   notificationPreferences,
-  type NotificationRow,
   notifications,
 } from '../../database/schema/notification.ts';
 import { staff } from '../../database/schema/staff.ts';
 import type { Reader } from './kinds/definition.ts';
+import { notificationFields } from './repository.ts';
 
 export interface MailRecipient extends Reader {
   email: string;
@@ -25,21 +27,22 @@ const readerColumns = {
   timeZone: university.timeZone,
 };
 
-/** Returns one row per notification and registered device of its recipient. */
-export function listPushTargets(
-  executor: Executor,
-  notificationIds: string[],
-): Promise<(Reader & { notification: NotificationRow; pushChannelId: string })[]> {
-  return executor
-    .select({ notification: notifications, pushChannelId: devices.pushChannelId, ...readerColumns })
-    .from(notifications)
-    .innerJoin(staff, and(eq(staff.id, notifications.staffId), staff.active))
-    .innerJoin(devices, eq(devices.staffId, staff.id))
-    .leftJoin(notificationPreferences, eq(notificationPreferences.staffId, staff.id))
-    .innerJoin(university, eq(university.id, 1))
-    .where(inArray(notifications.id, notificationIds))
-    .orderBy(notifications.sequenceNumber);
-}
+/** One row per notification and registered device of its recipient. */
+export const listPushTargets = defineBatchedQuery(
+  'list_push_targets',
+  { notificationIds: 'uuid[]' },
+  ({ notificationIds }) =>
+    selectJsonRows(
+      { ...notificationFields, ...readerColumns, pushChannelId: devices.pushChannelId },
+      sql`from ${notifications}
+        join ${staff} on ${eq(staff.id, notifications.staffId)} and ${staff.active}
+        join ${devices} on ${eq(devices.staffId, staff.id)}
+        left join ${notificationPreferences} on ${eq(notificationPreferences.staffId, staff.id)}
+        join ${university} on ${university.id} = 1
+        where ${notifications.id} = any(${notificationIds})
+        order by ${notifications.sequenceNumber}`,
+    ),
+);
 
 export function listDevices(executor: Executor, staffIds: string[]): Promise<DeviceRow[]> {
   return executor.select().from(devices).where(inArray(devices.staffId, staffIds));
@@ -85,25 +88,35 @@ export async function getMailRecipient(
   return getSingleRow(rows);
 }
 
-export function listPendingMailNotifications(
-  executor: Executor,
-  staffId: string,
-): Promise<NotificationRow[]> {
-  return executor
-    .select()
-    .from(notifications)
-    .where(
-      and(eq(notifications.staffId, staffId), not(notifications.read), notifications.isMailPending),
-    )
-    .orderBy(notifications.sequenceNumber);
-}
+export const listPendingMailNotifications = defineBatchedQuery(
+  'list_pending_mail_notifications',
+  { staffId: 'uuid' },
+  ({ staffId }) =>
+    selectJsonRows(
+      notificationFields,
+      sql`from ${notifications}
+        where ${eq(notifications.staffId, staffId)} and not ${notifications.read} and ${notifications.isMailPending}
+        order by ${notifications.sequenceNumber}`,
+    ),
+);
 
-export async function clearPendingMail(
-  executor: Executor,
-  notificationIds: string[],
-): Promise<void> {
-  await executor
+// Every writer of a notification clears the flag, so skipping a locked row loses nothing, and two
+// writers cannot deadlock.
+const preparePendingMailUpdate = definePreparedQuery((executor) =>
+  executor
     .update(notifications)
     .set({ isMailPending: false })
-    .where(inArray(notifications.id, notificationIds));
-}
+    .where(
+      sql`${notifications.id} = any(array(
+        select id from ${notifications} where id = any(${sql.placeholder('notificationIds')})
+        for no key update skip locked))`,
+    )
+    .prepare('clear_pending_mail'),
+);
+
+export const clearPendingMail = defineBatch(
+  async (executor, notificationIds: readonly string[]) => {
+    await preparePendingMailUpdate(executor).execute({ notificationIds });
+    return notificationIds.map(() => undefined);
+  },
+);

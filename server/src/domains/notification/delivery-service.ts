@@ -10,15 +10,18 @@ export async function pushNotifications(
   { database, pushSender }: AppContext,
   { notificationIds }: { notificationIds: string[] },
 ): Promise<void> {
-  const targets = await repository.listPushTargets(database, notificationIds);
+  const targets = await repository.listPushTargets(database, { notificationIds });
   await pushSender.sendPushes(
-    targets.map(({ notification, pushChannelId, ...reader }) => ({
-      staffId: notification.staffId,
-      pushChannelId,
-      notificationId: notification.isMailPending ? notification.id : undefined,
+    targets.map((target) => ({
+      staffId: target.staffId,
+      pushChannelId: target.pushChannelId,
+      notificationId: target.isMailPending ? target.id : undefined,
       message: {
         type: 'notification',
-        notification: renderNotification(notification, reader),
+        notification: renderNotification(target, {
+          language: target.language,
+          timeZone: target.timeZone,
+        }),
       } satisfies SocketMessage,
     })),
   );
@@ -56,15 +59,12 @@ export async function sendFallbackMail(
   { database, mailer }: AppContext,
   { staffId }: { staffId: string },
 ): Promise<void> {
-  const rows = await repository.listPendingMailNotifications(database, staffId);
+  const rows = await repository.listPendingMailNotifications(database, { staffId });
   if (rows.length === 0) return;
   const recipient = await repository.getMailRecipient(database, staffId);
   if (recipient.acceptsMail) {
     const texts = rows.map((row) => renderNotification(row, recipient));
     await mailer.sendMail(buildFallbackMail(recipient.email, recipient.language, texts));
   }
-  await repository.clearPendingMail(
-    database,
-    rows.map(({ id }) => id),
-  );
+  await Promise.all(rows.map(({ id }) => repository.clearPendingMail(database, id)));
 }

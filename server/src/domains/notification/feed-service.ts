@@ -14,7 +14,11 @@ export async function getFeed(
   query: FeedQuery,
 ): Promise<Feed> {
   const [rows, unreadCount] = await Promise.all([
-    repository.listFeed(database, actor.staffId, query),
+    repository.listNotificationsBefore(database, {
+      staffId: actor.staffId,
+      sequenceNumber: query.cursor?.[0] ?? Number.MAX_SAFE_INTEGER,
+      rowCount: query.limit + 1,
+    }),
     repository.countUnreadNotifications(database, { staffId: actor.staffId }),
   ]);
   const { items, nextCursor } = buildPage(rows, query.limit, (row) => [row.sequenceNumber]);

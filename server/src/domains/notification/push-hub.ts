@@ -109,7 +109,7 @@ export class PushHub {
   private handlePong(connection: Connection, data: string): void {
     connection.isAlive = true;
     if (connection.unconfirmedNotificationIds.delete(data)) {
-      clearPendingMail(this.context.database, [data]).catch(this.logFailure);
+      clearPendingMail(this.context.database, data).catch(this.logFailure);
     }
   }
 

@@ -1,6 +1,6 @@
-import type { NotificationRow } from '../../database/schema/notification.ts';
 import type { Reader } from './kinds/definition.ts';
 import { notificationKinds } from './kinds/index.ts';
+import type { StoredNotification } from './repository.ts';
 import type { Notification } from './schemas.ts';
 
 /** Keeps a push within the size of a NOTIFY payload, and a feed row short. */
@@ -9,13 +9,14 @@ const MAX_TEXT_LENGTH = 280;
 const kindsByName = new Map(notificationKinds.map((kind) => [kind.name, kind]));
 
 function shortenText(text: string): string {
-  const characters = [...text.replace(/\s+/g, ' ')];
+  const line = text.replace(/\s+/g, ' ');
+  const characters = [...line];
   return characters.length > MAX_TEXT_LENGTH
     ? `${characters.slice(0, MAX_TEXT_LENGTH).join('')}…`
-    : characters.join('');
+    : line;
 }
 
-export function renderNotification(row: NotificationRow, reader: Reader): Notification {
+export function renderNotification(row: StoredNotification, reader: Reader): Notification {
   const { id, staffId, refType, refId, read, createdAt } = row;
   const kind = kindsByName.get(row.kind);
   if (!kind) throw new Error(`Notification ${id} has the unknown kind ${row.kind}`);

@@ -1,9 +1,14 @@
-import { and, desc, eq, lt, not, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, lt, not, sql } from 'drizzle-orm';
 
 import { defineBatchedQuery } from '../../database/batched-query.ts';
 import type { Executor } from '../../database/client.ts';
-import { selectRowCount } from '../../database/json.ts';
-import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
+import {
+  type JsonRow,
+  selectJsonObject,
+  selectJsonRows,
+  selectRowCount,
+} from '../../database/json.ts';
+import { getSingleRow } from '../../database/queries.ts';
 import {
   type DeviceRow,
   devices,
@@ -12,7 +17,11 @@ import {
   type NotificationRow,
   notifications,
 } from '../../database/schema/notification.ts';
-import type { FeedQuery, Preferences } from './schemas.ts';
+import type { Preferences } from './schemas.ts';
+
+export type StoredNotification = JsonRow<NotificationRow>;
+
+export const notificationFields = getTableColumns(notifications);
 
 const READ_VALUES = { read: true, isMailPending: false };
 
@@ -32,29 +41,18 @@ export async function insertNotifications(
   return insertedRows.map(({ id }) => id);
 }
 
-const prepareFeedQuery = definePreparedQuery((executor) =>
-  executor
-    .select()
-    .from(notifications)
-    .where(
-      and(
-        eq(notifications.staffId, sql.placeholder('staffId')),
-        lt(notifications.sequenceNumber, sql.placeholder('sequenceNumber')),
-      ),
-    )
-    .orderBy(desc(notifications.sequenceNumber))
-    .limit(sql.placeholder('rowCount'))
-    .prepare('list_notification_feed'),
+/** Latest first. */
+export const listNotificationsBefore = defineBatchedQuery(
+  'list_notification_feed',
+  { staffId: 'uuid', sequenceNumber: 'bigint', rowCount: 'integer' },
+  ({ staffId, sequenceNumber, rowCount }) =>
+    selectJsonRows(
+      notificationFields,
+      sql`from ${notifications}
+        where ${eq(notifications.staffId, staffId)} and ${lt(notifications.sequenceNumber, sequenceNumber)}
+        order by ${desc(notifications.sequenceNumber)} limit ${rowCount}`,
+    ),
 );
-
-export function listFeed(
-  executor: Executor,
-  staffId: string,
-  { cursor, limit }: FeedQuery,
-): Promise<NotificationRow[]> {
-  const sequenceNumber = cursor?.[0] ?? Number.MAX_SAFE_INTEGER;
-  return prepareFeedQuery(executor).execute({ staffId, sequenceNumber, rowCount: limit + 1 });
-}
 
 export const countUnreadNotifications = defineBatchedQuery(
   'count_unread_notifications',
@@ -69,13 +67,13 @@ export async function markNotificationRead(
   executor: Executor,
   staffId: string,
   id: string,
-): Promise<NotificationRow | undefined> {
+): Promise<StoredNotification | undefined> {
   const [row] = await executor
     .update(notifications)
     .set(READ_VALUES)
     .where(and(eq(notifications.id, id), eq(notifications.staffId, staffId)))
-    .returning();
-  return row;
+    .returning({ notification: selectJsonObject(notificationFields) });
+  return row?.notification;
 }
 
 export async function markAllNotificationsRead(executor: Executor, staffId: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createPageQuerySchema, createPageSchema } from '../../core/pagination.ts';
-import { createTextSchema, instantSchema } from '../../core/schemas.ts';
+import { createTextSchema, jsonInstantSchema } from '../../core/schemas.ts';
 import { devicePlatforms, notificationRefTypes } from '../../database/schema/notification.ts';
 
 export const notificationSchema = z
@@ -14,7 +14,7 @@ export const notificationSchema = z
     title: z.string(),
     body: z.string(),
     read: z.boolean(),
-    createdAt: instantSchema,
+    createdAt: jsonInstantSchema,
   })
   .meta({ id: 'Notification' });
 

@@ -96,5 +96,5 @@ export async function getTaskSummary(
     }),
     listDueTasks(database, { ...scopeIds, dueWindowEnd, rowCount: SUMMARY_TASK_COUNT }),
   ]);
-  return { ...counts, dueTasks: rows.map((row) => addUrgency(row, bounds)) };
+  return { dueTasks: rows.map((row) => addUrgency(row, bounds)), ...counts };
 }

@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { Info } from 'luxon';
 import type { z } from 'zod';
 
 import { getLocalDate, getLocalTime } from '../../../core/dates.ts';
@@ -28,14 +28,15 @@ export function defineNotificationKind<Parameters>(
   return kind;
 }
 
-const DATE_FORMATS: Record<Language, string> = { en: 'd MMM', vi: 'dd/MM' };
+const ENGLISH_MONTH_NAMES = Info.months('short', { locale: 'en' });
 
 /** `value` is a date or an ISO 8601 instant. */
 export function formatDate(value: string, { language, timeZone }: Reader): string {
   const date = value.includes('T') ? getLocalDate(new Date(value), timeZone) : value;
-  return DateTime.fromMillis(Date.parse(date), { zone: 'utc', locale: 'en' }).toFormat(
-    DATE_FORMATS[language],
-  );
+  const [, month, day] = date.split('-');
+  return language === 'vi'
+    ? `${day}/${month}`
+    : `${Number(day)} ${ENGLISH_MONTH_NAMES[Number(month) - 1]}`;
 }
 
 export function formatDateTime(instant: string, reader: Reader): string {
