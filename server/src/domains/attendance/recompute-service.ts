@@ -8,6 +8,7 @@ import {
   getStaffDay,
   listStaffDays,
   listStaffDaysInRange,
+  listStaffDaysWithEntries,
   listTimetableCheckInDays,
 } from './staff-day-repository.ts';
 import { addTimetableDayClasses, insertTimetableDays } from './timetable-repository.ts';
@@ -21,10 +22,9 @@ export async function lockStaffDay(
   return getStaffDay(transaction, staffId, date);
 }
 
-async function lockAllStaffDays(transaction: Executor, date: string): Promise<StaffDay[]> {
+async function lockDate(transaction: Executor, date: string): Promise<void> {
   await repository.lockRecomputation(transaction, 'exclusive');
   await repository.lockDayRecords(transaction, { from: date, to: date });
-  return listStaffDays(transaction, date);
 }
 
 function applyCurrentDayType(day: StaffDay): StaffDay {
@@ -95,8 +95,9 @@ export async function finalizeAttendanceDays({ database, clock }: AppContext): P
 
   for (const date of listDates({ from, to })) {
     await database.transaction(async (transaction) => {
+      await lockDate(transaction, date);
       // Read first, because a finalized day no longer follows the timetable.
-      const openDays = await lockAllStaffDays(transaction, date);
+      const openDays = await listStaffDays(transaction, date);
       if (!(await repository.markDayFinalized(transaction, date))) return;
       // The working week may have changed since a day of leave was written in advance.
       const days = openDays.map((day) =>
@@ -135,11 +136,10 @@ export async function applyCalendarChange(
   const { timeZone } = await getUniversity(database);
   const hasDayEnded = date < getLocalDate(now, timeZone);
   await database.transaction(async (transaction) => {
-    const days = await lockAllStaffDays(transaction, date);
-    const reclassifiedDays = days
-      .filter((day) => hasDayEnded || day.record || day.leaves.length > 0)
-      .map(applyCurrentDayType);
-    await saveComputedStatuses(transaction, reclassifiedDays, now);
+    await lockDate(transaction, date);
+    const listDays = hasDayEnded ? listStaffDays : listStaffDaysWithEntries;
+    const days = await listDays(transaction, date);
+    await saveComputedStatuses(transaction, days.map(applyCurrentDayType), now);
   });
 }
 

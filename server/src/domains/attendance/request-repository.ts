@@ -29,6 +29,13 @@ export function selectApprovedLeaves(from: SQLWrapper, to: SQLWrapper): SQL<Appr
     )})`;
 }
 
+export function selectStaffIdsOnLeave(date: SQLWrapper): SQL {
+  return sql`(
+    select ${leaveIntervals.staffId} from ${leaveIntervals}
+    where ${leaveIntervals.isApproved}
+      and ${date} between ${leaveIntervals.fromDate} and ${leaveIntervals.toDate})`;
+}
+
 export function selectIsExplained(date: SQLWrapper): SQL<boolean> {
   return sql`exists (
     select from ${requests}

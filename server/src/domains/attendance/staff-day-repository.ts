@@ -13,7 +13,11 @@ import { workingWeeks } from '../calendar/repository.ts';
 import { resolveCalendarDay, type WorkingWeeks } from '../calendar/working-days.ts';
 import type { DaySettings } from './day-requirement.ts';
 import { recordFields } from './record-columns.ts';
-import { selectApprovedLeaves, selectIsExplained } from './request-repository.ts';
+import {
+  selectApprovedLeaves,
+  selectIsExplained,
+  selectStaffIdsOnLeave,
+} from './request-repository.ts';
 import type { Campus } from './schemas.ts';
 import type { DayRecord, StaffDay } from './staff-day.ts';
 import { selectDayClasses } from './timetable-repository.ts';
@@ -129,6 +133,12 @@ const listRowsOfUnit = defineBatchedQuery(
 const listAllRows = defineBatchedQuery('list_staff_days', { date: 'date' }, ({ date }) =>
   selectStaffDays(date, sql`true`),
 );
+const listRowsWithEntries = defineBatchedQuery(
+  'list_staff_days_with_entries',
+  { date: 'date' },
+  ({ date }) =>
+    selectStaffDays(date, sql`${hasRecord} or ${staff.id} in ${selectStaffIdsOnLeave(date)}`),
+);
 const listTimetableCheckInRows = defineBatchedQuery(
   'list_timetable_check_in_days',
   { date: 'date' },
@@ -152,6 +162,14 @@ export async function getStaffDay(
 
 export async function listStaffDays(executor: Executor, date: string): Promise<StaffDay[]> {
   return (await listAllRows(executor, { date })).map(mapStaffDay);
+}
+
+/** Lists only the people with a record or approved leave on `date`. */
+export async function listStaffDaysWithEntries(
+  executor: Executor,
+  date: string,
+): Promise<StaffDay[]> {
+  return (await listRowsWithEntries(executor, { date })).map(mapStaffDay);
 }
 
 export async function listStaffDaysInRange(

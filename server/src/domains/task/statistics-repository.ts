@@ -58,7 +58,10 @@ export const countPeriodTasks = defineBatchedQuery(
     ),
 );
 
-/** A deactivated member is listed only with tasks in the period. */
+/**
+ * A deactivated member is listed only with tasks in the period. `offset 0` keeps the planner from
+ * replacing the lookup per member with a scan of all tasks.
+ */
 export const countPeriodTasksByMember = defineBatchedQuery(
   'count_period_tasks_by_member',
   { unitIds: 'uuid[]', ...PERIOD_TYPES },
@@ -66,7 +69,9 @@ export const countPeriodTasksByMember = defineBatchedQuery(
     selectJsonRows(
       { person: selectPerson(staff), ...selectCounts(period, now) },
       sql`from ${staff}
-        left join ${tasks} on ${eq(tasks.assigneeId, staff.id)} and ${matchPeriod(period)}
+        left join lateral (
+          select * from ${tasks} where ${eq(tasks.assigneeId, staff.id)} and ${matchPeriod(period)}
+          offset 0) as tasks on true
         where ${staff.unitId} = any(${unitIds})
         group by ${staff.id} having ${staff.active} or count(${tasks.id}) > 0
         order by ${collateAlphabetically(staff.fullName)}, ${staff.id}`,
