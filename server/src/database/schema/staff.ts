@@ -69,6 +69,8 @@ export const staff = pgTable(
   },
   (table) => [
     index('staff_unit_index').on(table.unitId),
+    index('staff_lower_email_index').on(sql`lower(${table.email})`),
+    index('staff_lower_code_index').on(sql`lower(${table.staffCode})`),
     index('staff_hr_admin_index')
       .on(table.id)
       .where(sql`${table.role} = 'hr_admin'`),

@@ -62,7 +62,10 @@ export const teachingSessions = pgTable(
   (table) => [
     index('teaching_sessions_staff_index').on(table.staffId, table.startsAt),
     index('teaching_sessions_semester_index').on(table.semesterId, table.startsAt),
-    index('teaching_sessions_start_index').on(table.startsAt),
+    // With `cancelled`, the count of the university's upcoming sessions reads only the index.
+    index('teaching_sessions_start_index').on(table.startsAt, table.cancelled),
+    index('teaching_sessions_room_index').on(sql`lower(${table.room})`, table.startsAt),
+    index('teaching_sessions_section_index').on(table.sectionCode, table.startsAt),
     index('teaching_sessions_course_index').on(table.semesterId, table.course),
     index('teaching_sessions_make_up_index')
       .on(table.staffId)
