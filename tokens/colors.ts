@@ -20,6 +20,8 @@ export const lightColors = {
   hairline: '#11182712',
   border: '#DDE1E8',
   switchTrack: '#B6BCC8',
+  /** The unfilled part of a ring or bar, on the page or a card. */
+  track: '#0B1B3B14',
   scrim: '#09090B6B',
   text: '#111827',
   secondaryText: '#5B6472',
@@ -35,6 +37,7 @@ export const lightColors = {
   cardShadow: '0 6px 16px #0B1B3B12',
   /** Falls below the row only, so it does not darken the row above in the same card. */
   lastRowShadow: '0 14px 14px -8px #0B1B3B12',
+  sheetEdge: '0 -1px 0 #FFFFFF24',
   heroShadow: '0 18px 18px -8px #1D61E752',
   tones: {
     primary: createTone('#1D61E7', '#1D4ED8'),
@@ -64,6 +67,7 @@ export const darkColors: Colors = {
   hairline: '#FFFFFF14',
   border: '#36363C',
   switchTrack: '#52525B',
+  track: '#FFFFFF24',
   scrim: '#000000A6',
   text: '#FAFAFA',
   secondaryText: '#A1A1AA',

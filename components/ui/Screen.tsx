@@ -7,6 +7,7 @@ import { createThemedStyles } from '@/core/theme';
 import { spacing } from '@/tokens';
 
 import { Column } from './Flex';
+import { LastUpdatedHost } from './LastUpdatedBar';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ToastOutlet } from './Toast';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -21,11 +22,12 @@ export function ScreenFrame({ header, footer, children }: ScreenFrameProps): Rea
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const paddingBottom = header?.variant === 'tab' ? 0 : insets.bottom;
+  const isTab = header?.variant === 'tab';
+  const paddingBottom = isTab ? 0 : insets.bottom;
   return (
     <Column fill style={[styles.page, { paddingTop: insets.top, paddingBottom }]}>
       {header && <ScreenHeader {...header} />}
-      {children}
+      <LastUpdatedHost barStyle={isTab && styles.barAboveTabs}>{children}</LastUpdatedHost>
       {isFocused && <ToastOutlet />}
       {footer}
     </Column>
@@ -68,6 +70,8 @@ export function Screen({ footer, onRefresh, children, ...header }: ScreenProps):
 
 const useStyles = createThemedStyles((colors) => ({
   page: { backgroundColor: colors.page },
+  // Clears the raised plus button.
+  barAboveTabs: { paddingBottom: spacing.xs },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.page,

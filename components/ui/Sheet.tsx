@@ -11,6 +11,7 @@ import { motion, radii, sizes, spacing } from '@/tokens';
 
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
+import { LastUpdatedHost } from './LastUpdatedBar';
 import { easing } from './motion';
 import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
@@ -88,7 +89,7 @@ export function Sheet({
                     <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
                   </Row>
                 </View>
-                {children}
+                <LastUpdatedHost barStyle={styles.lastUpdatedBar}>{children}</LastUpdatedHost>
               </Column>
             </BottomSheetScrollView>
           </BottomSheet>
@@ -104,8 +105,10 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.sheet,
+    boxShadow: colors.sheetEdge,
   },
   content: { paddingHorizontal: spacing.page },
+  lastUpdatedBar: { borderRadius: radii.input },
   handle: {
     alignSelf: 'center',
     width: sizes.iconTile,

@@ -66,15 +66,15 @@ for (const { name, account, routes: allEntries } of ROUTE_GROUPS) {
     const page = await openApp(accounts[account]);
     for (const { pattern, path } of routes) {
       await navigateInApp(page, path);
-      await context.setOffline(false);
       await waitForResponses(page);
       await captureState(page, pattern, 'data');
       await context.setOffline(true);
       await waitForStableDom(page);
       await captureState(page, pattern, 'offline');
+      await context.setOffline(false);
     }
+    await waitForResponses(page);
     await page.close();
-    await context.setOffline(false);
 
     // A new tab has an empty cache, which stays empty because every read fails.
     const isScreenCall = (url) => url.origin === server.url && !SESSION_PATH.test(url.pathname);
