@@ -12,6 +12,7 @@ export const radii = {
 } as const;
 
 export const sizes = {
+  narrowScreen: 360,
   touchTarget: 44,
   input: 48,
   multilineInput: 96,

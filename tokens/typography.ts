@@ -30,6 +30,7 @@ export const typography = {
   tabTitle: createTypeStyle('extraBold', 32, 42, -1),
   heroTitle: createTypeStyle('extraBold', 26, 35, -0.6),
   title: createTypeStyle('extraBold', 22, 30, -0.4),
+  narrowTitle: createTypeStyle('extraBold', 18, 25, -0.3),
   section: createTypeStyle('extraBold', 17, 24, -0.2),
   rowTitle: createTypeStyle('bold', 15, 21),
   input: createTypeStyle('semiBold', 15, 21),
@@ -43,6 +44,7 @@ export const typography = {
   tabLabel: createTypeStyle('semiBold', 11, 16),
   clock: createTypeStyle('monoBold', 44, 54, -2),
   largeTime: createTypeStyle('monoBold', 22, 30, -0.5),
+  timeLabel: createTypeStyle('monoBold', 14, 20),
   time: createTypeStyle('mono', 13, 19),
 };
 

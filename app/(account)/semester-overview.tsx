@@ -7,7 +7,7 @@ import { SemesterLoader } from '@/components/teaching/SemesterLoader';
 export default function SemesterOverviewRoute(): ReactNode {
   const { t } = useTranslation();
   return (
-    <SemesterLoader title={t('overview.title')}>
+    <SemesterLoader title={t('overview.title')} skeleton={['input', 'ring', 'tiles', 'card']}>
       {(options) => <OverviewScreen {...options} />}
     </SemesterLoader>
   );

@@ -13,6 +13,7 @@ import { radii, spacing, type Tone } from '@/tokens';
 import { Avatar } from '../ui/Avatar';
 import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
+import { Subtitle } from '../ui/Subtitle';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -47,9 +48,7 @@ export function ApprovalCardHeader({
         <Avatar person={person} />
         <Column fill>
           <Text variant="rowTitle">{person.fullName}</Text>
-          <Text variant="detail" color="secondaryText">
-            {joinMetadata(unitName, formatRelativeDate(getLocalDate(createdAt)))}
-          </Text>
+          <Subtitle text={joinMetadata(unitName, formatRelativeDate(getLocalDate(createdAt)))} />
         </Column>
       </Row>
       <Row gap="md" style={[styles.subject, { backgroundColor: tint }]}>

@@ -21,7 +21,7 @@ export function ApprovalQueueScreen({ tabs }: { tabs: ReactNode }): ReactNode {
       title={t('approval.title')}
       actions={<QueueActions pendingCount={pendingCount} />}
       layout="cards"
-      skeleton={['card', 'card']}
+      skeleton={['card', 'card', 'card']}
       controls={tabs}
       summary={actingHeads.map((appointment) => (
         <ActingHeadNotice key={appointment.id} appointment={appointment} />

@@ -40,6 +40,8 @@ export function DaySheet({ period, date, onClose, children }: DaySheetProps): Re
   if (!day) return null;
   const { holidayName, leaves, explanation, addedWorkHours: hours } = day;
   const { checkIn, receivedAt, checkOutReceivedAt, campusName, correction } = record ?? {};
+  const isDayOff = record?.status === 'leave' || Boolean(holidayName);
+  const showsCheckTimes = Boolean(checkIn) || !isDayOff;
   const expectedTimes = [record?.expectedStartTime, record?.expectedEndTime].filter(Boolean);
   const details = [
     ['expected', expectedTimes.join(' – ')],
@@ -69,7 +71,9 @@ export function DaySheet({ period, date, onClose, children }: DaySheetProps): Re
           <StatusChip tone="primary" label={t('attendance.history.addedWork', { hours })} />
         )}
       </Row>
-      <CheckTimeTiles checkIn={checkIn ?? null} checkOut={record?.checkOut ?? null} />
+      {showsCheckTimes && (
+        <CheckTimeTiles checkIn={checkIn ?? null} checkOut={record?.checkOut ?? null} />
+      )}
       {correction && (
         <Notice
           icon={ClipboardPen}

@@ -32,7 +32,7 @@ export function HistoryScreen({ tabs, initialDate }: HistoryScreenProps): ReactN
     <Screen title={t('attendance.title')} onRefresh={query.refetch}>
       {tabs}
       <MonthSwitcher month={month} onChange={setMonth} />
-      <QueryState query={query} skeleton={['tiles', 'card', 'rows']}>
+      <QueryState query={query} skeleton={['fourTiles', 'calendar', 'rows']}>
         {(period) =>
           listHistoryDays(period).length > 0 ? (
             <MonthHistory month={month} period={period} onSelectDate={setSelectedDate} />

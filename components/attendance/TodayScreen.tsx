@@ -32,7 +32,7 @@ export function TodayScreen({ tabs }: { tabs: ReactNode }): ReactNode {
       footer={checkAction && <Button isDisabled={location.isBlocked} {...checkAction} />}
     >
       {tabs}
-      <QueryState query={{ ...homeQuery, data: dayState }} skeleton={['ring', 'tiles', 'card']}>
+      <QueryState query={{ ...homeQuery, data: dayState }} skeleton={['ring', 'twoTiles', 'card']}>
         {(day) => (
           <>
             <RefusedCheckNotices />

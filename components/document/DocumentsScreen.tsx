@@ -86,6 +86,7 @@ export function DocumentsScreen({ shouldOpenPicker }: { shouldOpenPicker: boolea
         )
       }
       query={{ ...query, refetch: () => Promise.all([query.refetch(), refetchCourses()]) }}
+      skeleton={hasControls ? ['rows'] : ['input', 'chart', 'rows']}
       items={documents}
       getGroup={getGroup}
       renderItem={(document) => (

@@ -15,6 +15,7 @@ import { Column, Row } from '../ui/Flex';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
+import { useIsNarrow } from '../ui/windowMetrics';
 
 interface CountCardProps {
   label: string;
@@ -25,19 +26,26 @@ interface CountCardProps {
 }
 
 function CountCard({ label, count, icon, tone, href }: CountCardProps): ReactNode {
+  const isNarrow = useIsNarrow();
+  const caption = (
+    <Text variant="caption" color="secondaryText">
+      {label}
+    </Text>
+  );
   return (
     <Card
       accessibilityLabel={`${label}: ${count}`}
       style={styles.card}
       onPress={() => router.push(href)}
     >
-      <IconTile icon={icon} tone={count > 0 ? tone : 'neutral'} />
-      <Column fill>
-        <Text variant="section">{count}</Text>
-        <Text variant="caption" color="secondaryText">
-          {label}
-        </Text>
-      </Column>
+      <Row gap="md">
+        <IconTile icon={icon} tone={count > 0 ? tone : 'neutral'} />
+        <Column fill>
+          <Text variant="section">{count}</Text>
+          {!isNarrow && caption}
+        </Column>
+      </Row>
+      {isNarrow && caption}
     </Card>
   );
 }
@@ -80,8 +88,7 @@ export function PendingCounts({ home }: { home: Home }): ReactNode {
 const styles = StyleSheet.create({
   card: {
     flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
+    gap: spacing.xs,
     padding: spacing.md,
     paddingRight: spacing.xs,
     borderRadius: radii.tile,

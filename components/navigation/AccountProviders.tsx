@@ -8,6 +8,7 @@ import { useRuntime } from '@/core/runtime';
 import { createPersistOptions } from '@/core/storage/queryCache';
 import { AccountContext, useAccountQuery } from '@/domains/auth/account';
 
+import { HOME_SKELETON } from '../home/homeSkeleton';
 import { OverlayHost } from '../ui/Overlay';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
@@ -21,7 +22,7 @@ function AccountGate({ children }: PropsWithChildren): ReactNode {
   if (!query.data) {
     return (
       <Screen variant="tab" title={t('home.tabs.home')}>
-        <QueryState query={query} skeleton={['card', 'tiles', 'rows']}>
+        <QueryState query={query} skeleton={HOME_SKELETON}>
           {() => null}
         </QueryState>
       </Screen>

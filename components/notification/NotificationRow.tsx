@@ -13,12 +13,14 @@ import { View } from 'react-native';
 import type { Notification, NotificationRefType } from '@/core/api/generated';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { createThemedStyles } from '@/core/theme';
-import { radii, sizes } from '@/tokens';
+import { radii, sizes, spacing } from '@/tokens';
 
 import type { Appearance } from '../ui/appearance';
 import { Column } from '../ui/Flex';
-import { ListRow } from '../ui/ListRow';
+import { IconTile } from '../ui/IconTile';
+import { Subtitle } from '../ui/Subtitle';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 const APPEARANCES: Record<NotificationRefType, Appearance> = {
   attendance: { icon: CalendarCheck, tone: 'hr' },
@@ -44,30 +46,40 @@ export function NotificationRow({
   const styles = useStyles();
   const { formatTime } = useFormatters();
   return (
-    <ListRow
-      {...APPEARANCES[notification.refType]}
-      title={notification.title}
-      subtitle={notification.body}
-      onPress={onPress}
-      trailing={
-        <Column gap="sm" align="flex-end" style={styles.trailing}>
-          <Text variant="time" color="secondaryText">
-            {formatTime(notification.createdAt)}
-          </Text>
-          {!notification.read && (
-            <View role="img" aria-label={t('notification.unread')} style={styles.unreadDot} />
-          )}
-        </Column>
-      }
-    />
+    <Touchable onPress={onPress} style={styles.row}>
+      <Column fill>
+        <Text variant="rowTitle">{notification.title}</Text>
+        <Subtitle text={notification.body} />
+      </Column>
+      <Column gap="xs" align="center">
+        <IconTile {...APPEARANCES[notification.refType]} />
+        <Text variant="time" color="secondaryText">
+          {formatTime(notification.createdAt)}
+        </Text>
+        {!notification.read && (
+          <View role="img" aria-label={t('notification.unread')} style={styles.unreadDot} />
+        )}
+      </Column>
+    </Touchable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  trailing: { alignSelf: 'flex-start' },
+  row: {
+    // The title comes first for a screen reader, and the icon first on the screen.
+    flexDirection: 'row-reverse',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
   unreadDot: {
-    width: sizes.dot,
-    height: sizes.dot,
+    position: 'absolute',
+    top: -spacing.xs,
+    right: -spacing.xs,
+    width: sizes.smallIcon,
+    height: sizes.smallIcon,
+    borderWidth: spacing.xxs,
+    borderColor: colors.card,
     borderRadius: radii.pill,
     backgroundColor: colors.tones.primary.text,
   },

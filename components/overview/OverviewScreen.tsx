@@ -36,7 +36,7 @@ export function OverviewScreen({ semesters, defaultSemester }: SemesterOptions):
         value={semester}
         onChange={({ id }) => setSemesterId(id)}
       />
-      <QueryState query={query} skeleton={['ring', 'tiles', 'rows']}>
+      <QueryState query={query} skeleton={['ring', 'tiles', 'card']}>
         {(overview) => (
           <>
             {overview.courses.length > 0 ? (

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Semester, TaskCounts } from '@/core/api/generated';
+import type { Semester, TaskCounts, TaskStatus } from '@/core/api/generated';
 
 import { openTaskList } from '../task/navigation';
 import { STATUS_APPEARANCES } from '../task/taskAppearance';
+import { Column } from '../ui/Flex';
 import { SectionHeader } from '../ui/SectionHeader';
 import { StatTile, StatTileRow } from '../ui/StatTile';
-
-const COUNTED_STATUSES = ['todo', 'in_progress', 'done'] as const;
 
 interface SemesterTasksProps {
   semester: Semester;
@@ -21,6 +20,14 @@ export function SemesterTasks({
 }: SemesterTasksProps): ReactNode {
   const { t } = useTranslation();
   const filters = { scope: 'mine', from: semester.start, to: semester.end } as const;
+  const renderStatusTile = (status: TaskStatus): ReactNode => (
+    <StatTile
+      tone={STATUS_APPEARANCES[status].tone}
+      label={t(`task.statuses.${status}`)}
+      value={statusCounts[status]}
+      onPress={() => openTaskList({ ...filters, status })}
+    />
+  );
   return (
     <>
       <SectionHeader
@@ -31,23 +38,21 @@ export function SemesterTasks({
             : t('overview.onTimeRate', { percent: Math.round(onTimeRate * 100) })
         }
       />
-      <StatTileRow>
-        {COUNTED_STATUSES.map((status) => (
+      <Column gap="sm">
+        <StatTileRow>
+          {renderStatusTile('todo')}
+          {renderStatusTile('in_progress')}
+        </StatTileRow>
+        <StatTileRow>
+          {renderStatusTile('done')}
           <StatTile
-            key={status}
-            tone={STATUS_APPEARANCES[status].tone}
-            label={t(`task.statuses.${status}`)}
-            value={statusCounts[status]}
-            onPress={() => openTaskList({ ...filters, status })}
+            tone="danger"
+            label={t('overview.overdueTasks')}
+            value={overdueCount}
+            onPress={() => openTaskList({ ...filters, due: 'overdue' })}
           />
-        ))}
-        <StatTile
-          tone="danger"
-          label={t('overview.overdueTasks')}
-          value={overdueCount}
-          onPress={() => openTaskList({ ...filters, due: 'overdue' })}
-        />
-      </StatTileRow>
+        </StatTileRow>
+      </Column>
     </>
   );
 }

@@ -7,7 +7,6 @@ import { joinMetadata } from '@/core/i18n/format';
 
 import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';
-import { StatusChip } from '../ui/StatusChip';
 import { STATUS_TONES } from './processAppearance';
 
 export function DecidedStepRow({ step }: { step: DecidedStep }): ReactNode {
@@ -18,9 +17,7 @@ export function DecidedStepRow({ step }: { step: DecidedStep }): ReactNode {
       leading={<Avatar person={starter} />}
       title={starter.fullName}
       subtitle={joinMetadata(step.processName, step.name)}
-      trailing={
-        <StatusChip label={t(`process.stepStates.${decision}`)} tone={STATUS_TONES[decision]} />
-      }
+      status={{ label: t(`process.stepStates.${decision}`), tone: STATUS_TONES[decision] }}
       onPress={() => router.push(`/processes/${step.instanceId}`)}
     />
   );

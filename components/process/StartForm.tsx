@@ -15,6 +15,7 @@ import { getAssigneeName } from '@/domains/process/descriptions';
 import { useStartProcess } from '@/domains/process/queries';
 
 import { FormScreen } from '../ui/form/FormScreen';
+import { LiveSummary } from '../ui/form/LiveSummary';
 import { Text } from '../ui/Text';
 import { useToast } from '../ui/Toast';
 import { AnswerFields } from './AnswerFields';
@@ -51,12 +52,12 @@ export function StartForm({ template, previousAnswers }: StartFormProps): ReactN
       submitLabel={t('process.start.submit')}
       onSubmit={submitAnswers}
       summary={
-        <Text variant="eyebrow" color="secondaryText" align="center">
-          {joinMetadata(
+        <LiveSummary
+          text={joinMetadata(
             t('process.stepCount', { count: steps.length }),
             firstAssigneeName && t('process.start.firstStep', { name: firstAssigneeName }),
           )}
-        </Text>
+        />
       }
     >
       {description !== '' && <Text color="secondaryText">{description}</Text>}

@@ -39,6 +39,7 @@ export function TemplateListScreen({
     <ListScreen
       {...header}
       query={query}
+      skeleton={['input', 'rows']}
       items={searchTemplates(templates, search.term)}
       controls={hasTemplates && <SearchField label={searchLabel} search={search} />}
       summary={hasTemplates && search.term === undefined && summary}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { LeaveBalance } from '@/core/api/generated';
-import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { describeBalance } from '@/domains/request/describeRequest';
 import { sizes, spacing } from '@/tokens';
@@ -21,7 +20,7 @@ function BalanceRing({ balance }: { balance: LeaveBalance }): ReactNode {
   const { allowanceDays, usedDays, pendingDays } = balance;
   const remainingDays = balance.remainingDays ?? 0;
   return (
-    <Row gap="page" style={styles.ringRow}>
+    <Row gap="lg" style={styles.ringRow}>
       <ProgressRing
         tone="leave"
         size={sizes.largeAvatar}
@@ -39,7 +38,14 @@ function BalanceRing({ balance }: { balance: LeaveBalance }): ReactNode {
         </Text>
       </ProgressRing>
       <Column fill gap="xs">
-        <Text variant="rowTitle">{joinMetadata(balance.leaveTypeName, String(balance.year))}</Text>
+        <Row align="baseline" gap="xs">
+          <Text variant="rowTitle" fill>
+            {balance.leaveTypeName}
+          </Text>
+          <Text variant="caption" color="secondaryText">
+            {balance.year}
+          </Text>
+        </Row>
         <LegendItem tone="neutral" label={t('request.balance.used')} dayCount={usedDays} />
         <LegendItem tone="warning" label={t('request.balance.pending')} dayCount={pendingDays} />
         <LegendItem tone="leave" label={t('request.balance.remaining')} dayCount={remainingDays} />

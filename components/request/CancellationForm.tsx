@@ -14,11 +14,11 @@ import { RowCard } from '../ui/Card';
 import { ChoiceField } from '../ui/form/ChoiceField';
 import { DateField } from '../ui/form/DateField';
 import { FormScreen } from '../ui/form/FormScreen';
+import { LiveSummary } from '../ui/form/LiveSummary';
 import { TextField } from '../ui/form/TextField';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { CancellationNote } from './CancellationLinks';
-import { LiveSummary } from './LiveSummary';
 import { getRequestAppearance } from './requestAppearance';
 import { useSubmitRequest } from './useSubmitRequest';
 

@@ -15,10 +15,10 @@ import { ChoiceField } from '../ui/form/ChoiceField';
 import { DateField } from '../ui/form/DateField';
 import { Field } from '../ui/form/Field';
 import { FormScreen } from '../ui/form/FormScreen';
+import { LiveSummary } from '../ui/form/LiveSummary';
 import { SwitchField } from '../ui/form/SwitchField';
 import { TextField } from '../ui/form/TextField';
 import { Notice } from '../ui/Notice';
-import { LiveSummary } from './LiveSummary';
 import { useSubmitRequest } from './useSubmitRequest';
 
 const ISSUES = ['late', 'missing_check', 'early_leave'] as const;

@@ -7,7 +7,7 @@ import type { LeavePreview } from '@/core/api/generated';
 import { joinMetadata } from '@/core/i18n/format';
 import { describeProjection } from '@/domains/request/describeRequest';
 
-import { LiveSummary } from './LiveSummary';
+import { LiveSummary } from '../ui/form/LiveSummary';
 
 export function LeaveSummary({
   query: { data, error },

@@ -13,8 +13,8 @@ import { overtimeFormSchema } from '@/domains/request/forms';
 import { Column, Row } from '../ui/Flex';
 import { DateField } from '../ui/form/DateField';
 import { FormScreen } from '../ui/form/FormScreen';
+import { LiveSummary } from '../ui/form/LiveSummary';
 import { TextField } from '../ui/form/TextField';
-import { LiveSummary } from './LiveSummary';
 import { useSubmitRequest } from './useSubmitRequest';
 
 export function OvertimeForm({ source }: { source?: OvertimeRequest }): ReactNode {

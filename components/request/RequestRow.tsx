@@ -8,7 +8,6 @@ import { describeRequest } from '@/domains/request/describeRequest';
 
 import { Avatar } from '../ui/Avatar';
 import { ListRow } from '../ui/ListRow';
-import { StatusChip } from '../ui/StatusChip';
 import { CancellationNote } from './CancellationLinks';
 import { getRequestAppearance, REQUEST_STATUS_APPEARANCES } from './requestAppearance';
 
@@ -27,12 +26,10 @@ export function RequestRow({ request, showsRequester }: RequestRowProps): ReactN
       leading={showsRequester ? <Avatar person={requester} /> : undefined}
       title={showsRequester ? requester.fullName : title}
       subtitle={showsRequester ? `${title}\n${summary}` : summary}
-      trailing={
-        <StatusChip
-          label={t(`request.statuses.${status}`)}
-          tone={REQUEST_STATUS_APPEARANCES[status].tone}
-        />
-      }
+      status={{
+        label: t(`request.statuses.${status}`),
+        tone: REQUEST_STATUS_APPEARANCES[status].tone,
+      }}
       onPress={() => router.push(`/requests/${id}`)}
     >
       <CancellationNote request={request} />

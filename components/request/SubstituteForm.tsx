@@ -18,13 +18,13 @@ import { Avatar } from '../ui/Avatar';
 import { Card, RowCard } from '../ui/Card';
 import { Field } from '../ui/form/Field';
 import { FormScreen } from '../ui/form/FormScreen';
+import { LiveSummary } from '../ui/form/LiveSummary';
 import { TextField } from '../ui/form/TextField';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { navigateBack } from '../ui/navigateBack';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { LiveSummary } from './LiveSummary';
 import { SuggestionFallback } from './SuggestionFallback';
 import { useSubmitRequest } from './useSubmitRequest';
 

@@ -21,7 +21,13 @@ export function ProfileDetails({ profile }: { profile: Profile }): ReactNode {
   const formatValue = useProfileValueFormatter();
 
   function renderField(field: ProfileField): ReactNode {
-    return <ValueRow label={t(`profile.fields.${field}`)} value={formatValue(profile, field)} />;
+    return (
+      <ValueRow
+        label={t(`profile.fields.${field}`)}
+        value={formatValue(profile, field)}
+        isPlaceholder={!profile[field]}
+      />
+    );
   }
 
   return (

@@ -12,6 +12,7 @@ import { radii, spacing } from '@/tokens';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
+import { useIsNarrow } from '../ui/windowMetrics';
 
 const MARK_SIZE = spacing.md;
 const CHART_HEIGHT = MARK_SIZE * 3;
@@ -21,6 +22,7 @@ export function DeadlineStrip({ days }: Pick<TaskWorkload, 'days'>): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const styles = useStyles();
+  const labelInterval = useIsNarrow() ? 2 : 1;
   const totalCount = days.reduce((sum, day) => sum + day.taskCount, 0);
   const maxCount = Math.max(...days.map((day) => day.taskCount));
   const heightPerTask = Math.min(MARK_SIZE, CHART_HEIGHT / maxCount);
@@ -39,7 +41,13 @@ export function DeadlineStrip({ days }: Pick<TaskWorkload, 'days'>): ReactNode {
         </Text>
       </Row>
       {totalCount > 0 && (
-        <Row accessible role="img" aria-label={joinMetadata(...dayDescriptions)} gap="xxs">
+        <Row
+          accessible
+          role="img"
+          aria-label={joinMetadata(...dayDescriptions)}
+          gap="xxs"
+          align="flex-start"
+        >
           {days.map(({ date, taskCount, highPriorityCount }, index) => (
             <Column key={date} fill gap="xs">
               <View style={[styles.track, index === 0 && styles.todayTrack]}>
@@ -57,7 +65,7 @@ export function DeadlineStrip({ days }: Pick<TaskWorkload, 'days'>): ReactNode {
                 color={index === 0 ? 'primary' : 'secondaryText'}
                 maxFontSizeMultiplier={1}
               >
-                {getDayOfMonth(date)}
+                {index % labelInterval === 0 && getDayOfMonth(date)}
               </Text>
             </Column>
           ))}

@@ -13,8 +13,8 @@ import { RowCard } from '../ui/Card';
 import { useConfirmation } from '../ui/ConfirmDialog';
 import { useDiscardGuard } from '../ui/form/useDiscardGuard';
 import { IconButton } from '../ui/IconButton';
+import { ListRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
-import { Text } from '../ui/Text';
 import { useToast } from '../ui/Toast';
 
 export function TaskAttachments({ task }: { task: TaskDetail }): ReactNode {
@@ -79,7 +79,9 @@ export function TaskAttachments({ task }: { task: TaskDetail }): ReactNode {
       {progress && <UploadProgressCard progress={progress} onCancel={cancelUpload} />}
       {rows.length > 0 && <RowCard>{rows}</RowCard>}
       {rows.length === 0 && !progress && (
-        <Text color="secondaryText">{t('task.attachments.empty')}</Text>
+        <RowCard>
+          <ListRow icon={Paperclip} title={t('task.attachments.empty')} />
+        </RowCard>
       )}
     </>
   );

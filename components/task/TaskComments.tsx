@@ -1,3 +1,4 @@
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,6 +11,7 @@ import { spacing } from '@/tokens';
 import { Avatar } from '../ui/Avatar';
 import { RowCard } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
+import { ListRow } from '../ui/ListRow';
 import { NextPageIndicator } from '../ui/NextPageIndicator';
 import { QueryState } from '../ui/QueryState';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -46,15 +48,13 @@ export function TaskComments({
     <>
       <SectionHeader title={t('task.comments.title')} />
       <NextPageIndicator query={query} />
-      {/* The screen already says when its data was last updated. */}
-      <QueryState query={{ ...query, dataUpdatedAt: 0 }}>
-        {() =>
-          rows.length > 0 ? (
-            <RowCard>{rows}</RowCard>
-          ) : (
-            <Text color="secondaryText">{t('task.comments.empty')}</Text>
-          )
-        }
+      <QueryState query={query}>
+        {() => (
+          <RowCard>
+            {rows}
+            {rows.length === 0 && <ListRow icon={MessageSquare} title={t('task.comments.empty')} />}
+          </RowCard>
+        )}
       </QueryState>
     </>
   );

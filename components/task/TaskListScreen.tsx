@@ -74,6 +74,7 @@ export function TaskListScreen({ filters, onChange }: FilterProps): ReactNode {
         )
       }
       query={{ ...query, refetch: () => Promise.all([query.refetch(), workloadQuery.refetch()]) }}
+      skeleton={workload ? ['rows'] : ['tiles', 'chart', 'rows']}
       items={tasks}
       getGroup={({ urgency }) => ({
         title: t(`task.urgencies.${urgency}`),

@@ -6,6 +6,7 @@ import { useSemestersQuery } from '@/domains/teaching/semesterQueries';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import type { ScreenHeaderProps } from '../ui/ScreenHeader';
+import type { SkeletonShape } from '../ui/Skeleton';
 import { NoSemesters } from './NoSemesters';
 
 export interface SemesterOptions {
@@ -14,18 +15,21 @@ export interface SemesterOptions {
 }
 
 interface SemesterLoaderProps extends ScreenHeaderProps {
+  skeleton?: SkeletonShape[];
   children: (options: SemesterOptions) => ReactNode;
 }
 
 /** Renders a screen that needs a semester, or the loading, failed or empty state in its place. */
-export function SemesterLoader({ children, ...header }: SemesterLoaderProps): ReactNode {
+export function SemesterLoader({ skeleton, children, ...header }: SemesterLoaderProps): ReactNode {
   const query = useSemestersQuery();
   const semesters = query.data?.items ?? [];
   const defaultSemester = semesters.find(({ isDefault }) => isDefault);
   if (defaultSemester) return children({ semesters, defaultSemester });
   return (
     <Screen {...header} onRefresh={query.refetch}>
-      <QueryState query={query}>{() => <NoSemesters />}</QueryState>
+      <QueryState query={query} skeleton={skeleton}>
+        {() => <NoSemesters />}
+      </QueryState>
     </Screen>
   );
 }

@@ -26,7 +26,9 @@ export function WorkloadSessionsScreen({ figure, semesterId }: WorkloadSessionQu
 
   return (
     <ListScreen
-      eyebrow={query.data && t('teaching.classCount', { count: sessions.length })}
+      eyebrow={
+        sessions.length > 0 ? t('teaching.classCount', { count: sessions.length }) : undefined
+      }
       title={t(`teaching.workload.figures.${figure}`)}
       query={query}
       items={figure === 'done' ? [...sessions].reverse() : sessions}

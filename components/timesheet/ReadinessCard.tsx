@@ -18,16 +18,16 @@ export function ReadinessCard({ summary }: { summary: TimesheetSummary }): React
     <Card>
       <Row gap="lg">
         <ProgressRing fraction={readyCount / staffCount} tone="success" size={sizes.largeIconTile}>
-          <Text variant="label" maxFontSizeMultiplier={1}>
+          <Text variant="chip" maxFontSizeMultiplier={1}>
             {Math.floor((100 * readyCount) / staffCount)}%
           </Text>
         </ProgressRing>
         <Column fill>
           <Text role="heading" variant="section">
-            {t('timesheet.ready')}
+            {t('timesheet.readyCount', { readyCount, count: staffCount })}
           </Text>
           <Text variant="detail" color="secondaryText">
-            {t('timesheet.readyCount', { readyCount, count: staffCount })}
+            {t('timesheet.ready')}
           </Text>
         </Column>
       </Row>

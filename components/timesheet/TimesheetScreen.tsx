@@ -72,6 +72,7 @@ export function TimesheetScreen({ initialUnitId }: { initialUnitId?: string }): 
         error: query.error ?? summaryQuery.error,
         refetch: () => Promise.all([query.refetch(), summaryQuery.refetch()]),
       }}
+      skeleton={summary ? ['rows'] : ['card', 'input', 'input', 'rows']}
       items={entries}
       renderItem={(entry) => <EntryRow entry={entry} onPress={() => setSelectedId(entry.id)} />}
       controls={

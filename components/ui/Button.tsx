@@ -101,6 +101,6 @@ const styles = StyleSheet.create({
   large: { minHeight: sizes.button, borderRadius: radii.button },
   small: { minHeight: sizes.touchTarget, borderRadius: radii.input },
   link: { minWidth: sizes.touchTarget, paddingHorizontal: spacing.sm },
-  fill: { flex: 1 },
+  fill: { flex: 1, paddingHorizontal: spacing.sm },
   disabled: { opacity: opacities.disabled },
 });

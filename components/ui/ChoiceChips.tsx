@@ -8,6 +8,7 @@ import { Row } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsNarrow } from './windowMetrics';
 
 interface ChipProps {
   label: string;
@@ -19,6 +20,7 @@ interface ChipProps {
 
 export function Chip({ label, icon, isSelected, onPress, role = 'radio' }: ChipProps): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const color = isSelected ? 'onContrast' : 'text';
   return (
     <Touchable
@@ -26,7 +28,7 @@ export function Chip({ label, icon, isSelected, onPress, role = 'radio' }: ChipP
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isNarrow && styles.narrowChip, isSelected && styles.selected]}
     >
       {icon && <Icon icon={icon} color={color} size={sizes.smallIcon} />}
       <Text variant="label" color={color}>
@@ -86,5 +88,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  narrowChip: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.xs + spacing.xxs },
   selected: { borderColor: colors.contrast, backgroundColor: colors.contrast },
 }));

@@ -6,11 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing, type Tone } from '@/tokens';
 
 import { appendCount, CountBadge } from './CountBadge';
-import { Column } from './Flex';
+import { Column, Row } from './Flex';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
+import { StatusChip, type StatusChipProps } from './StatusChip';
+import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsNarrow } from './windowMetrics';
 
 export interface ListRowProps {
   title: string;
@@ -22,6 +25,8 @@ export interface ListRowProps {
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row; `false` removes it. */
   trailing?: ReactNode;
+  /** Replaces the chevron, or follows the text on a narrow screen. */
+  status?: StatusChipProps;
   badgeCount?: number;
   onPress?: () => void;
   /** Further lines under the subtitle. */
@@ -36,10 +41,14 @@ export function ListRow({
   tone,
   leading,
   trailing,
+  status,
   badgeCount,
   onPress,
   children,
 }: ListRowProps): ReactNode {
+  const isNarrow = useIsNarrow();
+  const chip = status && <StatusChip {...status} />;
+  const chevron = onPress && <Icon icon={ChevronRight} color="secondaryText" />;
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
@@ -47,15 +56,12 @@ export function ListRow({
         <Text variant="rowTitle" numberOfLines={titleLineCount}>
           {title}
         </Text>
-        {Boolean(subtitle) && (
-          <Text variant="detail" color="secondaryText">
-            {subtitle}
-          </Text>
-        )}
+        <Subtitle text={subtitle} />
         {children}
+        {chip && isNarrow && <Row style={styles.statusLine}>{chip}</Row>}
       </Column>
       <CountBadge count={badgeCount} />
-      {trailing ?? (onPress && <Icon icon={ChevronRight} color="secondaryText" />)}
+      {trailing ?? (chip ? !isNarrow && chip : chevron)}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -74,15 +80,22 @@ interface ValueRowProps {
   label: string;
   value: string;
   isMonospace?: boolean;
+  /** `value` only says that there is none. */
+  isPlaceholder?: boolean;
 }
 
-export function ValueRow({ label, value, isMonospace }: ValueRowProps): ReactNode {
+export function ValueRow({ label, value, isMonospace, isPlaceholder }: ValueRowProps): ReactNode {
   return (
     <View accessible style={styles.row}>
       <Text variant="eyebrow" color="secondaryText" style={styles.label}>
         {label}
       </Text>
-      <Text variant={isMonospace ? 'time' : 'label'} align="right" fill>
+      <Text
+        variant={isMonospace ? 'timeLabel' : 'label'}
+        color={isPlaceholder ? 'secondaryText' : 'text'}
+        align="right"
+        fill
+      >
         {value}
       </Text>
     </View>
@@ -98,5 +111,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  statusLine: { marginTop: spacing.xs },
   label: { maxWidth: '50%' },
 });

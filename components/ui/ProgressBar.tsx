@@ -20,7 +20,7 @@ export function ProgressBar({ fraction, tone = 'primary' }: ProgressBarProps): R
   const [trackColor, fillColor] =
     tone === 'onFill'
       ? [colors.onFillTrack, colors.onFill]
-      : [colors.inset, colors.tones[tone].fill];
+      : [colors.track, colors.tones[tone].fill];
   return (
     <View aria-hidden style={[styles.bar, { backgroundColor: trackColor }]}>
       <Animated.View style={[styles.bar, { backgroundColor: fillColor }, widthStyle]} />

@@ -39,7 +39,7 @@ export function ProgressRing({
     <View style={[styles.ring, { width: size, height: size, padding: strokeWidth }]}>
       <View aria-hidden style={styles.graphic}>
         <Svg width={size} height={size}>
-          <Circle {...circleProps} stroke={colors.tones[tone].tint} />
+          <Circle {...circleProps} stroke={colors.track} />
           {fraction > 0 && (
             <AnimatedCircle
               {...circleProps}

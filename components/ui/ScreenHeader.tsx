@@ -4,12 +4,20 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/tokens';
+import { spacing, typography } from '@/tokens';
 
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigateBack';
 import { Text } from './Text';
+import { useIsNarrow } from './windowMetrics';
+
+const TITLE_VARIANTS = { tab: 'tabTitle', stack: 'title', form: 'title' } as const;
+const NARROW_TITLE_VARIANTS = {
+  tab: 'heroTitle',
+  stack: 'narrowTitle',
+  form: 'narrowTitle',
+} as const;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -27,6 +35,7 @@ export function ScreenHeader({
   actions,
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const titleVariants = useIsNarrow() ? NARROW_TITLE_VARIANTS : TITLE_VARIANTS;
   return (
     <Row gap="md" style={styles.header}>
       {variant === 'stack' && (
@@ -35,13 +44,13 @@ export function ScreenHeader({
       {variant === 'form' && (
         <IconButton icon={X} label={t('actions.close')} onPress={navigateBack} />
       )}
-      <Column fill>
+      <Column fill justify="center" style={styles.titles}>
         {eyebrow !== undefined && (
           <Text variant="eyebrow" color="secondaryText" numberOfLines={1}>
             {eyebrow}
           </Text>
         )}
-        <Text role="heading" variant={variant === 'tab' ? 'tabTitle' : 'title'} numberOfLines={2}>
+        <Text role="heading" variant={titleVariants[variant]} numberOfLines={2}>
           {title}
         </Text>
       </Column>
@@ -52,4 +61,6 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.page, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  // Has room for an eyebrow that arrives with the data, so that the body does not move.
+  titles: { minHeight: typography.eyebrow.lineHeight + typography.title.lineHeight },
 });

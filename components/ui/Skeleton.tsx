@@ -1,68 +1,133 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type DimensionValue, StyleSheet, View } from 'react-native';
 
-import { createThemedStyles } from '@/core/theme';
+import { useColors } from '@/core/theme';
 import { radii, sizes, spacing } from '@/tokens';
 
-import { RowCard } from './Card';
+import { Card, RowCard } from './Card';
 import { Column, Row } from './Flex';
 
-export type SkeletonShape = 'card' | 'tiles' | 'ring' | 'rows';
+interface BlockProps {
+  width?: DimensionValue;
+  height?: number;
+  radius?: number;
+}
 
-const PLACEHOLDER_KEYS = [1, 2, 3, 4];
+/** By default, a line of text. */
+function Block({ width, height = spacing.md, radius = radii.pill }: BlockProps): ReactNode {
+  const backgroundColor = useColors().tones.neutral.tint;
+  return <View style={{ width, height, borderRadius: radius, backgroundColor }} />;
+}
+
+function repeatNode(count: number, node: ReactNode, { fill = false } = {}): ReactNode[] {
+  return Array.from({ length: count }, (_, index) => (
+    <Column key={index} fill={fill}>
+      {node}
+    </Column>
+  ));
+}
+
+function buildEqualRow(count: number, node: ReactNode): ReactNode {
+  return <Row>{repeatNode(count, node, { fill: true })}</Row>;
+}
+
+function Ring(): ReactNode {
+  return <View style={[styles.ring, { borderColor: useColors().tones.neutral.tint }]} />;
+}
+
+function Tile(): ReactNode {
+  return (
+    <Card style={styles.tile}>
+      <Block width="80%" />
+      <Block width="45%" height={spacing.page} radius={radii.mark} />
+    </Card>
+  );
+}
+
+function IconRow({ isPadded }: { isPadded?: boolean }): ReactNode {
+  return (
+    <Row gap="md" style={isPadded && styles.paddedRow}>
+      <Block width={sizes.iconTile} height={sizes.iconTile} radius={radii.iconTile} />
+      <Column fill gap="sm">
+        <Block width="70%" />
+        <Block width="40%" />
+      </Column>
+    </Row>
+  );
+}
+
+const INPUT = <Block height={sizes.input} radius={radii.input} />;
+
+const PLACEHOLDERS = {
+  hero: <Block height={sizes.ring} radius={radii.card} />,
+  card: (
+    <Card>
+      <IconRow />
+      <Block />
+      <Block />
+      <Block width="55%" />
+    </Card>
+  ),
+  chart: (
+    <Card>
+      {buildEqualRow(7, <Block height={sizes.ring / 2} radius={radii.iconTile} />)}
+      <Block width="40%" />
+    </Card>
+  ),
+  calendar: (
+    <Card>
+      {repeatNode(5, buildEqualRow(7, <Block height={sizes.iconTile} radius={radii.iconTile} />))}
+    </Card>
+  ),
+  ring: <Ring />,
+  avatar: (
+    <Column align="center" gap="lg" style={{ paddingBottom: spacing.xxl }}>
+      <Block width={sizes.largeAvatar} height={sizes.largeAvatar} />
+      <Block width="40%" height={spacing.page} />
+      <Block width="60%" />
+    </Column>
+  ),
+  twoTiles: buildEqualRow(2, <Tile />),
+  tiles: buildEqualRow(3, <Tile />),
+  fourTiles: buildEqualRow(4, <Tile />),
+  rows: <RowCard>{repeatNode(4, <IconRow isPadded />)}</RowCard>,
+  input: INPUT,
+  form: (
+    <Column gap="xl" style={{ paddingTop: spacing.sm }}>
+      {repeatNode(
+        4,
+        <Column gap="md">
+          <Block width="30%" />
+          {INPUT}
+        </Column>,
+      )}
+    </Column>
+  ),
+} satisfies Record<string, ReactNode>;
+
+export type SkeletonShape = keyof typeof PLACEHOLDERS;
 
 /** Placeholders in the order and shape of the content that is loading. */
 export function Skeleton({ shapes }: { shapes: SkeletonShape[] }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const placeholders: Record<SkeletonShape, ReactNode> = {
-    card: <View style={[styles.block, styles.card]} />,
-    ring: <View style={styles.ring} />,
-    tiles: (
-      <Row>
-        {PLACEHOLDER_KEYS.map((key) => (
-          <View key={key} style={[styles.block, styles.tile]} />
-        ))}
-      </Row>
-    ),
-    rows: (
-      <RowCard>
-        {PLACEHOLDER_KEYS.map((key) => (
-          <Row key={key} gap="md" style={styles.row}>
-            <View style={[styles.block, styles.icon]} />
-            <Column fill gap="sm">
-              <View style={[styles.block, styles.line]} />
-              <View style={[styles.block, styles.line, styles.shortLine]} />
-            </Column>
-          </Row>
-        ))}
-      </RowCard>
-    ),
-  };
   return (
     <Column accessible role="progressbar" aria-label={t('states.loading')} gap="md">
       {shapes.map((shape, index) => (
-        <View key={index}>{placeholders[shape]}</View>
+        <View key={index}>{PLACEHOLDERS[shape]}</View>
       ))}
     </Column>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  block: { backgroundColor: colors.tones.neutral.tint },
-  card: { height: sizes.ring, borderRadius: radii.card },
+const styles = StyleSheet.create({
   ring: {
     alignSelf: 'center',
     width: sizes.ring,
     height: sizes.ring,
     borderRadius: radii.pill,
     borderWidth: spacing.lg,
-    borderColor: colors.tones.neutral.tint,
   },
-  tile: { flex: 1, height: sizes.largeIconTile, borderRadius: radii.tile },
-  row: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
-  icon: { width: sizes.iconTile, height: sizes.iconTile, borderRadius: radii.iconTile },
-  line: { width: '70%', height: spacing.md, borderRadius: radii.pill },
-  shortLine: { width: '40%' },
-}));
+  tile: { padding: spacing.md, borderRadius: radii.tile },
+  paddedRow: { paddingVertical: spacing.md, paddingHorizontal: spacing.lg },
+});

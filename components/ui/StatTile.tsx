@@ -1,12 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { createThemedStyles, useColors } from '@/core/theme';
-import { fontScales, radii, spacing, type Tone } from '@/tokens';
+import { radii, spacing, type Tone } from '@/tokens';
 
 import { Row } from './Flex';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsLargeText, useIsNarrow } from './windowMetrics';
 
 interface StatTileProps {
   label: string;
@@ -15,10 +16,6 @@ interface StatTileProps {
   isMonospace?: boolean;
   isSelected?: boolean;
   onPress?: () => void;
-}
-
-function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale >= fontScales.large;
 }
 
 export function StatTile({
@@ -31,7 +28,11 @@ export function StatTile({
 }: StatTileProps): ReactNode {
   const styles = useStyles();
   const { fill, tint } = useColors().tones[tone];
-  const tileStyle = [styles.tile, useIsLargeText() && styles.wideTile];
+  const tileStyle = [
+    styles.tile,
+    useIsNarrow() && styles.narrowTile,
+    useIsLargeText() && styles.wideTile,
+  ];
   const accessibilityLabel = `${label}: ${value}`;
   const content = (
     <>
@@ -81,5 +82,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
+  narrowTile: { paddingLeft: spacing.sm, borderRadius: radii.input },
   wideTile: { flexBasis: '40%' },
 }));

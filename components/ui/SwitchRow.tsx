@@ -6,6 +6,7 @@ import { opacities, radii, sizes, spacing } from '@/tokens';
 
 import { ListRow, type ListRowProps } from './ListRow';
 import { Touchable } from './Touchable';
+import { useIsNarrow } from './windowMetrics';
 
 export interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
   value: boolean;
@@ -14,8 +15,15 @@ export interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' 
 }
 
 /** The whole row is the switch, so its target is large and it has one accessible name. */
-export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps): ReactNode {
+export function SwitchRow({
+  value,
+  onChange,
+  isDisabled,
+  icon,
+  ...rowProps
+}: SwitchRowProps): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       role="switch"
@@ -26,6 +34,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
     >
       <ListRow
         {...rowProps}
+        icon={isNarrow ? undefined : icon}
         trailing={
           <View style={[styles.track, value && styles.checkedTrack, isDisabled && styles.disabled]}>
             <View style={styles.thumb} />

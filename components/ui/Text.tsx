@@ -24,6 +24,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   tabTitle: 1.25,
   heroTitle: 1.4,
   title: 1.5,
+  narrowTitle: 1.8,
   largeTime: 1.5,
   tabLabel: 1.2,
 };

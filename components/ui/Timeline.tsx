@@ -12,7 +12,9 @@ import { Card } from './Card';
 import { Column, Row } from './Flex';
 import { Icon } from './Icon';
 import { StatusChip, type StatusChipProps } from './StatusChip';
+import { Subtitle } from './Subtitle';
 import { Text } from './Text';
+import { useIsNarrow } from './windowMetrics';
 
 export interface TimelineEntry {
   title: string;
@@ -29,6 +31,7 @@ export interface TimelineEntry {
 export function Timeline({ entries }: { entries: TimelineEntry[] }): ReactNode {
   const styles = useStyles();
   const { formatDateTime } = useFormatters();
+  const isNarrow = useIsNarrow();
   return (
     <Card>
       <View role="list">
@@ -47,19 +50,22 @@ export function Timeline({ entries }: { entries: TimelineEntry[] }): ReactNode {
                 {hasNextEntry && <View style={styles.connector} />}
               </Column>
               <Column fill gap="xxs" style={hasNextEntry && styles.spacedEntry}>
-                <Row wrap gap="xs" justify="space-between">
-                  <Text variant="rowTitle">{title}</Text>
-                  {chip && <StatusChip {...chip} />}
-                </Row>
-                {Boolean(subtitle) && (
-                  <Text variant="detail" color="secondaryText">
-                    {subtitle}
+                <Row align="flex-start" justify="space-between">
+                  <Text variant="rowTitle" fill>
+                    {title}
                   </Text>
-                )}
+                  {chip && !isNarrow && <StatusChip {...chip} />}
+                </Row>
+                <Subtitle text={subtitle} />
                 {occurredAt && (
                   <Text variant="caption" color="secondaryText">
                     {formatDateTime(occurredAt)}
                   </Text>
+                )}
+                {chip && isNarrow && (
+                  <Row>
+                    <StatusChip {...chip} />
+                  </Row>
                 )}
                 {Boolean(comment) && (
                   <View style={styles.comment}>

@@ -7,6 +7,7 @@ import { AttendanceHeroCard } from '@/components/attendance/AttendanceHeroCard';
 import { RecentAttendance } from '@/components/attendance/RecentAttendance';
 import { RefusedCheckNotices } from '@/components/attendance/RefusedCheckNotices';
 import { GroupTiles } from '@/components/home/GroupTiles';
+import { HOME_SKELETON } from '@/components/home/homeSkeleton';
 import { PendingCounts } from '@/components/home/PendingCounts';
 import { DueTasks } from '@/components/task/DueTasks';
 import { MakeUpReminder } from '@/components/teaching/MakeUpReminder';
@@ -42,7 +43,7 @@ export default function HomeRoute(): ReactNode {
       }
       onRefresh={query.refetch}
     >
-      <QueryState query={query} skeleton={['card', 'tiles', 'rows']}>
+      <QueryState query={query} skeleton={HOME_SKELETON}>
         {(home) => (
           <>
             <RefusedCheckNotices />

@@ -64,7 +64,7 @@ export default function ScheduleRoute(): ReactNode {
       }
       onRefresh={query.refetch}
     >
-      <QueryState query={query} skeleton={['card', 'rows']}>
+      <QueryState query={query} skeleton={['chart', 'input', 'rows']}>
         {(schedule) => (
           <>
             <MiniatureWeek

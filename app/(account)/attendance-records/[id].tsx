@@ -12,7 +12,7 @@ export default function AttendanceRecordRoute(): ReactNode {
   const query = useAttendanceRecordQuery(useLocalSearchParams<{ id: string }>().id);
   return (
     <Screen title={t('attendance.title')}>
-      <QueryState query={query} skeleton={['tiles', 'card', 'rows']}>
+      <QueryState query={query} skeleton={['fourTiles', 'calendar', 'rows']}>
         {({ date }) => <Redirect href={`/attendance?tab=history&date=${date}`} />}
       </QueryState>
     </Screen>

@@ -28,6 +28,7 @@ export default function MyProcessesRoute(): ReactNode {
   const isFiltered = status !== undefined;
   const clearFilter = (): void => setStatus(undefined);
   const startAction = {
+    icon: Plus,
     label: t('process.list.start'),
     onPress: () => router.push('/processes/library'),
   };
@@ -55,7 +56,7 @@ export default function MyProcessesRoute(): ReactNode {
         (processes.length > 0 || isFiltered) && (
           <>
             {filterSheet}
-            <IconButton icon={Plus} {...startAction} />
+            <IconButton {...startAction} />
           </>
         )
       }

@@ -19,7 +19,7 @@ export default function EditProfileRoute(): ReactNode {
   }
   return (
     <Screen variant="form" title={t('profile.form.title')}>
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={['form']}>
         {(profile) => (
           <>
             <Notice message={t('profile.change.editBlocked')} />

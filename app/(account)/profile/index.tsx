@@ -26,7 +26,7 @@ export default function ProfileRoute(): ReactNode {
         )
       }
     >
-      <QueryState query={query} skeleton={['card', 'rows']}>
+      <QueryState query={query} skeleton={['avatar', 'rows']}>
         {(profile) => <ProfileDetails profile={profile} />}
       </QueryState>
     </Screen>

@@ -42,7 +42,7 @@ export default function ExplanationRoute(): ReactNode {
   }
   return (
     <Screen variant="form" title={title} onRefresh={query.refetch}>
-      <QueryState query={{ ...query, data }} skeleton={['tiles', 'card']}>
+      <QueryState query={{ ...query, data }} skeleton={['form']}>
         {() => (
           <EmptyState
             icon={CalendarCheck}

@@ -48,6 +48,7 @@ export default function RequestsRoute(): ReactNode {
         </>
       }
       query={{ ...query, refetch: () => Promise.all([query.refetch(), balancesQuery.refetch()]) }}
+      skeleton={['card', 'rows']}
       items={requests}
       getGroup={({ createdAt }) => ({ title: formatDate(getLocalDate(createdAt), 'month') })}
       renderItem={(request) => <RequestRow request={request} />}

@@ -11,7 +11,7 @@ export default function CalendarFeedRoute(): ReactNode {
   const query = useCalendarFeedQuery();
   return (
     <Screen title={t('calendarFeed.title')} onRefresh={query.refetch}>
-      <QueryState query={query} skeleton={['card', 'rows']}>
+      <QueryState query={query} skeleton={['hero', 'rows']}>
         {(status) => <FeedControls status={status} />}
       </QueryState>
     </Screen>

@@ -55,7 +55,7 @@ export function PresenceScreen(props: UnitTabProps): ReactNode {
         caption: formatNumber(groupSize),
       })}
       renderItem={(member) => <MemberRow member={member} currentTime={currentTime} />}
-      skeleton={['card', 'tiles', 'rows']}
+      skeleton={['card', 'fourTiles', 'rows']}
       summary={
         unitToday &&
         members.length > 0 && (

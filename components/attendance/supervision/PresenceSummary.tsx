@@ -1,17 +1,19 @@
 import { router } from 'expo-router';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Presence, UnitToday } from '@/core/api/generated';
 import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
-import { sizes, type Tone } from '@/tokens';
+import { sizes, spacing, type Tone } from '@/tokens';
 
-import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
+import { RowCard } from '../../ui/Card';
 import { Column, Row } from '../../ui/Flex';
 import { Icon } from '../../ui/Icon';
+import { ListRow } from '../../ui/ListRow';
 import { ProgressRing } from '../../ui/ProgressRing';
 import { StatTile, StatTileRow } from '../../ui/StatTile';
 import { Text } from '../../ui/Text';
@@ -44,8 +46,8 @@ export function PresenceSummary({
   const fraction = arrivedCount / Math.max(1, expectedCount);
   return (
     <>
-      <Card>
-        <Row gap="lg">
+      <RowCard>
+        <Row gap="lg" style={styles.ringRow}>
           <ProgressRing fraction={fraction} size={sizes.largeAvatar}>
             {expectedCount > 0 ? (
               <Text
@@ -59,7 +61,7 @@ export function PresenceSummary({
           <Column fill gap="xs" align="flex-start">
             <Text variant="eyebrow" color="secondaryText">
               {joinMetadata(
-                formatDate(date, 'long'),
+                formatDate(date),
                 holidayName,
                 dayType === 'rest' && t('attendance.dayTypes.rest'),
               )}
@@ -69,15 +71,15 @@ export function PresenceSummary({
                 ? t('attendance.unitToday.arrivedShare', { arrivedCount, expectedCount })
                 : t('attendance.unitToday.nobodyExpected')}
             </Text>
-            <Button
-              variant="secondary"
-              size="small"
-              label={t('timesheet.title')}
-              onPress={() => router.push(`/timesheet?unitId=${unit.id}`)}
-            />
           </Column>
         </Row>
-      </Card>
+        <ListRow
+          icon={FileSpreadsheet}
+          tone="leave"
+          title={t('timesheet.title')}
+          onPress={() => router.push(`/timesheet?unitId=${unit.id}`)}
+        />
+      </RowCard>
       <StatTileRow>
         {COUNTED_PRESENCES.map((presence) => (
           <StatTile
@@ -93,3 +95,5 @@ export function PresenceSummary({
     </>
   );
 }
+
+const styles = StyleSheet.create({ ringRow: { padding: spacing.lg } });

@@ -63,7 +63,7 @@ export function StaffMonthScreen({
       onRefresh={query.refetch}
     >
       <MonthSwitcher month={month} onChange={setMonth} />
-      <QueryState query={query} skeleton={['tiles', 'card', 'rows']}>
+      <QueryState query={query} skeleton={['fourTiles', 'calendar', 'rows']}>
         {(period) =>
           listHistoryDays(period).length > 0 || period.correctableDates.length > 0 ? (
             <MonthHistory

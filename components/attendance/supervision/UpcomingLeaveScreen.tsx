@@ -50,7 +50,7 @@ export function UpcomingLeaveScreen(props: UnitTabProps): ReactNode {
           </Text>
         </ListRow>
       )}
-      skeleton={['card', 'rows']}
+      skeleton={['chart', 'rows']}
       summary={
         upcomingLeaves.length > 0 && (
           <AwayCalendar

@@ -20,7 +20,7 @@ export function QueryForm<Data>({
   if (query.data !== undefined) return children(query.data);
   return (
     <Screen variant="form" title={title}>
-      <QueryState query={query} notFoundMessage={notFoundMessage}>
+      <QueryState query={query} skeleton={['form']} notFoundMessage={notFoundMessage}>
         {() => null}
       </QueryState>
     </Screen>

@@ -31,7 +31,7 @@ export default function EditTaskRoute(): ReactNode {
   if (!query.data?.allowedActions.includes('edit')) {
     return (
       <Screen variant="form" title={t('task.form.editTitle')}>
-        <QueryState query={query} notFoundMessage={t('task.detail.notFound')}>
+        <QueryState query={query} skeleton={['form']} notFoundMessage={t('task.detail.notFound')}>
           {() => <UnavailableState message={t('errors.forbidden')} />}
         </QueryState>
       </Screen>

@@ -101,7 +101,7 @@ export const request = {
     nobodyHint:
       'No unit head or other HR administrator can decide this. It stays pending until one is appointed.',
   },
-  locked: 'This request is locked and can no longer change.',
+  locked: 'This request is locked for editing.',
   copy: 'Copy into a new request',
   withdraw: {
     action: 'Withdraw',

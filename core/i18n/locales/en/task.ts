@@ -87,7 +87,7 @@ export const task = {
   attachments: {
     title: 'Attachments',
     add: 'Add file',
-    empty: 'No files attached.',
+    empty: 'No files attached',
     added: 'File attached',
     removeTitle: 'Remove this file?',
     removeMessage: '“{{name}}” will be removed from the task for everyone.',
@@ -95,7 +95,7 @@ export const task = {
   },
   comments: {
     title: 'Comments',
-    empty: 'No comments yet.',
+    empty: 'No comments yet',
     placeholder: 'Write a comment',
     send: 'Send comment',
     sent: 'Comment added',
@@ -104,7 +104,7 @@ export const task = {
     title: 'Statistics',
     period: 'Period',
     periods: {
-      last_30_days: 'Last 30 days',
+      last_30_days: '30 days',
       week: 'This week',
       semester: 'Semester',
       custom: 'Custom',

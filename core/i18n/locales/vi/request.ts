@@ -97,7 +97,7 @@ export const request = {
     nobodyHint:
       'Chưa có trưởng đơn vị hay quản trị viên nhân sự nào khác duyệt được đơn này. Đơn sẽ chờ đến khi có người được phân công.',
   },
-  locked: 'Đơn đã khóa và không thể thay đổi.',
+  locked: 'Đơn đã khóa, không thể chỉnh sửa.',
   copy: 'Sao chép thành đơn mới',
   withdraw: {
     action: 'Rút đơn',

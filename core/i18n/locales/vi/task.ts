@@ -85,7 +85,7 @@ export const task = {
   attachments: {
     title: 'Tệp đính kèm',
     add: 'Thêm tệp',
-    empty: 'Chưa có tệp đính kèm.',
+    empty: 'Chưa có tệp đính kèm',
     added: 'Đã đính kèm tệp',
     removeTitle: 'Gỡ tệp này?',
     removeMessage: '“{{name}}” sẽ bị gỡ khỏi công việc đối với mọi người.',
@@ -93,7 +93,7 @@ export const task = {
   },
   comments: {
     title: 'Bình luận',
-    empty: 'Chưa có bình luận.',
+    empty: 'Chưa có bình luận',
     placeholder: 'Viết bình luận',
     send: 'Gửi bình luận',
     sent: 'Đã thêm bình luận',
@@ -102,7 +102,7 @@ export const task = {
     title: 'Thống kê',
     period: 'Khoảng thời gian',
     periods: {
-      last_30_days: '30 ngày qua',
+      last_30_days: '30 ngày',
       week: 'Tuần này',
       semester: 'Học kỳ',
       custom: 'Tùy chọn',

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { type ContentColor, Text } from '../ui/Text';
+import { type ContentColor, Text } from '../Text';
 
 /** The line above a form's button. */
 export function LiveSummary({ text, color }: { text: string; color?: ContentColor }): ReactNode {
