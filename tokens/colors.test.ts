@@ -39,6 +39,7 @@ function listTextPairs(colors) {
       ]),
     ]),
     [colors.secondaryText, colors.inset],
+    [colors.tones.primary.text, colors.page, colors.tones.warning.tint],
     [colors.onContrast, colors.contrast],
     [colors.onFill, colors.badge],
     [colors.onFillSecondary, heroFill],

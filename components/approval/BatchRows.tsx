@@ -17,6 +17,7 @@ import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
+import { Subtitle } from '../ui/Subtitle';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -39,9 +40,7 @@ function ItemRow({ item, trailing, showsWarning, children }: ItemRowProps): Reac
       <Text variant="eyebrow" color={tone}>
         {title}
       </Text>
-      <Text variant="detail" color="secondaryText" numberOfLines={2}>
-        {summary}
-      </Text>
+      <Subtitle text={summary} lineCount={2} />
       {showsWarning && warning !== '' && (
         <Text variant="eyebrow" color="warning">
           {warning}

@@ -28,7 +28,7 @@ export function MonthSwitcher({
   const lastMonth = shiftMonth(getMonth(useToday()), futureMonthCount);
   return (
     <Row>
-      <Text role="heading" variant="title" fill>
+      <Text role="heading" variant="section" fill>
         {formatDate(`${month}-01`, 'month')}
       </Text>
       <IconButton

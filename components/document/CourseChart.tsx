@@ -72,6 +72,7 @@ export function CourseChart({ courses, selectedCourse, onSelect }: CourseChartPr
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
         contentContainerStyle={styles.bars}
       >
         {courses.map(renderBar)}
@@ -84,7 +85,14 @@ export function CourseChart({ courses, selectedCourse, onSelect }: CourseChartPr
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bars: { flexGrow: 1, alignItems: 'flex-end', gap: spacing.xs + spacing.xxs },
+  // Scrolls to the card's edges, which shows more of the next bar.
+  scroller: { marginHorizontal: -spacing.lg },
+  bars: {
+    paddingHorizontal: spacing.lg,
+    flexGrow: 1,
+    alignItems: 'flex-end',
+    gap: spacing.xs + spacing.xxs,
+  },
   bar: {
     flexGrow: 1,
     width: BAR_WIDTH,

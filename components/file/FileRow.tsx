@@ -42,7 +42,7 @@ export function FileRow({ file, path, note, action }: FileRowProps): ReactNode {
   }
 
   return (
-    <View style={[styles.row, Boolean(action) && styles.rowWithAction]}>
+    <View style={styles.row}>
       <Column fill>
         <ListRow
           {...FILE_APPEARANCES[category]}
@@ -61,7 +61,7 @@ export function FileRow({ file, path, note, action }: FileRowProps): ReactNode {
           onPress={path === undefined ? undefined : () => openContent(path)}
         />
       </Column>
-      {action}
+      {Boolean(action) && <View style={styles.action}>{action}</View>}
       {isViewerOpen && path !== undefined && (
         <ImageViewer file={file} path={path} onClose={() => setIsViewerOpen(false)} />
       )}
@@ -71,6 +71,6 @@ export function FileRow({ file, path, note, action }: FileRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  rowWithAction: { paddingRight: spacing.xs },
+  action: { marginLeft: -spacing.lg },
   spinner: { width: sizes.iconTile },
 });

@@ -12,6 +12,7 @@ import { Column } from '../ui/Flex';
 import { ListRow } from '../ui/ListRow';
 import { ProgressBar } from '../ui/ProgressBar';
 import { SectionHeader } from '../ui/SectionHeader';
+import { Subtitle } from '../ui/Subtitle';
 import { Text } from '../ui/Text';
 
 function CourseLoadRow({ load }: { load: CourseLoad }): ReactNode {
@@ -21,15 +22,15 @@ function CourseLoadRow({ load }: { load: CourseLoad }): ReactNode {
   return (
     <ListRow leading={<CourseTile course={course} />} title={course}>
       <Column gap="xs">
-        <Text variant="detail" color="secondaryText">
-          {joinMetadata(
+        <Subtitle
+          text={joinMetadata(
             t('overview.courseHours', {
               done: formatNumber(doneHours),
               planned: formatNumber(plannedHours),
             }),
             t('overview.courseClasses', { heldCount, count: sessionCount }),
           )}
-        </Text>
+        />
         <ProgressBar tone={getCategoryTone(course)} fraction={doneHours / plannedHours} />
       </Column>
     </ListRow>

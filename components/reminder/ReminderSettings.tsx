@@ -32,6 +32,7 @@ export function ReminderSettings(): ReactNode {
           {preferences.isClassReminderEnabled && (
             <View style={styles.choices}>
               <ChoiceChips
+                fill
                 label={t('reminder.class.leadTime')}
                 choices={REMINDER_LEAD_MINUTES.map((minutes) => ({
                   value: minutes,

@@ -11,6 +11,7 @@ import { SessionChangeLabel } from '../teaching/SessionStatusChip';
 import { useSessionFormatters } from '../teaching/useSessionFormatters';
 import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
+import { Subtitle } from '../ui/Subtitle';
 import { Text } from '../ui/Text';
 
 interface CoveredSessionsProps {
@@ -43,9 +44,7 @@ export function CoveredSessions({ sessions, sessionCount }: CoveredSessionsProps
           />
           <Column fill>
             <Text variant="label">{session.course}</Text>
-            <Text variant="detail" color="secondaryText">
-              {formatSlot(session)}
-            </Text>
+            <Subtitle text={formatSlot(session)} />
             <SessionChangeLabel session={session} />
           </Column>
         </Row>

@@ -14,7 +14,7 @@ import { LegendItem, type LegendItemProps } from './LegendItem';
 /** A year's allowance as a stacked bar, with the share that a request would take. */
 export function ProjectionBar({ projection }: { projection: BalanceProjection }): ReactNode {
   const { t } = useTranslation();
-  const { inset, tones } = useColors();
+  const { track, tones } = useColors();
   const isExceeded = projection.exceededDays > 0;
   const allSegments: LegendItemProps[] = [
     { label: t('request.balance.used'), dayCount: projection.usedDays, tone: 'neutral' },
@@ -37,7 +37,7 @@ export function ProjectionBar({ projection }: { projection: BalanceProjection })
           {describeProjection(t, projection)}
         </Text>
       </Row>
-      <View aria-hidden style={[styles.track, { backgroundColor: inset }]}>
+      <View aria-hidden style={[styles.track, { backgroundColor: track }]}>
         {segments.map(({ label, dayCount, tone }) => (
           <View key={label} style={{ flex: dayCount, backgroundColor: tones[tone].fill }} />
         ))}

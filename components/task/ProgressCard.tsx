@@ -81,6 +81,7 @@ export function ProgressCard({ task, onChange }: ProgressCardProps): ReactNode {
       )}
       {allowedActions.includes('change_status') && task.status !== 'cancelled' && (
         <ChoiceChips
+          fill
           label={t('task.fields.status')}
           choices={SELECTABLE_STATUSES.map((value) => ({
             value,

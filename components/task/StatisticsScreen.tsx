@@ -51,6 +51,7 @@ export function StatisticsScreen({ defaults }: { defaults: StatisticsParameters 
     >
       <ScopeTabs value={scope} onChange={setScope} />
       <ChoiceChips
+        fill
         label={t('task.statistics.period')}
         choices={availableKinds.map((value) => ({
           value,

@@ -11,9 +11,10 @@ import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { ProgressRing } from '../ui/ProgressRing';
 import { Text } from '../ui/Text';
+import { useIsNarrow } from '../ui/windowMetrics';
 import { PRIORITY_APPEARANCES, STATUS_APPEARANCES, URGENCY_TONES } from './taskAppearance';
 
-function DeadlineColumn({ task: { deadline, urgency, status } }: { task: Task }): ReactNode {
+function Deadline({ task: { deadline, urgency, status } }: { task: Task }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatTime, getLocalDate } = useFormatters();
   const date = formatDate(getLocalDate(deadline), 'short');
@@ -26,19 +27,21 @@ function DeadlineColumn({ task: { deadline, urgency, status } }: { task: Task })
   }[urgency];
   const tone = urgency === 'closed' ? STATUS_APPEARANCES[status].tone : URGENCY_TONES[urgency];
   return (
-    <Column align="flex-end" gap="xxs">
+    <>
       <Text variant="chip" color={tone}>
         {label}
       </Text>
       <Text variant={detail === date ? 'caption' : 'time'} color="secondaryText">
         {detail}
       </Text>
-    </Column>
+    </>
   );
 }
 
 export function TaskRow({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const deadline = <Deadline task={task} />;
   return (
     <ListRow
       leading={
@@ -58,9 +61,16 @@ export function TaskRow({ task }: { task: Task }): ReactNode {
       title={task.title}
       titleLineCount={3}
       subtitle={task.assigneeName}
-      trailing={<DeadlineColumn task={task} />}
+      trailing={
+        !isNarrow && (
+          <Column align="flex-end" gap="xxs">
+            {deadline}
+          </Column>
+        )
+      }
       onPress={() => router.push(`/tasks/${task.id}`)}
     >
+      {isNarrow && <Row wrap>{deadline}</Row>}
       {task.priority === 'high' && (
         <Row gap="xs">
           <Icon icon={PRIORITY_APPEARANCES.high.icon} color="danger" size={spacing.md} />

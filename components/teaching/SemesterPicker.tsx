@@ -30,6 +30,7 @@ export function SemesterPicker({ semesters, value, onChange }: SemesterPickerPro
   return (
     <>
       <PickerButton
+        hasChevron
         label={label}
         placeholder={label}
         icon={CalendarRange}

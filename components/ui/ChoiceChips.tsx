@@ -16,9 +16,18 @@ interface ChipProps {
   isSelected: boolean;
   onPress: () => void;
   role?: 'radio' | 'checkbox';
+  /** Shares the width of its line, so that more chips fit. A narrow screen always does. */
+  fill?: boolean;
 }
 
-export function Chip({ label, icon, isSelected, onPress, role = 'radio' }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  icon,
+  isSelected,
+  onPress,
+  role = 'radio',
+  fill = false,
+}: ChipProps): ReactNode {
   const styles = useStyles();
   const isNarrow = useIsNarrow();
   const color = isSelected ? 'onContrast' : 'text';
@@ -28,7 +37,7 @@ export function Chip({ label, icon, isSelected, onPress, role = 'radio' }: ChipP
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, isNarrow && styles.narrowChip, isSelected && styles.selected]}
+      style={[styles.chip, (fill || isNarrow) && styles.fill, isSelected && styles.selected]}
     >
       {icon && <Icon icon={icon} color={color} size={sizes.smallIcon} />}
       <Text variant="label" color={color}>
@@ -44,7 +53,7 @@ export interface Choice<Value> {
   icon?: LucideIcon;
 }
 
-interface ChoiceChipsProps<Value> {
+interface ChoiceChipsProps<Value> extends Pick<ChipProps, 'fill'> {
   label: string;
   choices: Choice<Value>[];
   value: Value | null | undefined;
@@ -56,14 +65,17 @@ export function ChoiceChips<Value>({
   choices,
   value,
   onChange,
+  fill,
 }: ChoiceChipsProps<Value>): ReactNode {
+  const gap = useIsNarrow() && fill ? 'xs' : 'sm';
   return (
-    <Row wrap role="radiogroup" aria-label={label}>
+    <Row wrap gap={gap} role="radiogroup" aria-label={label}>
       {choices.map((choice) => (
         <Chip
           key={String(choice.value)}
           label={choice.label}
           icon={choice.icon}
+          fill={fill}
           isSelected={choice.value === value}
           onPress={() => onChange(choice.value)}
         />
@@ -88,6 +100,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  narrowChip: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.xs + spacing.xxs },
+  fill: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.xs },
   selected: { borderColor: colors.contrast, backgroundColor: colors.contrast },
 }));

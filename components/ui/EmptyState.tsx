@@ -8,6 +8,7 @@ import { Button, type ButtonProps } from './Button';
 import { Column } from './Flex';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
+import { useIsNarrow } from './windowMetrics';
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -24,8 +25,9 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
-    <Column gap="lg" align="center" style={styles.container}>
+    <Column gap="lg" align="center" style={isNarrow ? styles.narrowContainer : styles.container}>
       <IconTile icon={icon} tone={tone} isLarge />
       <Column gap="xs">
         <Text role="heading" variant="section" align="center">
@@ -35,11 +37,17 @@ export function EmptyState({
           {message}
         </Text>
       </Column>
-      {action && <Button size="small" {...action} />}
+      {action && (
+        <Column style={styles.action}>
+          <Button size="small" {...action} />
+        </Column>
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   container: { paddingVertical: spacing.xxl * 2, paddingHorizontal: spacing.xl },
+  narrowContainer: { paddingVertical: spacing.xxl, paddingHorizontal: spacing.sm },
+  action: { minWidth: '50%' },
 });

@@ -48,7 +48,11 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const isNarrow = useIsNarrow();
   const chip = status && <StatusChip {...status} />;
-  const chevron = onPress && <Icon icon={ChevronRight} color="secondaryText" />;
+  const chevron = onPress && (
+    <View style={styles.chevron}>
+      <Icon icon={ChevronRight} color="secondaryText" />
+    </View>
+  );
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
@@ -111,6 +115,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  // Gives the glyph's blank sides to the text.
+  chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
   statusLine: { marginTop: spacing.xs },
   label: { maxWidth: '50%' },
 });

@@ -35,9 +35,10 @@ export function ScreenHeader({
   actions,
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
-  const titleVariants = useIsNarrow() ? NARROW_TITLE_VARIANTS : TITLE_VARIANTS;
+  const isNarrow = useIsNarrow();
+  const titleVariants = isNarrow ? NARROW_TITLE_VARIANTS : TITLE_VARIANTS;
   return (
-    <Row gap="md" style={styles.header}>
+    <Row gap={isNarrow ? 'sm' : 'md'} style={styles.header}>
       {variant === 'stack' && (
         <IconButton icon={ChevronLeft} label={t('actions.back')} onPress={navigateBack} />
       )}

@@ -60,7 +60,14 @@ function IconRow({ isPadded }: { isPadded?: boolean }): ReactNode {
 const INPUT = <Block height={sizes.input} radius={radii.input} />;
 
 const PLACEHOLDERS = {
-  hero: <Block height={sizes.ring} radius={radii.card} />,
+  hero: (
+    <Card style={{ height: sizes.ring, padding: spacing.page, justifyContent: 'space-between' }}>
+      <Block width="45%" height={spacing.xl} />
+      <Block width="75%" height={spacing.xl} radius={radii.mark} />
+      <Block width="40%" />
+      <Block height={sizes.button} radius={radii.button} />
+    </Card>
+  ),
   card: (
     <Card>
       <IconRow />

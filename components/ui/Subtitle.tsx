@@ -1,28 +1,23 @@
 import type { ReactNode } from 'react';
 
+import { joinAtDashes, joinShortParts } from './lineBreaks';
 import { Text } from './Text';
-import { useIsLargeText } from './windowMetrics';
+import { useIsLargeText, useIsNarrow } from './windowMetrics';
 
-const SEPARATOR = ' · ';
-/** The narrowest row fits this many characters on a line. */
-const MAX_UNBROKEN_LENGTH = 18;
-
-/** Replaces spaces with no-break spaces, so that a line breaks after a dot and not inside a date. */
-function restrictLineBreaks(text: string): string {
-  if (!text.includes(SEPARATOR)) return text;
-  return text
-    .split(SEPARATOR)
-    .map((part) => (part.length > MAX_UNBROKEN_LENGTH ? part : part.replaceAll(' ', '\u00A0')))
-    .join('\u00A0· ');
+interface SubtitleProps {
+  text: string | undefined;
+  lineCount?: number;
 }
 
-/** The grey line under a row's title. */
-export function Subtitle({ text }: { text: string | undefined }): ReactNode {
+/** The grey line under a row's title. Large text may break anywhere, since a part can exceed a line. */
+export function Subtitle({ text, lineCount }: SubtitleProps): ReactNode {
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   if (!text) return null;
+  const joinedText = joinShortParts(isNarrow ? joinAtDashes(text) : text);
   return (
-    <Text variant="detail" color="secondaryText">
-      {isLargeText ? text : restrictLineBreaks(text)}
+    <Text variant="detail" color="secondaryText" numberOfLines={lineCount}>
+      {isLargeText ? text : joinedText}
     </Text>
   );
 }

@@ -57,16 +57,14 @@ export function Timeline({ entries }: { entries: TimelineEntry[] }): ReactNode {
                   {chip && !isNarrow && <StatusChip {...chip} />}
                 </Row>
                 <Subtitle text={subtitle} />
-                {occurredAt && (
-                  <Text variant="caption" color="secondaryText">
-                    {formatDateTime(occurredAt)}
-                  </Text>
-                )}
-                {chip && isNarrow && (
-                  <Row>
-                    <StatusChip {...chip} />
-                  </Row>
-                )}
+                <Row wrap gap="xs" justify="space-between">
+                  {occurredAt && (
+                    <Text variant="caption" color="secondaryText">
+                      {formatDateTime(occurredAt)}
+                    </Text>
+                  )}
+                  {chip && isNarrow && <StatusChip {...chip} />}
+                </Row>
                 {Boolean(comment) && (
                   <View style={styles.comment}>
                     <Text>{comment}</Text>

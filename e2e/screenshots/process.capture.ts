@@ -38,4 +38,6 @@ test('HR administrator', async ({ openApp, text, captureScreen }) => {
   await getButton(page, text.actions.close).click();
   await captureScreen(page, 'process-templates');
   await getButton(page, new RegExp(`^${starters.open}`)).click();
+  await getVisibleText(page, starters.officesHint).waitFor();
+  await captureScreen(page, 'process-starters');
 });

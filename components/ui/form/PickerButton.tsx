@@ -1,16 +1,17 @@
 import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { createThemedStyles } from '@/core/theme';
 import { radii, sizes, spacing } from '@/tokens';
 
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { InputFrame } from './InputFrame';
 
 interface PickerButtonProps {
   label: string;
@@ -20,6 +21,8 @@ interface PickerButtonProps {
   valueText: string | undefined;
   placeholder: string;
   hasError?: boolean;
+  /** For a picker outside a form, where no label says that it can change. */
+  hasChevron?: boolean;
   onPress: () => void;
   onClear?: () => void;
 }
@@ -32,19 +35,20 @@ export function PickerButton({
   valueText,
   placeholder,
   hasError,
+  hasChevron,
   onPress,
   onClear,
 }: PickerButtonProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const text = valueText ?? placeholder;
   return (
-    <View style={[styles.frame, hasError && styles.invalid]}>
+    <InputFrame hasError={hasError} style={styles.frame}>
       <Touchable aria-label={`${label}: ${text}`} onPress={onPress} style={styles.button}>
         {leading ?? <Icon icon={icon} color="secondaryText" />}
         <Text variant="input" color={valueText === undefined ? 'secondaryText' : 'text'} fill>
           {text}
         </Text>
+        {hasChevron && <Icon icon={ChevronDown} color="secondaryText" />}
       </Touchable>
       {onClear && valueText !== undefined && (
         <IconButton
@@ -54,20 +58,12 @@ export function PickerButton({
           onPress={onClear}
         />
       )}
-    </View>
+    </InputFrame>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  frame: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radii.input,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  invalid: { borderColor: colors.tones.danger.fill },
+const styles = StyleSheet.create({
+  frame: { flexDirection: 'row', alignItems: 'center' },
   button: {
     flex: 1,
     flexDirection: 'row',
@@ -78,4 +74,4 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.input,
   },
-}));
+});

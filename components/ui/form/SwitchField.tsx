@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { Controller, type FieldValues } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
-import { RowCard } from '../Card';
 import { SwitchRow } from '../SwitchRow';
 import { type BoundFieldProps, Field } from './Field';
+import { InputFrame } from './InputFrame';
 
 export function SwitchField<Values extends FieldValues, Output>({
   control,
@@ -17,11 +18,13 @@ export function SwitchField<Values extends FieldValues, Output>({
       name={name}
       render={({ field: { value, onChange }, fieldState: { error } }) => (
         <Field error={error?.message}>
-          <RowCard>
+          <InputFrame style={styles.frame}>
             <SwitchRow title={label} subtitle={hint} value={Boolean(value)} onChange={onChange} />
-          </RowCard>
+          </InputFrame>
         </Field>
       )}
     />
   );
 }
+
+const styles = StyleSheet.create({ frame: { overflow: 'hidden' } });

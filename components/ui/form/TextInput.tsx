@@ -3,13 +3,13 @@ import { type ReactNode, type Ref, useState } from 'react';
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
-  View,
 } from 'react-native';
 
 import { createThemedStyles, useColors, useThemeName } from '@/core/theme';
 import { fontScales, radii, sizes, spacing, typography } from '@/tokens';
 
 import { Icon } from '../Icon';
+import { InputFrame } from './InputFrame';
 
 export interface TextInputProps extends Omit<NativeTextInputProps, 'style' | 'onFocus'> {
   ref?: Ref<NativeTextInput>;
@@ -33,7 +33,7 @@ export function TextInput({
   const themeName = useThemeName();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={[styles.frame, isFocused && styles.focused, hasError && styles.invalid]}>
+    <InputFrame isFocused={isFocused} hasError={hasError} style={styles.frame}>
       {icon && <Icon icon={icon} color="secondaryText" />}
       <NativeTextInput
         placeholderTextColor={colors.secondaryText}
@@ -48,7 +48,7 @@ export function TextInput({
         }}
       />
       {trailing}
-    </View>
+    </InputFrame>
   );
 }
 
@@ -57,14 +57,8 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingLeft: spacing.lg,
-    borderRadius: radii.input,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
+    paddingLeft: spacing.md,
   },
-  focused: { borderColor: colors.tones.primary.text },
-  invalid: { borderColor: colors.tones.danger.fill },
   input: {
     flex: 1,
     minWidth: 0,

@@ -19,7 +19,6 @@ export const profile = {
     startDate: 'Start date',
   },
   notSet: 'Not set',
-  valueChange: '{{field}}: from {{oldValue}} to {{newValue}}',
   photo: {
     title: 'Profile photo',
     change: 'Change profile photo',

@@ -105,7 +105,7 @@ export const task = {
     period: 'Period',
     periods: {
       last_30_days: '30 days',
-      week: 'This week',
+      week: 'Week',
       semester: 'Semester',
       custom: 'Custom',
     },

@@ -75,7 +75,7 @@ export const process = {
   start: {
     submit: 'Gửi',
     noChoice: 'Không chọn',
-    firstStep: 'Gửi trước tiên đến {{name}}',
+    firstStep: 'Gửi đến {{name}}',
     started: 'Đã gửi hồ sơ',
   },
   admin: {

@@ -19,7 +19,6 @@ export const profile = {
     startDate: 'Ngày bắt đầu',
   },
   notSet: 'Chưa có',
-  valueChange: '{{field}}: từ {{oldValue}} thành {{newValue}}',
   photo: {
     title: 'Ảnh đại diện',
     change: 'Đổi ảnh đại diện',
