@@ -1,31 +1,26 @@
 import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-  PaperProvider,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme, PaperProvider } from 'react-native-paper';
 
 import { usePreferences } from '@/core/storage/PreferencesProvider';
 import { ThemeNameContext } from '@/core/theme';
 import { type Colors, darkColors, fontFamilies, lightColors, typography } from '@/tokens';
 
-function buildPaperTheme(baseTheme: MD3Theme, colors: Colors): MD3Theme {
+/** Paper's Babel plugin has no mapping for `MD3DarkTheme`: importing it bundles the whole library. */
+function buildPaperTheme(colors: Colors): MD3Theme {
   const fonts = configureFonts({
     config: { fontFamily: fontFamilies.bold, fontWeight: undefined, letterSpacing: 0 },
   });
   return {
-    ...baseTheme,
+    ...DefaultTheme,
     fonts: {
       ...fonts,
       ...typography,
       headlineSmall: { ...fonts.headlineSmall, ...typography.title },
     },
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.tones.primary.text,
       error: colors.badge,
       onError: colors.onFill,
@@ -37,14 +32,14 @@ function buildPaperTheme(baseTheme: MD3Theme, colors: Colors): MD3Theme {
       outline: colors.border,
       outlineVariant: colors.hairline,
       backdrop: colors.scrim,
-      elevation: { ...baseTheme.colors.elevation, level3: colors.card },
+      elevation: { ...DefaultTheme.colors.elevation, level3: colors.card },
     },
   };
 }
 
 const PAPER_THEMES = {
-  light: buildPaperTheme(MD3LightTheme, lightColors),
-  dark: buildPaperTheme(MD3DarkTheme, darkColors),
+  light: buildPaperTheme(lightColors),
+  dark: { ...buildPaperTheme(darkColors), dark: true },
 };
 
 export function AppThemeProvider({ children }: PropsWithChildren): ReactNode {
