@@ -9,7 +9,7 @@ import { useToday } from '@/core/hooks/useNow';
 import { actingHeadFormSchema, type ActingHeadValues } from '@/domains/approval/actingHeadForm';
 import { useAppointActingHead } from '@/domains/approval/actingHeadQueries';
 import { useAccount } from '@/domains/auth/account';
-import { useUnitNamesQuery } from '@/domains/staff/directory';
+import { useUnitNamesQuery } from '@/domains/staff/directoryQueries';
 
 import { StaffField } from '../staff/StaffPicker';
 import { RowCard } from '../ui/Card';

@@ -5,8 +5,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { PendingApproval } from '@/core/api/generated';
 import { listPageItems } from '@/core/api/paging';
-import { type BatchResult, MAX_BATCH_SIZE, useApproveItems } from '@/domains/approval/batch';
-import { useApprovalQueueQuery } from '@/domains/approval/queries';
+import {
+  type BatchResult,
+  MAX_BATCH_SIZE,
+  useApprovalQueueQuery,
+  useApproveItems,
+} from '@/domains/approval/queries';
 
 import { Button } from '../ui/Button';
 import { RowCard } from '../ui/Card';

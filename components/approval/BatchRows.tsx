@@ -8,7 +8,8 @@ import { describeErrorResponse } from '@/core/api/errors';
 import type { PendingApproval } from '@/core/api/generated';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { createThemedStyles } from '@/core/theme';
-import { type BatchResult, describeQueueItem } from '@/domains/approval/batch';
+import { describeQueueItem } from '@/domains/approval/describeQueueItem';
+import { type BatchResult } from '@/domains/approval/queries';
 import { radii, sizes, spacing } from '@/tokens';
 
 import { GROUP_APPEARANCES } from '../process/processAppearance';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { LeaveBalance } from '@/core/api/generated';
 import { joinMetadata } from '@/core/i18n/format';
-import { describeAdjustmentDays } from '@/domains/request/describeRequest';
+import { describeAdjustmentDays } from '@/domains/request/describeBalance';
 
 import { ListRow } from '../ui/ListRow';
 

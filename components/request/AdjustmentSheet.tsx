@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import type { LeaveStatement } from '@/core/api/generated';
 import { adjustmentFormSchema, type AdjustmentValues } from '@/domains/request/adjustmentForm';
 import { useAdjustLeaveBalance } from '@/domains/request/adjustmentQueries';
-import { describeBalance } from '@/domains/request/describeRequest';
+import { describeBalance } from '@/domains/request/describeBalance';
 
 import { ChoiceField } from '../ui/form/ChoiceField';
 import { FormSheet } from '../ui/form/FormSheet';

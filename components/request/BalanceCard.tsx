@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { LeaveBalance } from '@/core/api/generated';
 import { useFormatters } from '@/core/i18n/useFormatters';
-import { describeBalance } from '@/domains/request/describeRequest';
+import { describeBalance } from '@/domains/request/describeBalance';
 import { sizes, spacing } from '@/tokens';
 
 import { RowCard } from '../ui/Card';

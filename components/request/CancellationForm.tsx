@@ -7,8 +7,8 @@ import type { LeaveRequest } from '@/core/api/generated';
 import { shiftDate } from '@/core/dates';
 import { useToday } from '@/core/hooks/useNow';
 import { useFormatters } from '@/core/i18n/useFormatters';
-import { cancellationFormSchema } from '@/domains/request/cancellation';
 import { describeRequest } from '@/domains/request/describeRequest';
+import { cancellationFormSchema } from '@/domains/request/forms';
 
 import { RowCard } from '../ui/Card';
 import { ChoiceField } from '../ui/form/ChoiceField';

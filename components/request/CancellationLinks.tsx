@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { StaffRequest } from '@/core/api/generated';
 import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
-import { describeCancellationState } from '@/domains/request/cancellation';
+import { describeCancellationState } from '@/domains/request/describeRequest';
 
 import { RowCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';

@@ -4,7 +4,7 @@ import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { LeaveRequest, LeaveType } from '@/core/api/generated';
-import { describeBalance } from '@/domains/request/describeRequest';
+import { describeBalance } from '@/domains/request/describeBalance';
 import { buildLeavePeriod, leaveFormSchema, type LeaveFormValues } from '@/domains/request/forms';
 import {
   getLeaveGroup,

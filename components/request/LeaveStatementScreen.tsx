@@ -7,7 +7,7 @@ import { useToday } from '@/core/hooks/useNow';
 import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { useLeaveStatementQuery } from '@/domains/request/adjustmentQueries';
-import { describeAdjustmentDays } from '@/domains/request/describeRequest';
+import { describeAdjustmentDays } from '@/domains/request/describeBalance';
 
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { describeError, getRefusal } from '@/core/api/errors';
 import type { LeavePreview } from '@/core/api/generated';
 import { joinMetadata } from '@/core/i18n/format';
-import { describeProjection } from '@/domains/request/describeRequest';
+import { describeProjection } from '@/domains/request/describeBalance';
 
 import { LiveSummary } from '../ui/form/LiveSummary';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { BalanceProjection } from '@/core/api/generated';
 import { useColors } from '@/core/theme';
-import { describeProjection } from '@/domains/request/describeRequest';
+import { describeProjection } from '@/domains/request/describeBalance';
 import { radii, sizes, spacing } from '@/tokens';
 
 import { Column, Row } from '../ui/Flex';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { AccountStatus, Role } from '@/core/api/generated';
 import { listPageItems } from '@/core/api/paging';
-import { useUnitNamesQuery } from '@/domains/staff/directory';
+import { useUnitNamesQuery } from '@/domains/staff/directoryQueries';
 import { ROLES } from '@/domains/staff/forms';
 import { useAccountCountsQuery, useStaffListQuery } from '@/domains/staff/queries';
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Colleague, Person } from '@/core/api/generated';
 import { listPageItems } from '@/core/api/paging';
 import { joinMetadata } from '@/core/i18n/format';
-import { useColleaguesQuery } from '@/domains/staff/directory';
+import { useColleaguesQuery } from '@/domains/staff/directoryQueries';
 import { sizes } from '@/tokens';
 
 import { Avatar } from '../ui/Avatar';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { commentFormSchema } from '@/domains/task/forms';
-import { useCreateTaskComment } from '@/domains/task/mutations';
+import { useCreateTaskComment } from '@/domains/task/queries';
 
 import { Column, Row } from '../ui/Flex';
 import { Field } from '../ui/form/Field';

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Task } from '@/core/api/generated';
-import { useReopenTask } from '@/domains/task/mutations';
+import { useReopenTask } from '@/domains/task/queries';
 
 import { Button } from '../ui/Button';
 import { CommentSheet } from '../ui/form/CommentSheet';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TaskAttachment, TaskDetail } from '@/core/api/generated';
 import { useUpload } from '@/domains/file/useUpload';
-import { useAddTaskAttachment, useRemoveTaskAttachment } from '@/domains/task/mutations';
+import { useAddTaskAttachment, useRemoveTaskAttachment } from '@/domains/task/queries';
 
 import { FileRow } from '../file/FileRow';
 import { UploadProgressCard } from '../file/UploadProgressCard';

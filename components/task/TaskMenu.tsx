@@ -7,7 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TaskDetail } from '@/core/api/generated';
-import { useDeleteTask, useUpdateTask } from '@/domains/task/mutations';
+import { useDeleteTask, useUpdateTask } from '@/domains/task/queries';
 
 import { RowCard } from '../ui/Card';
 import { useConfirmation } from '../ui/ConfirmDialog';

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { UnitName } from '@/core/api/generated';
-import { useUnitNamesQuery } from '@/domains/staff/directory';
+import { useUnitNamesQuery } from '@/domains/staff/directoryQueries';
 
 import { ChoiceChips } from '../ui/ChoiceChips';
 import { Field } from '../ui/form/Field';

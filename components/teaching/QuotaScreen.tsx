@@ -3,11 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { LecturerWorkload } from '@/core/api/generated';
 import { listPageItems } from '@/core/api/paging';
-import {
-  describeAmount,
-  sumWorkload,
-  useLecturerWorkloadsQuery,
-} from '@/domains/teaching/workload';
+import { describeAmount, sumWorkload } from '@/domains/teaching/workload';
+import { useLecturerWorkloadsQuery } from '@/domains/teaching/workloadQueries';
 
 import { Avatar } from '../ui/Avatar';
 import { Row } from '../ui/Flex';

@@ -4,7 +4,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { LecturerWorkload, Semester } from '@/core/api/generated';
-import { quotaFormSchema, useSetQuota } from '@/domains/teaching/workload';
+import { quotaFormSchema } from '@/domains/teaching/quotaForm';
+import { useSetQuota } from '@/domains/teaching/workloadQueries';
 
 import { FormSheet } from '../ui/form/FormSheet';
 import { SwitchField } from '../ui/form/SwitchField';

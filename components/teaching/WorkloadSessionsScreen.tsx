@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { getWeekStart, shiftDate } from '@/core/dates';
 import { useFormatters } from '@/core/i18n/useFormatters';
-import { useWorkloadSessionsQuery, type WorkloadSessionQuery } from '@/domains/teaching/workload';
+import {
+  useWorkloadSessionsQuery,
+  type WorkloadSessionQuery,
+} from '@/domains/teaching/workloadQueries';
 
 import { EmptyState } from '../ui/EmptyState';
 import { type ListGroup, ListScreen } from '../ui/ListScreen';

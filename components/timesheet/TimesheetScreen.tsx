@@ -7,7 +7,7 @@ import { listPageItems } from '@/core/api/paging';
 import { getMonth } from '@/core/dates';
 import { useToday } from '@/core/hooks/useNow';
 import { useAccount } from '@/domains/auth/account';
-import { useUnitNamesQuery } from '@/domains/staff/directory';
+import { useUnitNamesQuery } from '@/domains/staff/directoryQueries';
 import { useTimesheetEntriesQuery, useTimesheetSummaryQuery } from '@/domains/timesheet/queries';
 
 import { MonthSwitcher } from '../attendance/MonthSwitcher';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { UnitName } from '@/core/api/generated';
 import { matchesSearch } from '@/core/search';
-import { useUnitNamesQuery } from '@/domains/staff/directory';
+import { useUnitNamesQuery } from '@/domains/staff/directoryQueries';
 import { getCategoryTone } from '@/tokens';
 
 import { type BoundFieldProps, Field } from '../ui/form/Field';

@@ -9,6 +9,13 @@ import { type PagedQuery, usePagedQuery } from '@/core/api/paging';
 
 import { useCacheRequest } from '../request/queries';
 
+/** The API's limit for one call. */
+export const MAX_BATCH_SIZE = 50;
+
+export interface BatchResult extends api.ApprovalResult {
+  item: api.PendingApproval;
+}
+
 export function useApprovalQueueQuery(): PagedQuery<api.ApprovalQueue> {
   return usePagedQuery({
     queryKey: listPendingApprovalsQueryKey(),
@@ -34,6 +41,20 @@ export function useDecideRequest(
       cacheRequest(response);
       // The buttons stay busy until the card has left the queue.
       await queryClient.invalidateQueries({ queryKey: listPendingApprovalsQueryKey() });
+    },
+  });
+}
+
+/** Each result keeps its item, because a decided item leaves the queue. */
+export function useApproveItems(): UseMutationResult<BatchResult[], Error, api.PendingApproval[]> {
+  return useMutation({
+    mutationFn: async (items) => {
+      const { data } = await api.approveItems({
+        body: { items: items.map(({ type, id }) => ({ type, id })) },
+      });
+      return data.items.flatMap((result) =>
+        items.filter(({ id }) => id === result.id).map((item) => ({ ...result, item })),
+      );
     },
   });
 }

@@ -1,10 +1,8 @@
 import type { TFunction } from 'i18next';
 
 import type {
-  BalanceProjection,
   ClassChangeRequest,
   ExplanationRequest,
-  LeaveBalance,
   LeaveCancellationRequest,
   LeaveRequest,
   OvertimeRequest,
@@ -24,32 +22,6 @@ interface RequestDescription {
   note: string;
   /** The rows of the detail screen. */
   fields: { label: string; value: string; isMonospace?: boolean }[];
-}
-
-export function describeAdjustmentDays(t: TFunction, days: number): string {
-  const key = days < 0 ? 'deductedDayCount' : 'addedDayCount';
-  return t(`request.adjustment.${key}`, { count: Math.abs(days) });
-}
-
-export function describeBalance(
-  t: TFunction,
-  { allowanceDays, remainingDays, usedDays, pendingDays }: LeaveBalance,
-): string {
-  return joinMetadata(
-    remainingDays === null
-      ? t('request.balance.usedDays', { days: usedDays })
-      : t('request.balance.available', { days: remainingDays, allowanceDays }),
-    pendingDays > 0 && t('request.balance.pendingDays', { days: pendingDays }),
-  );
-}
-
-export function describeProjection(
-  t: TFunction,
-  { exceededDays, projectedDays }: BalanceProjection,
-): string {
-  return exceededDays > 0
-    ? t('request.balance.exceeded', { days: exceededDays })
-    : t('request.balance.projected', { days: projectedDays });
 }
 
 function describeLeave(
@@ -163,4 +135,18 @@ export function describeRequest(
     case 'explanation':
       return describeExplanation(t, formatters, request);
   }
+}
+
+/** The state of a leave's latest cancellation, or undefined when it has none. */
+export function describeCancellationState(
+  t: TFunction,
+  { formatDate }: Formatters,
+  { payload, cancellations: [cancellation] }: LeaveRequest,
+): string | undefined {
+  if (!cancellation) return undefined;
+  const { status, from } = cancellation;
+  if (status === 'pending') return t('request.cancellation.notes.pending');
+  return from === payload.from
+    ? t('request.cancellation.notes.whole')
+    : t('request.cancellation.notes.partial', { dateText: formatDate(from, 'short') });
 }

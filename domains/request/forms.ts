@@ -24,6 +24,10 @@ export const leaveFormSchema = z.object({
   attachmentFileId: attachmentIdSchema,
 });
 
+export const cancellationFormSchema = leaveFormSchema
+  .pick({ from: true, reason: true })
+  .extend({ isPartial: z.boolean() });
+
 export const overtimeFormSchema = z.object({
   date: requiredValueSchema,
   start: requiredValueSchema,

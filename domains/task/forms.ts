@@ -7,7 +7,7 @@ import { shiftDate } from '@/core/dates';
 import { requiredValueSchema } from '@/core/formSchemas';
 import type { Formatters } from '@/core/i18n/useFormatters';
 
-import type { NewTask, TaskPatch } from './mutations';
+import type { NewTask, TaskPatch } from './queries';
 
 export const TASK_PRIORITIES: TaskPriority[] = ['low', 'normal', 'high'];
 export const ASSIGNEE_KINDS = ['self', 'staff', 'unit'] as const;

@@ -3,8 +3,7 @@ import { useState } from 'react';
 
 import type { TaskDetail } from '@/core/api/generated';
 
-import { useUpdateTask } from './mutations';
-import { useTaskQuery } from './queries';
+import { useTaskQuery, useUpdateTask } from './queries';
 
 export type ProgressChange = Partial<Pick<TaskDetail, 'status' | 'progress'>>;
 

@@ -8,7 +8,7 @@ import { useToast } from '@/components/ui/Toast';
 import { useToday } from '@/core/hooks/useNow';
 import { useAccount } from '@/domains/auth/account';
 import { buildDefaultValues, buildNewTask, type TaskFormValues } from '@/domains/task/forms';
-import { useCreateTask } from '@/domains/task/mutations';
+import { useCreateTask } from '@/domains/task/queries';
 
 export default function NewTaskRoute(): ReactNode {
   const { t } = useTranslation();

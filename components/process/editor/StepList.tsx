@@ -9,7 +9,7 @@ import {
   type StepDraft,
   type TemplateValues,
 } from '@/domains/process/templateForm';
-import { useUnitNamesQuery } from '@/domains/staff/directory';
+import { useUnitNamesQuery } from '@/domains/staff/directoryQueries';
 
 import { ASSIGNEE_ICONS } from '../processAppearance';
 import { OrderedList } from './OrderedList';

@@ -8,7 +8,7 @@ import { type QueryResult, QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { getLanguage } from '@/core/i18n';
 import { useMissingStartersQuery } from '@/domains/process/templateQueries';
-import { useUnitNamesQuery } from '@/domains/staff/directory';
+import { useUnitNamesQuery } from '@/domains/staff/directoryQueries';
 
 export default function StarterTemplatesRoute(): ReactNode {
   const { t } = useTranslation();

@@ -10,8 +10,7 @@ import { useToast } from '@/components/ui/Toast';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { useAccount } from '@/domains/auth/account';
 import { buildEditValues, buildTaskPatch, type TaskFormValues } from '@/domains/task/forms';
-import { useUpdateTask } from '@/domains/task/mutations';
-import { useTaskQuery } from '@/domains/task/queries';
+import { useTaskQuery, useUpdateTask } from '@/domains/task/queries';
 
 export default function EditTaskRoute(): ReactNode {
   const { t } = useTranslation();
