@@ -3,6 +3,7 @@ import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createQueryClient } from '@/core/api/queryClient';
+import { useLanguageInvalidation } from '@/core/api/useLanguageInvalidation';
 import { TimeZoneContext } from '@/core/i18n/useFormatters';
 import { useRuntime } from '@/core/runtime';
 import { createPersistOptions } from '@/core/storage/queryCache';
@@ -19,6 +20,7 @@ import { NavigationThemeProvider } from './NavigationThemeProvider';
 function AccountGate({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
   const query = useAccountQuery();
+  useLanguageInvalidation();
   if (!query.data) {
     return (
       <Screen variant="tab" title={t('home.tabs.home')}>
