@@ -42,6 +42,21 @@ test('a status filter is sent to the server', async () => {
   );
 });
 
+test('a new request is listed although the list had a filter that excludes it', async () => {
+  await renderScreen('/requests', {
+    'GET /requests': ({ query }) => ({
+      items: query.status ? [] : [buildLeaveRequest()],
+      nextCursor: null,
+    }),
+  });
+  await pressControl('Filters');
+  await pressControl('Rejected', 'radio');
+  for (const name of ['Done', 'New request', /^Leave/]) await pressControl(name);
+  await pressControl('Tomorrow', 'radio');
+  await pressControl('Send request');
+  expect(await screen.findByRole('button', { name: /Annual leave/ })).toBeOnTheScreen();
+});
+
 test('the leave form shows by how much the balance would be exceeded', async () => {
   await renderScreen('/requests/leave', {
     'GET /leave-preview': { workingDayCount: 2, balances: [buildProjection({ exceededDays: 2 })] },

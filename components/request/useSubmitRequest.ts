@@ -5,16 +5,20 @@ import { type NewRequest, useCreateRequest } from '@/domains/request/queries';
 
 import { useToast } from '../ui/Toast';
 
-/** Returns the function that sends a request and leaves the form, by default for My Requests. */
+function openRequestList(createdId: string): void {
+  router.dismissTo({ pathname: '/requests', params: { createdId } });
+}
+
+/** Returns the function that sends a request and closes the form, by default for My Requests. */
 export function useSubmitRequest(
-  leaveForm = (): void => router.dismissTo('/requests'),
+  closeForm = openRequestList,
 ): (request: NewRequest) => Promise<void> {
   const { t } = useTranslation();
   const toast = useToast();
   const { mutateAsync: createRequest } = useCreateRequest();
   return async (request) => {
-    await createRequest(request);
+    const { id } = await createRequest(request);
     toast.showSuccess(t('request.sent'));
-    leaveForm();
+    closeForm(id);
   };
 }

@@ -48,10 +48,11 @@ export function useLeavePreviewQuery(
   });
 }
 
-export function useCreateRequest(): UseMutationResult<unknown, Error, NewRequest> {
+export function useCreateRequest(): UseMutationResult<api.StaffRequest, Error, NewRequest> {
   const sendOnce = useIdempotentBody();
   return useMutation({
-    mutationFn: (request) => sendOnce(request, (body) => api.createRequest({ body })),
+    mutationFn: async (request) =>
+      (await sendOnce(request, (body) => api.createRequest({ body }))).data,
   });
 }
 

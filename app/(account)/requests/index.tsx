@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
@@ -20,7 +21,7 @@ import {
   useRequestsQuery,
 } from '@/domains/request/queries';
 
-export default function RequestsRoute(): ReactNode {
+function RequestListScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDate, getLocalDate } = useFormatters();
   const [filters, setFilters] = useState<RequestFilters>({});
@@ -76,4 +77,10 @@ export default function RequestsRoute(): ReactNode {
       {isCreating && <NewRequestSheet onClose={() => setIsCreating(false)} />}
     </ListScreen>
   );
+}
+
+export default function RequestsRoute(): ReactNode {
+  const { createdId } = useLocalSearchParams<{ createdId?: string }>();
+  // Remounting resets the filters and the scroll offset, either of which could hide a new request.
+  return <RequestListScreen key={createdId} />;
 }
