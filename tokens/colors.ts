@@ -1,4 +1,4 @@
-export interface ToneColors {
+interface ToneColors {
   /** Solid shapes: bars, dots, filled tiles. */
   fill: string;
   /** The fill at 14%, as a background. */

@@ -57,7 +57,7 @@ export function ApprovalCardHeader({
           <Text variant="rowTitle" color={tone}>
             {title}
           </Text>
-          <Text variant="eyebrow">{summary}</Text>
+          <Subtitle variant="eyebrow" color="text" text={summary} />
         </Column>
         <Icon icon={ChevronRight} color={tone} />
       </Row>

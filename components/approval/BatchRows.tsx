@@ -41,7 +41,7 @@ function ItemRow({ item, trailing, showsWarning, children }: ItemRowProps): Reac
       <Text variant="eyebrow" color={tone}>
         {title}
       </Text>
-      <Subtitle text={summary} lineCount={2} />
+      <Subtitle text={summary} numberOfLines={2} />
       {showsWarning && warning !== '' && (
         <Text variant="eyebrow" color="warning">
           {warning}

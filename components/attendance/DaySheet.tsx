@@ -51,7 +51,16 @@ export function DaySheet({ period, date, onClose, children }: DaySheetProps): Re
     ['checkOutReceivedAt', checkOutReceivedAt && formatDateTime(checkOutReceivedAt)],
   ] as const;
   const detailRows = details.flatMap(([name, value]) =>
-    value ? <ValueRow key={name} label={t(`attendance.history.${name}`)} value={value} /> : [],
+    value ? (
+      <ValueRow
+        key={name}
+        label={t(`attendance.history.${name}`)}
+        value={value}
+        isMonospace={name === 'expected'}
+      />
+    ) : (
+      []
+    ),
   );
 
   function closeAndOpenRoute(href: Href): void {

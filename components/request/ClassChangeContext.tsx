@@ -5,6 +5,7 @@ import type { ClassChangeRequest } from '@/core/api/generated';
 
 import { SessionSlotChange } from '../teaching/SlotChange';
 import { useSessionFormatters } from '../teaching/useSessionFormatters';
+import { Subtitle } from '../ui/Subtitle';
 import { Text } from '../ui/Text';
 
 export function ClassChangeContext({ request }: { request: ClassChangeRequest }): ReactNode {
@@ -13,7 +14,9 @@ export function ClassChangeContext({ request }: { request: ClassChangeRequest })
   const { payload, oldSlot, newSlot, waitingFor, allowedActions } = request;
   return (
     <>
-      {payload.type === 'substitute' && <Text variant="label">{formatSlot(oldSlot)}</Text>}
+      {payload.type === 'substitute' && (
+        <Subtitle variant="label" color="text" text={formatSlot(oldSlot)} />
+      )}
       <SessionSlotChange oldSlot={oldSlot} newSlot={newSlot} />
       {waitingFor === 'substitute' && allowedActions.includes('decide') && (
         <Text variant="eyebrow" color="secondaryText">

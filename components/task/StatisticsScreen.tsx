@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useToday } from '@/core/hooks/useNow';
 import { useFormatters } from '@/core/i18n/useFormatters';
@@ -21,6 +22,9 @@ import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { ScopeTabs } from './ScopeTabs';
 import { StatisticsReport } from './StatisticsReport';
+
+/** Fits a Vietnamese date on one line. */
+const MIN_DATE_FIELD_WIDTH = 160;
 
 export function StatisticsScreen({ defaults }: { defaults: StatisticsParameters }): ReactNode {
   const { t } = useTranslation();
@@ -62,8 +66,8 @@ export function StatisticsScreen({ defaults }: { defaults: StatisticsParameters 
       />
       {kind === 'semester' && <Text variant="label">{semester?.name}</Text>}
       {kind === 'custom' && (
-        <Row align="flex-start">
-          <Column fill>
+        <Row wrap align="flex-start">
+          <Column style={styles.dateField}>
             <DateField
               control={control}
               name="from"
@@ -71,7 +75,7 @@ export function StatisticsScreen({ defaults }: { defaults: StatisticsParameters 
               onSelect={(date) => setValue('to', date > to ? date : to)}
             />
           </Column>
-          <Column fill>
+          <Column style={styles.dateField}>
             <DateField
               control={control}
               name="to"
@@ -87,3 +91,5 @@ export function StatisticsScreen({ defaults }: { defaults: StatisticsParameters 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ dateField: { flexGrow: 1, flexBasis: MIN_DATE_FIELD_WIDTH } });

@@ -32,7 +32,7 @@ export function UnavailableState({ message }: { message: string }): ReactNode {
   );
 }
 
-export interface QueryStateProps<Data> {
+interface QueryStateProps<Data> {
   query: QueryResult<Data>;
   skeleton?: SkeletonShape[];
   /** Replaces the general sentence for a record that has been deleted. */

@@ -17,6 +17,7 @@ import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
 import { Text } from './Text';
 import { useRevealFocusedInput } from './useRevealFocusedInput';
+import { useIsNarrow } from './windowMetrics';
 
 const ANIMATION_CONFIG = { duration: motion.entranceMs, easing };
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -46,6 +47,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { scrollViewRef, contentRef } = useRevealFocusedInput();
   const [frameHeight, setFrameHeight] = useState<number>();
+  const titleVariant = useIsNarrow() ? 'narrowTitle' : 'title';
   const topInset = insets.top + spacing.xxl;
   useEffect(() => {
     if (Keyboard.isVisible()) Keyboard.dismiss();
@@ -83,7 +85,7 @@ export function Sheet({
                 <View>
                   <View style={styles.handle} />
                   <Row>
-                    <Text role="heading" variant="title" fill>
+                    <Text role="heading" variant={titleVariant} fill>
                       {title}
                     </Text>
                     <IconButton icon={X} label={t('actions.close')} onPress={onClose} />

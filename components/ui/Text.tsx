@@ -37,7 +37,7 @@ export function resolveContentColor(colors: Colors, color: ContentColor): string
   return isBaseColorName(color) ? colors[color] : colors.tones[color].text;
 }
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   children: ReactNode;
   variant?: TextVariant;
   color?: ContentColor;

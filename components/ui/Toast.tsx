@@ -29,7 +29,7 @@ interface ToastMessage {
   text: string;
 }
 
-export interface Toast {
+interface Toast {
   showSuccess: (text: string) => void;
   showFailure: (text: string) => void;
   /** Shows the translated sentence for a thrown error. */

@@ -40,8 +40,6 @@ test('approvals', async ({ openApp, text, captureScreen }) => {
 test('attendance history with requests', async ({ openApp, text, captureScreen }) => {
   const page = await openApp(accounts.lecturer, '/attendance?tab=history');
   const explainedDay = getFirstButton(page, text.attendance.history.explanations.approved);
-  await explainedDay.waitFor();
-  await captureScreen(page, 'attendance-history-full', { isFullHeight: true });
   await explainedDay.click();
   await captureScreen(page, 'attendance-day-explained');
 });
