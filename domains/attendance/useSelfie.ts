@@ -1,5 +1,4 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
 
 import { useServices } from '@/core/runtime';
 import type { LocalFile } from '@/core/services';
@@ -17,7 +16,12 @@ interface Selfie {
 export function useSelfie(): Selfie {
   const { camera } = useServices();
   const queryClient = useQueryClient();
-  const [isCameraDenied, setIsCameraDenied] = useState(false);
+  const { data: isCameraDenied = false, refetch: refetchPermission } = useQuery({
+    queryKey: ['cameraPermission'],
+    queryFn: () => camera.isPermissionDenied(),
+    staleTime: 0,
+    meta: { isPersisted: false },
+  });
   // Starts as the photo that was being taken if Android killed the app, and is never refetched.
   const { data: photo = null } = useQuery({
     queryKey: SELFIE_QUERY_KEY,
@@ -32,8 +36,8 @@ export function useSelfie(): Selfie {
     removePhoto: () => queryClient.setQueryData(SELFIE_QUERY_KEY, null),
     takePhoto: async () => {
       const result = await camera.takePhoto('selfie');
-      setIsCameraDenied(result === 'denied');
       if (typeof result === 'object') queryClient.setQueryData(SELFIE_QUERY_KEY, result);
+      await refetchPermission();
     },
   };
 }
