@@ -2,16 +2,25 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Home } from '@/core/api/generated';
 import { getHomeOptions } from '@/core/api/generated/@tanstack/react-query.gen';
-import { useToday } from '@/core/hooks/useNow';
+import { useNow, useToday } from '@/core/hooks/useNow';
 
-const NEW_DAY_POLL_INTERVAL_MS = 30_000;
+const OUTDATED_POLL_INTERVAL_MS = 30_000;
+
+/** Midnight and the end of the next class both outdate Home without a push. */
+function isOutdated(
+  { attendance, teaching: { nextSession } }: Home,
+  today: string,
+  now: Date,
+): boolean {
+  return attendance.date < today || (nextSession !== null && new Date(nextSession.endsAt) <= now);
+}
 
 export function useHomeQuery(): UseQueryResult<Home> {
   const today = useToday();
+  const now = useNow();
   return useQuery({
     ...getHomeOptions(),
-    // Midnight outdates Home without any event.
     refetchInterval: ({ state: { data } }) =>
-      data && data.attendance.date < today ? NEW_DAY_POLL_INTERVAL_MS : false,
+      data && isOutdated(data, today, now) ? OUTDATED_POLL_INTERVAL_MS : false,
   });
 }
