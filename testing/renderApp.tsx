@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '@/components/navigation/AppProviders';
@@ -16,7 +16,9 @@ export async function renderApp(device, initialUrl = '/') {
 }
 
 export async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  // An async `act` also covers a handler that continues after a promise, as a confirmation does.
+  await act(async () => void fireEvent.press(control));
 }
 
 export async function fillField(label: string, text: string) {
