@@ -1,5 +1,6 @@
 // First, because expo-router reads the address when it is imported.
 import './urlParameters';
+import './preview.css';
 
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
