@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AuditChange, AuditEntry } from '@/core/api/generated';
+import type { AuditEntry } from '@/core/api/generated';
 import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
-import { describeChange } from '@/domains/audit/describeChange';
 
 import { ListRow } from '../ui/ListRow';
+import { Subtitle } from '../ui/Subtitle';
 import { Text } from '../ui/Text';
 import { ACTION_TONES, ENTITY_APPEARANCES } from './entityAppearance';
+import { summarizeEntry } from './summarizeEntry';
 
 export function AuditRow({
   entry,
@@ -19,27 +20,18 @@ export function AuditRow({
 }): ReactNode {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const { action, entityType, changes } = entry;
-
-  /** A single changed value is spelled out; otherwise only the fields are named. */
-  function summarizeChange(change: AuditChange): string {
-    const { label, oldText, newText } = describeChange(formatters, change);
-    if (changes.length > 1 || Array.isArray(change.newValue)) return label;
-    return `${label}: ${[oldText, newText ?? t('admin.notSet')].filter(Boolean).join(' → ')}`;
-  }
-
+  const { action, actor, createdAt } = entry;
   return (
-    <ListRow
-      {...ENTITY_APPEARANCES[entityType]}
-      title={entry.entityName}
-      subtitle={joinMetadata(entry.actor.fullName, formatters.formatTime(entry.createdAt))}
-      onPress={onPress}
-    >
-      <Text variant="caption" color={ACTION_TONES[action]} numberOfLines={2}>
-        {action === 'updated'
-          ? joinMetadata(...changes.map(summarizeChange))
-          : joinMetadata(t(`audit.actions.${action}`), t(`audit.entityTypes.${entityType}`))}
+    <ListRow {...ENTITY_APPEARANCES[entry.entityType]} title={entry.entityName} onPress={onPress}>
+      <Text variant="eyebrow" color={ACTION_TONES[action]} numberOfLines={3}>
+        {summarizeEntry(formatters, entry)}
       </Text>
+      <Subtitle
+        text={joinMetadata(
+          t('audit.actor', { fullName: actor.fullName }),
+          formatters.formatTime(createdAt),
+        )}
+      />
     </ListRow>
   );
 }

@@ -3,7 +3,8 @@ import { t } from 'i18next';
 import type { AuditChange, AuditValue } from '@/core/api/generated';
 import type { Formatters } from '@/core/i18n/useFormatters';
 
-import { formatWeekday } from '../calendar/weekdays';
+import { formatTimeZoneName } from '../calendar/timeZones';
+import { formatWeekdays } from '../calendar/weekdays';
 
 const DATE_PATTERN = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
@@ -27,13 +28,11 @@ function formatValue(formatters: Formatters, field: string, value: AuditValue): 
   if (value === null) return null;
   if (typeof value === 'boolean') return t(value ? 'audit.yes' : 'audit.no');
   if (Array.isArray(value)) {
-    const separator = field === 'workingWeekdays' ? ', ' : '\n';
-    return value.map((item) => formatValue(formatters, field, item)).join(separator) || null;
+    if (field === 'workingWeekdays') return formatWeekdays(formatters, value.map(Number));
+    return value.map((item) => formatValue(formatters, field, item)).join('\n') || null;
   }
-  if (typeof value === 'number') {
-    if (field === 'workingWeekdays') return formatWeekday(formatters, value);
-    return formatters.formatNumber(value);
-  }
+  if (typeof value === 'number') return formatters.formatNumber(value);
+  if (field === 'timeZone') return formatTimeZoneName(value);
   const codeSection = CODE_SECTIONS[field];
   if (codeSection) return t(`${codeSection}.${value}`, { defaultValue: value });
   return DATE_PATTERN.test(value) ? formatters.formatDate(value, 'withYear') : value;
