@@ -92,6 +92,6 @@ test('the time zone and working days are edited in one form', async ({ openApp }
   await page.getByRole('searchbox').fill('tokyo');
   await getButton(page, /^Asia \/ Tokyo/).click();
   await getButton(page, 'Save').click();
-  await expect(getVisibleText(page, 'Mon, Tue, Wed, Thu, Fri, Sat')).toBeVisible();
+  await expect(getVisibleText(page, 'Mon – Sat')).toBeVisible();
   await expect(getVisibleText(page, 'Asia / Tokyo')).toBeVisible();
 });

@@ -113,7 +113,7 @@ test('a leave type that HR adds asks the lecturer for its attachment', async ({
   await getTextbox(hrPage, 'Code').fill('wedding');
   await getTextbox(hrPage, 'Days per year').fill('3');
   await hrPage.getByRole('switch', { name: 'Attachment required' }).click();
-  await getButton(hrPage, 'Save').click();
+  await getButton(hrPage, 'Add leave type').click();
   await getButton(hrPage, /^Wedding/).waitFor();
 
   const page = await openApp(lecturer, '/requests/leave');

@@ -86,7 +86,7 @@ test('HR adds a semester', async ({ openApp }) => {
   await pickDateOrTime(page, 'First day', '2027-07-05');
   await pickDateOrTime(page, 'Last day', '2027-08-15');
   await getButton(page, 'Add semester').click();
-  await expect(getButton(page, 'Summer 5 Jul 2027 – 15 Aug 2027 Upcoming')).toBeVisible();
+  await expect(getButton(page, 'Summer 5 Jul – 15 Aug 2027 Upcoming')).toBeVisible();
 });
 
 test('HR deletes an empty semester', async ({ server, openApp }) => {

@@ -86,7 +86,7 @@ export function AdminMenu({ summary }: { summary: AdminSummary }): ReactNode {
           {
             href: '/admin/profile-changes',
             icon: UserCheck,
-            title: t('admin.profileChanges'),
+            title: t('profile.queue.title'),
             subtitle:
               pendingProfileChangeCount > 0
                 ? t('admin.profileChangeCount', { count: pendingProfileChangeCount })
@@ -96,7 +96,7 @@ export function AdminMenu({ summary }: { summary: AdminSummary }): ReactNode {
           {
             href: '/admin/import/staff',
             icon: FileSpreadsheet,
-            title: t('admin.importStaff'),
+            title: t('spreadsheetImport.staff.title'),
             subtitle: t('admin.importHint'),
           },
         ]}
@@ -108,13 +108,13 @@ export function AdminMenu({ summary }: { summary: AdminSummary }): ReactNode {
           {
             href: '/admin/semesters',
             icon: CalendarRange,
-            title: t('admin.semesters'),
+            title: t('teaching.semesters.title'),
             subtitle: t('admin.semesterCount', { count: summary.semesterCount }),
           },
           {
             href: '/admin/timetable',
             icon: CalendarClock,
-            title: t('admin.timetable'),
+            title: t('teaching.timetable.title'),
             subtitle: t('admin.upcomingSessionCount', { count: summary.upcomingSessionCount }),
           },
           {
@@ -126,7 +126,7 @@ export function AdminMenu({ summary }: { summary: AdminSummary }): ReactNode {
           {
             href: '/admin/import/timetable',
             icon: FileSpreadsheet,
-            title: t('admin.importTimetable'),
+            title: t('spreadsheetImport.timetable.title'),
             subtitle: t('admin.importHint'),
           },
         ]}
@@ -155,14 +155,14 @@ export function AdminMenu({ summary }: { summary: AdminSummary }): ReactNode {
             href: '/admin/leave-types',
             icon: TreePalm,
             tone: 'leave',
-            title: t('admin.leaveTypes'),
+            title: t('request.leaveTypes.title'),
             subtitle: t('admin.leaveTypeCount', { count: summary.leaveTypeCount }),
           },
           {
             href: '/admin/templates',
             icon: Workflow,
             tone: 'processes',
-            title: t('admin.templates'),
+            title: t('process.admin.title'),
             subtitle: t('admin.templateCount', { count: summary.templateCount }),
           },
           {

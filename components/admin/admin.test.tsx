@@ -34,6 +34,28 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test('an unknown leave type is reported as missing', async () => {
+  await renderAdminRoute('/admin/leave-types/type-9', { 'GET /leave-types': { items: [] } });
+  expect(await screen.findByText('This does not exist or has been deleted.')).toBeOnTheScreen();
+});
+
+test('a unit without staff says so', async () => {
+  await renderAdminRoute('/admin/staff?unitId=unit-1', {
+    'GET /staff': { items: [], nextCursor: null },
+  });
+  expect(await screen.findByText('No staff in this unit')).toBeOnTheScreen();
+});
+
+test('the university form sends only the changed field', async () => {
+  const { api } = await renderAdminRoute('/admin/university/edit', {
+    'PATCH /university': ADMIN_REPLIES['GET /university'],
+  });
+  await fillField('Name', 'Hồng Hà University');
+  await pressControl('Save');
+  await screen.findByText('Changes saved');
+  expect(api.listRequests('PATCH /university')[0].body).toEqual({ name: 'Hồng Hà University' });
+});
+
 test('an edit sends only the changed field', async () => {
   const { api } = await renderAdminRoute('/admin/staff/staff-1/edit', {
     'PATCH /staff/staff-1': ADMIN_REPLIES['GET /staff/staff-1'],

@@ -19,23 +19,50 @@ import { NoMatches } from '../ui/NoMatches';
 import { SearchField, useSearch } from '../ui/SearchField';
 import { HolidaySheet } from './HolidaySheet';
 
-export function HolidayListScreen(): ReactNode {
+const KIND_APPEARANCES = {
+  dayOff: { icon: PartyPopper, tone: 'work' },
+  workingDay: { icon: Briefcase, tone: 'lecturers' },
+} as const;
+
+function HolidayRow({ holiday, onPress }: { holiday: Holiday; onPress: () => void }): ReactNode {
   const { t } = useTranslation();
   const formatRelativeDate = useRelativeDate();
+  const isPast = holiday.date < useToday();
+  const kind = holiday.isWorkingDay ? 'workingDay' : 'dayOff';
+  const { icon, tone } = KIND_APPEARANCES[kind];
+  return (
+    <ListRow
+      icon={icon}
+      tone={isPast ? 'neutral' : tone}
+      title={holiday.name}
+      subtitle={joinMetadata(formatRelativeDate(holiday.date), t(`calendar.holidays.${kind}`))}
+      onPress={onPress}
+    />
+  );
+}
+
+export function HolidayListScreen(): ReactNode {
+  const { t } = useTranslation();
   const today = useToday();
   const search = useSearch();
   const [sheet, setSheet] = useState<{ holiday?: Holiday } | null>(null);
   const query = useHolidaysQuery();
   const holidays = query.data?.items ?? [];
   const matches = holidays.filter(({ name }) => matchesSearch(name, search.term));
+  const upcomingCount = holidays.filter(({ date }) => date >= today).length;
   const addAction = { label: t('calendar.holidays.add'), onPress: () => setSheet({}) };
 
   return (
     <ListScreen
-      eyebrow={t('calendar.holidays.eyebrow')}
+      eyebrow={
+        upcomingCount > 0
+          ? t('calendar.holidays.upcomingCount', { count: upcomingCount })
+          : undefined
+      }
       title={t('calendar.holidays.title')}
       actions={<IconButton icon={Plus} {...addAction} />}
       query={query}
+      skeleton={['input', 'rows']}
       items={[
         ...matches.filter(({ date }) => date >= today),
         ...matches.filter(({ date }) => date < today).reverse(),
@@ -44,16 +71,7 @@ export function HolidayListScreen(): ReactNode {
         title: t(date >= today ? 'calendar.holidays.upcoming' : 'calendar.holidays.past'),
       })}
       renderItem={(holiday) => (
-        <ListRow
-          icon={holiday.isWorkingDay ? Briefcase : PartyPopper}
-          tone={holiday.isWorkingDay ? 'lecturers' : 'work'}
-          title={holiday.name}
-          subtitle={joinMetadata(
-            formatRelativeDate(holiday.date),
-            t(holiday.isWorkingDay ? 'calendar.holidays.workingDay' : 'calendar.holidays.dayOff'),
-          )}
-          onPress={() => setSheet({ holiday })}
-        />
+        <HolidayRow holiday={holiday} onPress={() => setSheet({ holiday })} />
       )}
       controls={
         holidays.length > 0 && <SearchField label={t('calendar.holidays.search')} search={search} />

@@ -47,7 +47,12 @@ export function HolidaySheet({ holiday, onClose }: HolidaySheetProps): ReactNode
       onSubmit={submitHoliday}
       onClose={onClose}
     >
-      <TextField control={control} name="name" label={t('calendar.holidays.name')} />
+      <TextField
+        control={control}
+        name="name"
+        label={t('calendar.holidays.name')}
+        placeholder={t('admin.examples.holiday')}
+      />
       <ChoiceField
         control={control}
         name="isWorkingDay"

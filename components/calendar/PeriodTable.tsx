@@ -30,23 +30,22 @@ export function PeriodTable({ periods }: { periods: TeachingPeriod[] }): ReactNo
   const hasPeriods = periods.length > 0;
   return (
     <>
-      <SectionHeader
-        title={t('calendar.periods.title')}
-        action={hasPeriods ? addAction : undefined}
-      />
       {hasPeriods ? (
-        <RowCard>
-          {periods.map((period) => (
-            <ListRow
-              key={period.number}
-              {...DAY_PERIOD_APPEARANCES[getDayPeriod(period.start)]}
-              title={t('calendar.periods.name', { number: period.number })}
-              subtitle={t('calendar.periods.duration', { minutes: getDurationMinutes(period) })}
-              trailing={<Text variant="time">{`${period.start}–${period.end}`}</Text>}
-              onPress={() => setSheet({ period })}
-            />
-          ))}
-        </RowCard>
+        <>
+          <SectionHeader title={t('calendar.periods.title')} action={addAction} />
+          <RowCard>
+            {periods.map((period) => (
+              <ListRow
+                key={period.number}
+                {...DAY_PERIOD_APPEARANCES[getDayPeriod(period.start)]}
+                title={t('calendar.periods.name', { number: period.number })}
+                subtitle={t('calendar.periods.duration', { minutes: getDurationMinutes(period) })}
+                trailing={<Text variant="time">{`${period.start}–${period.end}`}</Text>}
+                onPress={() => setSheet({ period })}
+              />
+            ))}
+          </RowCard>
+        </>
       ) : (
         <EmptyState
           icon={Timer}

@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { type Control, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { University } from '@/core/api/generated';
+import { pickChangedFields } from '@/core/changedFields';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import {
   QUOTA_UNITS,
@@ -61,14 +62,15 @@ function WeekdaysField({ control }: { control: Control<UniversityFormValues> }):
 export function UniversityForm({ university }: { university: University }): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
+  const [initialUniversity] = useState(university);
   const { mutateAsync: updateUniversity } = useUpdateUniversity();
   const form = useForm<UniversityFormValues>({
     resolver: zodResolver(universityFormSchema),
-    defaultValues: university,
+    defaultValues: initialUniversity,
   });
 
   async function saveUniversity(fields: UniversityFormValues): Promise<void> {
-    await updateUniversity(fields);
+    await updateUniversity(pickChangedFields(initialUniversity, fields));
     toast.showSuccess(t('admin.saved'));
     navigateBack();
   }

@@ -34,6 +34,7 @@ function ResultScreen({ kind, report, onRestart }: ResultScreenProps): ReactNode
   );
   const footer = (
     <>
+      <Notice message={t(`spreadsheetImport.${kind}.nextStep`)} />
       <Button
         label={t(`spreadsheetImport.${kind}.nextAction`)}
         onPress={() => router.dismissTo(NEXT_ROUTES[kind])}
@@ -53,7 +54,6 @@ function ResultScreen({ kind, report, onRestart }: ResultScreenProps): ReactNode
         title={t('spreadsheetImport.result.title')}
         message={joinMetadata(...counts) || t('spreadsheetImport.statuses.upToDate.title')}
       />
-      <Notice message={t(`spreadsheetImport.${kind}.nextStep`)} />
     </Screen>
   );
 }

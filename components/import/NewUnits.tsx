@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Building2 from 'lucide-react-native/icons/building-2';
+import Building from 'lucide-react-native/icons/building';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { newUnitsFormSchema } from '@/domains/import/forms';
 import { type CampusPoint, formatCampusPoint } from '@/domains/unit/campusPoint';
+import { getCategoryTone } from '@/tokens';
 
 import { Button } from '../ui/Button';
 import { FormSheet } from '../ui/form/FormSheet';
@@ -72,8 +73,8 @@ export function NewUnits({ report, answers, onAnswer }: ChangeListProps<'staff'>
         items={report.newUnits}
         renderItem={({ name, staffCount }) => (
           <ListRow
-            icon={Building2}
-            tone="lecturers"
+            icon={Building}
+            tone={getCategoryTone(name)}
             title={name}
             subtitle={t('spreadsheetImport.newUnits.staffCount', { count: staffCount })}
           />

@@ -138,7 +138,7 @@ export function PreviewScreen<Kind extends ImportKind>({
           )}
         </Notice>
       )}
-      {!error && !report && <Skeleton shapes={['card', 'rows']} />}
+      {!error && !report && <Skeleton shapes={['input', 'tiles', 'rows']} />}
       {report && (
         <PreviewReport kind={kind} report={report} answers={answers} onAnswer={onAnswer}>
           {renderChanges({ report, answers, onAnswer })}

@@ -2,50 +2,61 @@ import UserPen from 'lucide-react-native/icons/user-pen';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { StaffImportChange } from '@/core/api/generated';
 import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
+import { spacing } from '@/tokens';
 
+import { Column } from '../ui/Flex';
 import { ListRow } from '../ui/ListRow';
-import { Text } from '../ui/Text';
+import { Subtitle } from '../ui/Subtitle';
+import { ValueChange } from '../ui/ValueChange';
 import { NewUnits } from './NewUnits';
 import type { ChangeListProps } from './PreviewScreen';
 import { ReportSection } from './ReportSection';
 
-type FieldChange = StaffImportChange['fields'][number];
+type FieldName = StaffImportChange['fields'][number]['field'];
 
-const HEADLINE_FIELDS: FieldChange['field'][] = ['fullName', 'staffCode', 'unit'];
+const HEADLINE_FIELDS: FieldName[] = ['fullName', 'staffCode', 'unit'];
 
 function StaffChangeRow({ change }: { change: StaffImportChange }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const isNew = change.action === 'created';
+  const headline = {
+    title: change.fullName,
+    subtitle: joinMetadata(change.staffCode, change.unit),
+  };
 
-  function describeValues({ field, oldValue, newValue }: FieldChange): string {
-    return [oldValue, newValue]
-      .filter(Boolean)
-      .map((value) => (field === 'dateOfBirth' ? formatDate(value, 'withYear') : value))
-      .join(' → ');
+  function formatValue(field: FieldName, value: string): string {
+    return value && field === 'dateOfBirth' ? formatDate(value, 'withYear') : value;
   }
 
-  const otherFields = change.fields.filter(({ field }) => !HEADLINE_FIELDS.includes(field));
-  const lines = isNew
-    ? [joinMetadata(...otherFields.map(describeValues))]
-    : change.fields.map((item) => `${t(`staff.fields.${item.field}`)}: ${describeValues(item)}`);
+  if (change.action === 'created') {
+    const otherValues = change.fields
+      .filter(({ field }) => !HEADLINE_FIELDS.includes(field))
+      .map(({ field, newValue }) => formatValue(field, newValue));
+    return (
+      <ListRow icon={UserPlus} tone="success" {...headline}>
+        <Subtitle text={joinMetadata(...otherValues)} />
+      </ListRow>
+    );
+  }
   return (
-    <ListRow
-      icon={isNew ? UserPlus : UserPen}
-      tone={isNew ? 'success' : 'warning'}
-      title={change.fullName}
-      subtitle={joinMetadata(change.staffCode, change.unit)}
-    >
-      {lines.map((line) => (
-        <Text key={line} variant="detail" color={isNew ? 'secondaryText' : 'text'}>
-          {line}
-        </Text>
-      ))}
-    </ListRow>
+    <>
+      <ListRow icon={UserPen} tone="warning" {...headline} />
+      <Column gap="sm" style={styles.fields}>
+        {change.fields.map(({ field, oldValue, newValue }) => (
+          <ValueChange
+            key={field}
+            label={t(`staff.fields.${field}`)}
+            oldValue={formatValue(field, oldValue) || t('admin.notSet')}
+            newValue={formatValue(field, newValue)}
+          />
+        ))}
+      </Column>
+    </>
   );
 }
 
@@ -67,3 +78,7 @@ export function StaffChanges(props: ChangeListProps<'staff'>): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});

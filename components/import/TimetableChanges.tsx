@@ -1,4 +1,3 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,13 +6,14 @@ import type { TimetableImportChange, TimetableImportReport } from '@/core/api/ge
 import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { listChangeCounts } from '@/domains/import/report';
-import { getCategoryTone, spacing } from '@/tokens';
+import { spacing } from '@/tokens';
 
+import { CourseTile } from '../teaching/CourseTile';
 import { Row } from '../ui/Flex';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { StatusChip } from '../ui/StatusChip';
-import { Text } from '../ui/Text';
+import { Subtitle } from '../ui/Subtitle';
 import { COUNT_TONES } from './PreviewReport';
 import { ReportSection } from './ReportSection';
 
@@ -22,19 +22,18 @@ function ClassChangeRow({ change }: { change: TimetableImportChange }): ReactNod
   const { formatDate, formatTime, getLocalDate } = useFormatters();
   return (
     <ListRow
-      icon={BookOpen}
-      tone={getCategoryTone(change.course)}
+      leading={<CourseTile course={change.course} />}
       title={change.course}
       subtitle={joinMetadata(change.lecturerName, change.sectionCode, change.room)}
     >
-      <Text variant="detail" color="secondaryText">
-        {joinMetadata(
+      <Subtitle
+        text={joinMetadata(
           t('spreadsheetImport.timetable.fromDate', {
             date: formatDate(getLocalDate(change.startsAt)),
           }),
           `${formatTime(change.startsAt)}–${formatTime(change.endsAt)}`,
         )}
-      </Text>
+      />
       <Row wrap gap="xs" style={styles.counts}>
         {listChangeCounts(change).map(({ field, count }) => (
           <StatusChip

@@ -1,39 +1,18 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Semester } from '@/core/api/generated';
-import { useFormatters } from '@/core/i18n/useFormatters';
 import { useSemestersQuery } from '@/domains/teaching/semesterQueries';
 
+import { NoSemesters } from '../teaching/NoSemesters';
+import { SemesterRow } from '../teaching/SemesterRow';
 import { RowCard } from '../ui/Card';
-import { EmptyState } from '../ui/EmptyState';
-import { ListRow } from '../ui/ListRow';
 import { QueryState } from '../ui/QueryState';
 import { Screen } from '../ui/Screen';
 import { SectionHeader } from '../ui/SectionHeader';
 import { ImportFlow } from './ImportFlow';
 import { TimetableChanges } from './TimetableChanges';
-
-function SemesterRow({
-  semester,
-  onPress,
-}: {
-  semester: Semester;
-  onPress?: () => void;
-}): ReactNode {
-  const { formatDate } = useFormatters();
-  return (
-    <ListRow
-      icon={CalendarRange}
-      tone="lecturers"
-      title={semester.name}
-      subtitle={`${formatDate(semester.start, 'short')} – ${formatDate(semester.end, 'withYear')}`}
-      onPress={onPress}
-    />
-  );
-}
 
 interface SemesterChoiceProps {
   semesters: Semester[];
@@ -42,22 +21,10 @@ interface SemesterChoiceProps {
 
 function SemesterChoice({ semesters, onSelect }: SemesterChoiceProps): ReactNode {
   const { t } = useTranslation();
-  if (semesters.length === 0) {
-    return (
-      <EmptyState
-        icon={CalendarRange}
-        title={t('spreadsheetImport.semester.emptyTitle')}
-        message={t('spreadsheetImport.semester.emptyMessage')}
-        action={{
-          label: t('spreadsheetImport.semester.add'),
-          onPress: () => router.push('/admin/semesters/new'),
-        }}
-      />
-    );
-  }
+  if (semesters.length === 0) return <NoSemesters />;
   return (
     <>
-      <SectionHeader title={t('spreadsheetImport.semester.question')} />
+      <SectionHeader title={t('spreadsheetImport.semesterQuestion')} />
       <RowCard>
         {semesters.map((semester) => (
           <SemesterRow

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { LeaveType } from '@/core/api/generated';
 import { leaveTypeFormSchema, type LeaveTypeValues } from '@/domains/request/leaveTypeForm';
 import { useSaveLeaveType } from '@/domains/request/leaveTypeQueries';
+import { getLeaveGroup } from '@/domains/request/leaveTypes';
 
 import { ChoiceField } from '../ui/form/ChoiceField';
 import { FormScreen } from '../ui/form/FormScreen';
@@ -14,6 +15,9 @@ import { TextField } from '../ui/form/TextField';
 import { navigateBack } from '../ui/navigateBack';
 import { Notice } from '../ui/Notice';
 import { useToast } from '../ui/Toast';
+import { LEAVE_APPEARANCES } from './requestAppearance';
+
+const NEW_TYPE_CATEGORIES = ['leave', 'official_business'] as const;
 
 /** Creates a leave type, or edits `leaveType`. */
 export function LeaveTypeForm({ leaveType }: { leaveType?: LeaveType }): ReactNode {
@@ -48,17 +52,23 @@ export function LeaveTypeForm({ leaveType }: { leaveType?: LeaveType }): ReactNo
   return (
     <FormScreen
       form={form}
-      title={t(leaveType ? 'request.leaveTypes.edit' : 'request.leaveTypes.create')}
-      submitLabel={t('actions.save')}
+      title={t(leaveType ? 'request.leaveTypes.edit' : 'request.leaveTypes.newTitle')}
+      submitLabel={t(leaveType ? 'actions.save' : 'request.leaveTypes.create')}
       onSubmit={submitValues}
     >
-      <TextField control={control} name="name" label={t('request.leaveTypes.name')} />
+      <TextField
+        control={control}
+        name="name"
+        label={t('request.leaveTypes.name')}
+        placeholder={t('admin.examples.leaveType')}
+      />
       {!leaveType && (
         <>
           <TextField
             control={control}
             name="code"
             label={t('request.leaveTypes.code')}
+            placeholder={t('admin.examples.leaveTypeCode')}
             hint={t('request.leaveTypes.codeHint')}
             autoCapitalize="none"
             autoCorrect={false}
@@ -67,10 +77,11 @@ export function LeaveTypeForm({ leaveType }: { leaveType?: LeaveType }): ReactNo
             control={control}
             name="category"
             label={t('request.leaveTypes.category')}
-            choices={[
-              { value: 'leave', label: t('request.leave.groups.leave') },
-              { value: 'official_business', label: t('request.leave.groups.permission') },
-            ]}
+            choices={NEW_TYPE_CATEGORIES.map((value) => ({
+              value,
+              label: t(`request.leave.groups.${getLeaveGroup(value)}`),
+              icon: LEAVE_APPEARANCES[value].icon,
+            }))}
           />
         </>
       )}

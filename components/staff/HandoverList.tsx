@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Building from 'lucide-react-native/icons/building';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ListTodo from 'lucide-react-native/icons/list-todo';
@@ -11,6 +10,7 @@ import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { getCategoryTone } from '@/tokens';
 
+import { CourseTile } from '../teaching/CourseTile';
 import { RowCard } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Column } from '../ui/Flex';
@@ -48,7 +48,7 @@ export function HandoverList({
   handover: Handover;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatters();
+  const { formatDate, formatDateTime, getLocalDate } = useFormatters();
   const { headedUnits, openTasks, openTaskCount, futureCourses, pendingItemCount } = handover;
   const futureSessionCount = futureCourses.reduce(
     (total, { sessionCount }) => total + sessionCount,
@@ -90,12 +90,13 @@ export function HandoverList({
         {futureCourses.map(({ course, sessionCount, nextStartsAt }) => (
           <ListRow
             key={course}
-            icon={BookOpen}
-            tone={getCategoryTone(course)}
+            leading={<CourseTile course={course} />}
             title={course}
             subtitle={joinMetadata(
               t('staff.handover.sessionCount', { count: sessionCount }),
-              t('staff.handover.nextSession', { time: formatDateTime(nextStartsAt) }),
+              t('staff.handover.nextSession', {
+                date: formatDate(getLocalDate(nextStartsAt), 'short'),
+              }),
             )}
             onPress={openTimetable}
           />

@@ -10,6 +10,7 @@ import { DecisionButtons } from '../approval/DecisionButtons';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
+import { Subtitle } from '../ui/Subtitle';
 import { Text } from '../ui/Text';
 import { useToast } from '../ui/Toast';
 import { ProfileDiff } from './ProfileDiff';
@@ -28,9 +29,7 @@ export function ProfileVerificationCard({ change }: { change: QueuedProfileChang
           <Text role="heading" variant="rowTitle">
             {owner.fullName}
           </Text>
-          <Text variant="detail" color="secondaryText">
-            {joinMetadata(change.unitName, formatDateTime(change.createdAt))}
-          </Text>
+          <Subtitle text={joinMetadata(change.unitName, formatDateTime(change.createdAt))} />
         </Column>
       </Row>
       <ProfileDiff currentValues={change.currentValues} proposedValues={change.fields} />

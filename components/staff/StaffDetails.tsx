@@ -11,34 +11,25 @@ import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { sizes } from '@/tokens';
 
+import { OptionalValueRow } from '../admin/OptionalValueRow';
+import { RecordHeading } from '../admin/RecordHeading';
 import { HistoryRow } from '../audit/HistoryRow';
 import { Avatar } from '../ui/Avatar';
 import { RowCard } from '../ui/Card';
-import { Column } from '../ui/Flex';
 import { ListRow, ValueRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
-import { Text } from '../ui/Text';
 import { AccountCard } from './AccountCard';
 
 export function StaffDetails({ member }: { member: StaffMember }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const notSet = t('admin.notSet');
   const openHandover = (): void => router.push(`/admin/staff/${member.id}/handover`);
 
   return (
     <>
-      <Column align="center" gap="sm">
+      <RecordHeading name={member.fullName} detail={joinMetadata(member.title, member.unitName)}>
         <Avatar person={member} size={sizes.largeAvatar} />
-        <Column>
-          <Text role="heading" variant="title" align="center">
-            {member.fullName}
-          </Text>
-          <Text color="secondaryText" align="center">
-            {joinMetadata(member.title, member.unitName)}
-          </Text>
-        </Column>
-      </Column>
+      </RecordHeading>
       <AccountCard member={member} />
       <RowCard>
         <ValueRow label={t('staff.fields.email')} value={member.email} />
@@ -51,19 +42,21 @@ export function StaffDetails({ member }: { member: StaffMember }): ReactNode {
       </RowCard>
       <SectionHeader title={t('staff.personalDetails')} />
       <RowCard>
-        <ValueRow label={t('staff.fields.degree')} value={member.degree || notSet} />
-        <ValueRow label={t('staff.fields.phone')} value={member.phone || notSet} />
-        <ValueRow
+        <OptionalValueRow label={t('staff.fields.degree')} value={member.degree} />
+        <OptionalValueRow label={t('staff.fields.phone')} value={member.phone} />
+        <OptionalValueRow
           label={t('staff.fields.dateOfBirth')}
-          value={member.dateOfBirth ? formatDate(member.dateOfBirth, 'withYear') : notSet}
+          value={member.dateOfBirth && formatDate(member.dateOfBirth, 'withYear')}
         />
-        <ValueRow label={t('staff.fields.address')} value={member.address || notSet} />
+        <OptionalValueRow label={t('staff.fields.address')} value={member.address} />
       </RowCard>
+      <SectionHeader title={t('admin.manage')} />
       <RowCard>
         <ListRow
           icon={TreePalm}
           tone="leave"
           title={t('request.adjustment.title')}
+          subtitle={t('staff.leaveBalanceHint')}
           onPress={() => router.push(`/leave-balance?staffId=${member.id}`)}
         />
         <ListRow

@@ -66,6 +66,7 @@ function StaffForm({ initialMember, onSubmit }: StaffFormProps): ReactNode {
         control={control}
         name="staffCode"
         label={t('staff.fields.staffCode')}
+        placeholder={t('admin.examples.staffCode')}
         autoCapitalize="characters"
         autoCorrect={false}
       />
@@ -92,8 +93,20 @@ function StaffForm({ initialMember, onSubmit }: StaffFormProps): ReactNode {
         />
       )}
       <SectionHeader title={t('staff.personalDetails')} />
-      <TextField control={control} name="title" label={t('staff.fields.title')} isOptional />
-      <TextField control={control} name="degree" label={t('staff.fields.degree')} isOptional />
+      <TextField
+        control={control}
+        name="title"
+        label={t('staff.fields.title')}
+        placeholder={t('admin.examples.title')}
+        isOptional
+      />
+      <TextField
+        control={control}
+        name="degree"
+        label={t('staff.fields.degree')}
+        placeholder={t('admin.examples.degree')}
+        isOptional
+      />
       <TextField
         control={control}
         name="phone"

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { useUnitNamesQuery } from '@/domains/staff/directoryQueries';
 import { ROLES } from '@/domains/staff/forms';
 import { useAccountCountsQuery, useStaffListQuery } from '@/domains/staff/queries';
 
+import { EmptyState } from '../ui/EmptyState';
 import { FilterSheet } from '../ui/FilterSheet';
 import { ChoiceField } from '../ui/form/ChoiceField';
 import { IconButton } from '../ui/IconButton';
@@ -47,6 +49,13 @@ export function StaffListScreen({
   const query = useStaffListQuery({ search: search.term, unitId, role, accountStatus });
   const { data: counts, refetch: refetchCounts } = useAccountCountsQuery(unitId);
   const unit = useUnitNamesQuery().data?.items.find(({ id }) => id === unitId);
+  const members = listPageItems(query.data);
+  const isUnitEmpty =
+    query.isSuccess && members.length === 0 && !search.term && !role && !accountStatus;
+  const addAction = {
+    label: t('staff.add'),
+    onPress: () => router.push({ pathname: '/admin/staff/new', params: { unitId } }),
+  };
   const allChoice = { value: null, label: t('filters.all') };
 
   function clearFilters(): void {
@@ -87,31 +96,42 @@ export function StaffListScreen({
               ]}
             />
           </FilterSheet>
-          <IconButton
-            icon={Plus}
-            label={t('staff.add')}
-            onPress={() => router.push({ pathname: '/admin/staff/new', params: { unitId } })}
-          />
+          <IconButton icon={Plus} {...addAction} />
         </>
       }
       query={{ ...query, refetch: () => Promise.all([query.refetch(), refetchCounts()]) }}
-      items={listPageItems(query.data)}
+      skeleton={counts ? ['rows'] : ['tiles', 'rows']}
+      items={members}
       renderItem={(member) => <StaffRow member={member} />}
       controls={
-        <>
-          <SearchField label={t('staff.search')} search={search} />
-          {counts && (
-            <AccountTiles
-              counts={counts}
-              selectedStatus={accountStatus ?? null}
-              onPress={(status) =>
-                setValue('accountStatus', status === accountStatus ? null : status)
-              }
-            />
-          )}
-        </>
+        !isUnitEmpty && (
+          <>
+            <SearchField label={t('staff.search')} search={search} />
+            {counts && (
+              <AccountTiles
+                counts={counts}
+                selectedStatus={accountStatus ?? null}
+                onPress={(status) =>
+                  setValue('accountStatus', status === accountStatus ? null : status)
+                }
+              />
+            )}
+          </>
+        )
       }
-      empty={<NoMatches onClear={clearFilters} />}
+      empty={
+        isUnitEmpty ? (
+          <EmptyState
+            icon={Users}
+            tone="hr"
+            title={t('attendance.unitToday.emptyTitle')}
+            message={t('staff.emptyUnitMessage')}
+            action={addAction}
+          />
+        ) : (
+          <NoMatches onClear={clearFilters} />
+        )
+      }
       footer={
         counts &&
         counts.uninvitedCount > 0 && (

@@ -13,10 +13,12 @@ import { ListScreen } from '../ui/ListScreen';
 import { NoMatches } from '../ui/NoMatches';
 import { SearchField, useSearch } from '../ui/SearchField';
 import { Text } from '../ui/Text';
+import { useIsNarrow } from '../ui/windowMetrics';
 import { QuotaSheet } from './QuotaSheet';
 import type { SemesterOptions } from './SemesterLoader';
 import { SemesterPicker } from './SemesterPicker';
 import { WorkloadBar } from './WorkloadBar';
+import { WorkloadLegend } from './WorkloadLegend';
 
 function LecturerRow({
   lecturer,
@@ -26,6 +28,7 @@ function LecturerRow({
   onPress: () => void;
 }): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { workload } = lecturer;
   const { unit, quota } = workload;
   const total = sumWorkload(workload);
@@ -34,6 +37,7 @@ function LecturerRow({
       leading={<Avatar person={lecturer} />}
       title={lecturer.fullName}
       subtitle={lecturer.unitName}
+      trailing={isNarrow ? false : undefined}
       onPress={onPress}
     >
       {(total > 0 || quota !== null) && (
@@ -64,6 +68,7 @@ export function QuotaScreen({ semesters, defaultSemester }: SemesterOptions): Re
   const [semester, setSemester] = useState(defaultSemester);
   const [editedLecturer, setEditedLecturer] = useState<LecturerWorkload | null>(null);
   const query = useLecturerWorkloadsQuery(semester.id, search.term);
+  const lecturers = listPageItems(query.data);
 
   return (
     <ListScreen
@@ -75,7 +80,8 @@ export function QuotaScreen({ semesters, defaultSemester }: SemesterOptions): Re
         </>
       }
       query={query}
-      items={listPageItems(query.data)}
+      items={lecturers}
+      summary={lecturers.some(({ workload }) => sumWorkload(workload) > 0) && <WorkloadLegend />}
       renderItem={(lecturer) => (
         <LecturerRow lecturer={lecturer} onPress={() => setEditedLecturer(lecturer)} />
       )}

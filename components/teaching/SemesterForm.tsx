@@ -1,18 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Semester } from '@/core/api/generated';
 import { semesterFormSchema, type SemesterFormValues } from '@/domains/teaching/semesterForm';
+import { getWeekNumber } from '@/domains/teaching/semesterPhase';
 import { useDeleteSemester, useSaveSemester } from '@/domains/teaching/semesterQueries';
 
+import { Button } from '../ui/Button';
 import { useConfirmation } from '../ui/ConfirmDialog';
 import { DateField } from '../ui/form/DateField';
 import { FormScreen } from '../ui/form/FormScreen';
+import { LiveSummary } from '../ui/form/LiveSummary';
 import { TextField } from '../ui/form/TextField';
-import { IconButton } from '../ui/IconButton';
 import { navigateBack } from '../ui/navigateBack';
 import { useToast } from '../ui/Toast';
 
@@ -27,15 +29,17 @@ export function SemesterForm({ semester }: { semester?: Semester }): ReactNode {
     resolver: zodResolver(semesterFormSchema),
     defaultValues: semester ?? { name: '', start: '', end: '' },
   });
+  const [start, end] = useWatch({ control: form.control, name: ['start', 'end'] });
+  const hasDateRange = start !== '' && start <= end;
 
-  function leaveForm(message: string): void {
+  function closeForm(message: string): void {
     toast.showSuccess(message);
     navigateBack();
   }
 
   async function submitSemester(values: SemesterFormValues): Promise<void> {
     await saveSemester(values);
-    leaveForm(t('teaching.semesters.saved'));
+    closeForm(t('teaching.semesters.saved'));
   }
 
   async function confirmDeletion({ id, name }: Semester): Promise<void> {
@@ -49,7 +53,7 @@ export function SemesterForm({ semester }: { semester?: Semester }): ReactNode {
     // Unsaved edits would otherwise raise the discard question after the deletion.
     form.reset(form.getValues());
     deleteSemester(id, {
-      onSuccess: () => leaveForm(t('teaching.semesters.deleted')),
+      onSuccess: () => closeForm(t('teaching.semesters.deleted')),
       onError: toast.showError,
     });
   }
@@ -60,25 +64,42 @@ export function SemesterForm({ semester }: { semester?: Semester }): ReactNode {
       title={t(semester ? 'teaching.semesters.editTitle' : 'teaching.semesters.newTitle')}
       submitLabel={t(semester ? 'actions.save' : 'teaching.semesters.add')}
       onSubmit={submitSemester}
-      actions={
-        semester && (
-          <IconButton
-            icon={Trash}
-            label={t('teaching.semesters.delete')}
-            isDisabled={isDeleting}
-            onPress={() => void confirmDeletion(semester)}
+      summary={
+        hasDateRange && (
+          <LiveSummary
+            text={t('teaching.semesters.weekCount', { count: getWeekNumber(start, end) })}
           />
         )
       }
     >
-      <TextField control={form.control} name="name" label={t('teaching.semesters.name')} />
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('teaching.semesters.name')}
+        placeholder={t('admin.examples.semester')}
+      />
       <DateField
         control={form.control}
         name="start"
         label={t('teaching.semesters.start')}
         hint={t('teaching.semesters.startHint')}
       />
-      <DateField control={form.control} name="end" label={t('teaching.semesters.end')} />
+      <DateField
+        control={form.control}
+        name="end"
+        label={t('teaching.semesters.end')}
+        minimumDate={start || undefined}
+      />
+      {semester && (
+        <Button
+          variant="danger"
+          size="small"
+          icon={Trash}
+          label={t('teaching.semesters.delete')}
+          isBusy={isDeleting}
+          onPress={() => void confirmDeletion(semester)}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -1,14 +1,21 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Semester } from '@/core/api/generated';
 import { useToday } from '@/core/hooks/useNow';
 import { useFormatters } from '@/core/i18n/useFormatters';
-import { getSemesterPhase, type SemesterPhase } from '@/domains/teaching/semesterPhase';
-import type { Tone } from '@/tokens';
+import {
+  getSemesterPhase,
+  getWeekNumber,
+  type SemesterPhase,
+} from '@/domains/teaching/semesterPhase';
+import { spacing, type Tone } from '@/tokens';
 
+import { Column, Row } from '../ui/Flex';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
+import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 
 const PHASE_TONES: Record<SemesterPhase, Tone> = {
@@ -24,18 +31,38 @@ interface SemesterRowProps extends Pick<ListRowProps, 'trailing' | 'onPress'> {
 export function SemesterRow({ semester, ...rowProps }: SemesterRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const phase = getSemesterPhase(semester, useToday());
+  const today = useToday();
+  const { start, end } = semester;
+  const phase = getSemesterPhase(semester, today);
+  const tone = PHASE_TONES[phase];
+  const weekNumber = getWeekNumber(start, today);
+  const weekCount = getWeekNumber(start, end);
+  const startStyle = start.slice(0, 4) === end.slice(0, 4) ? 'short' : 'withYear';
   return (
     <ListRow
       {...rowProps}
       icon={CalendarRange}
-      tone={PHASE_TONES[phase]}
+      tone={tone}
       title={semester.name}
-      subtitle={`${formatDate(semester.start, 'withYear')} – ${formatDate(semester.end, 'withYear')}`}
+      subtitle={`${formatDate(start, startStyle)} – ${formatDate(end, 'withYear')}`}
     >
-      <Text variant="chip" color={PHASE_TONES[phase]}>
-        {t(`teaching.semesters.phases.${phase}`)}
-      </Text>
+      {phase === 'current' && (
+        <Column style={styles.bar}>
+          <ProgressBar tone={tone} fraction={weekNumber / weekCount} />
+        </Column>
+      )}
+      <Row wrap gap="xxs" justify="space-between">
+        <Text variant="chip" color={tone}>
+          {t(`teaching.semesters.phases.${phase}`)}
+        </Text>
+        {phase === 'current' && (
+          <Text variant="caption" color="secondaryText">
+            {t('teaching.semesters.progress', { weekNumber, weekCount })}
+          </Text>
+        )}
+      </Row>
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ bar: { paddingVertical: spacing.xs } });

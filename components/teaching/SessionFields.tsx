@@ -17,11 +17,17 @@ export function SessionFields({ semester }: { semester: Semester | undefined }):
   return (
     <>
       <StaffField control={control} name="lecturer" label={t('teaching.fields.lecturer')} />
-      <TextField control={control} name="course" label={t('teaching.fields.course')} />
+      <TextField
+        control={control}
+        name="course"
+        label={t('teaching.fields.course')}
+        placeholder={t('admin.examples.course')}
+      />
       <TextField
         control={control}
         name="sectionCode"
         label={t('teaching.fields.sectionCode')}
+        placeholder={t('admin.examples.sectionCode')}
         hint={t('teaching.timetable.sectionHint')}
         isOptional
         autoCapitalize="characters"
@@ -31,6 +37,7 @@ export function SessionFields({ semester }: { semester: Semester | undefined }):
         control={control}
         name="room"
         label={t('teaching.fields.room')}
+        placeholder={t('admin.examples.room')}
         isOptional
         autoCorrect={false}
       />

@@ -13,7 +13,6 @@ import { useRelativeDate } from '@/core/i18n/useRelativeDate';
 import { useTimetableQuery } from '@/domains/teaching/queries';
 import { useSemestersQuery } from '@/domains/teaching/semesterQueries';
 
-import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { FilterSheet } from '../ui/FilterSheet';
 import { ChoiceField } from '../ui/form/ChoiceField';
@@ -49,6 +48,9 @@ export function TimetableScreen({ staffId, staffName }: TimetableScreenProps): R
     ...(semesterId && { semesterId }),
     ...(date && { from: date, to: date }),
   });
+  const sessions = listPageItems(query.data);
+  const isFiltered = search.term !== undefined || activeFilterCount > 0;
+  const isTimetableEmpty = query.isSuccess && sessions.length === 0 && !isFiltered;
 
   function clearFilters(): void {
     resetFilters();
@@ -57,13 +59,18 @@ export function TimetableScreen({ staffId, staffName }: TimetableScreenProps): R
 
   function renderEmptyState(): ReactNode {
     if (hasNoSemester) return <NoSemesters />;
-    if (search.term || activeFilterCount > 0) return <NoMatches onClear={clearFilters} />;
+    if (isFiltered) return <NoMatches onClear={clearFilters} />;
     return (
       <EmptyState
         icon={CalendarDays}
         tone="lecturers"
         title={t('teaching.timetable.emptyTitle')}
         message={t('teaching.timetable.emptyMessage')}
+        action={{
+          icon: FileUp,
+          label: t('teaching.timetable.import'),
+          onPress: () => router.push('/admin/import/timetable'),
+        }}
       />
     );
   }
@@ -75,11 +82,6 @@ export function TimetableScreen({ staffId, staffName }: TimetableScreenProps): R
       actions={
         !hasNoSemester && (
           <>
-            <IconButton
-              icon={FileUp}
-              label={t('teaching.timetable.import')}
-              onPress={() => router.push('/admin/import/timetable')}
-            />
             <FilterSheet activeFilterCount={activeFilterCount} onClear={clearFilters}>
               <ChoiceField
                 control={control}
@@ -97,28 +99,24 @@ export function TimetableScreen({ staffId, staffName }: TimetableScreenProps): R
                 isOptional
               />
             </FilterSheet>
+            <IconButton
+              icon={Plus}
+              label={t('teaching.timetable.add')}
+              onPress={() => router.push('/admin/timetable/new')}
+            />
           </>
         )
       }
       controls={
-        !hasNoSemester && <SearchField label={t('teaching.timetable.search')} search={search} />
+        !isTimetableEmpty && <SearchField label={t('teaching.timetable.search')} search={search} />
       }
       query={query}
-      items={listPageItems(query.data)}
+      items={sessions}
       getGroup={({ startsAt }) => ({ title: formatRelativeDate(getLocalDate(startsAt)) })}
       renderItem={(session) => (
         <SessionRow session={session} subtitle={session.lecturer.fullName} />
       )}
       empty={renderEmptyState()}
-      footer={
-        !hasNoSemester && (
-          <Button
-            icon={Plus}
-            label={t('teaching.timetable.add')}
-            onPress={() => router.push('/admin/timetable/new')}
-          />
-        )
-      }
     />
   );
 }

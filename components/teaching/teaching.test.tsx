@@ -78,6 +78,26 @@ test('the semester list marks the one in progress', async () => {
   expect(await screen.findByText('In progress')).toBeOnTheScreen();
 });
 
+test('a semester that starts on a Sunday is in week 2 on the next day', async () => {
+  const semester = buildSemester({ start: '2027-02-28', end: '2027-03-14' });
+  await renderRoute('/admin/semesters', { ...HR_REPLIES, 'GET /semesters': { items: [semester] } });
+  expect(await screen.findByText('Week 2 of 3')).toBeOnTheScreen();
+});
+
+test('the semester form counts the weeks', async () => {
+  await renderRoute('/admin/semesters/semester-1', HR_REPLIES);
+  expect(await screen.findByText('19 weeks')).toBeOnTheScreen();
+});
+
+test('an empty timetable leads to the import', async () => {
+  await renderRoute('/admin/timetable', {
+    ...HR_REPLIES,
+    'GET /teaching-sessions': { items: [], nextCursor: null },
+  });
+  await pressControl('Import a timetable');
+  expect(await screen.findByRole('button', { name: 'Choose file' })).toBeOnTheScreen();
+});
+
 test('the timetable leads to the semester form while there is no semester', async () => {
   await renderRoute('/admin/timetable', {
     ...HR_REPLIES,

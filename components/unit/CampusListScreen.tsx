@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import type { AdditionalCampus } from '@/core/api/generated';
 import { joinMetadata } from '@/core/i18n/format';
 import { useCampusesQuery } from '@/domains/unit/campusQueries';
-import { getCategoryTone } from '@/tokens';
 
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
@@ -27,7 +26,7 @@ function CampusRow({
   return (
     <ListRow
       icon={MapPin}
-      tone={getCategoryTone(name)}
+      tone="hr"
       title={name}
       subtitle={joinMetadata(
         t('unit.campuses.radius', { radiusM }),

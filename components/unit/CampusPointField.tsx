@@ -43,6 +43,7 @@ export function CampusPointField<Values extends FieldValues, Output>(
       <TextField
         {...props}
         icon={MapPin}
+        placeholder={t('admin.examples.campusPoint')}
         hint={
           point
             ? t('unit.form.campusPointParsed', { latitude: point.lat, longitude: point.lng })

@@ -45,7 +45,12 @@ export function CampusSheet({ campus, onSave, onClose }: CampusSheetProps): Reac
       onSubmit={submitCampus}
       onClose={onClose}
     >
-      <TextField control={control} name="name" label={t('unit.fields.name')} />
+      <TextField
+        control={control}
+        name="name"
+        label={t('unit.fields.name')}
+        placeholder={t('admin.examples.campus')}
+      />
       <CampusPointField control={control} name="campusPoint" label={t('unit.fields.campusPoint')} />
       <TextField
         control={control}

@@ -57,7 +57,7 @@ export function CampusesField({
           />
         ))}
         <Button
-          variant="link"
+          variant="outlined"
           size="small"
           icon={Plus}
           label={t('unit.campuses.add')}

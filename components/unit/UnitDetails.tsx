@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Building from 'lucide-react-native/icons/building';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import UserCheck from 'lucide-react-native/icons/user-check';
@@ -9,11 +10,15 @@ import { useTranslation } from 'react-i18next';
 import type { AccountCounts, AccountStatus, Unit } from '@/core/api/generated';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { getCampusPointText } from '@/domains/unit/forms';
+import { getCategoryTone } from '@/tokens';
 
+import { OptionalValueRow } from '../admin/OptionalValueRow';
+import { RecordHeading } from '../admin/RecordHeading';
 import { HistoryRow } from '../audit/HistoryRow';
 import { AccountTiles } from '../staff/AccountTiles';
 import { Button } from '../ui/Button';
 import { RowCard } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
 import { ListRow, ValueRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -38,6 +43,20 @@ export function UnitDetails({ unit, accountCounts, onEdit }: UnitDetailsProps): 
 
   return (
     <>
+      <RecordHeading
+        name={unit.name}
+        detail={
+          unit.archived
+            ? t('unit.archived')
+            : t('staff.activeCount', { count: unit.activeStaffCount })
+        }
+      >
+        <IconTile
+          isLarge
+          icon={Building}
+          tone={unit.archived ? 'neutral' : getCategoryTone(unit.name)}
+        />
+      </RecordHeading>
       {!unit.archived && (
         <>
           {!campusPointText && (
@@ -57,6 +76,7 @@ export function UnitDetails({ unit, accountCounts, onEdit }: UnitDetailsProps): 
                 icon={UserCheck}
                 tone="hr"
                 title={t('approval.actingHead.title')}
+                subtitle={t('unit.actingHeadHint')}
                 onPress={() => router.push('/acting-head')}
               />
             )}
@@ -64,7 +84,7 @@ export function UnitDetails({ unit, accountCounts, onEdit }: UnitDetailsProps): 
               icon={Users}
               tone="hr"
               title={t('staff.title')}
-              subtitle={t('staff.activeCount', { count: unit.activeStaffCount })}
+              subtitle={t('unit.staffHint')}
               onPress={() => openStaffList()}
             />
             <ListRow
@@ -78,19 +98,19 @@ export function UnitDetails({ unit, accountCounts, onEdit }: UnitDetailsProps): 
         </>
       )}
       {accountCounts && accountCounts.activeCount > 0 && (
-        <AccountTiles counts={accountCounts} onPress={openStaffList} />
+        <>
+          <SectionHeader title={t('unit.accounts')} />
+          <AccountTiles counts={accountCounts} onPress={openStaffList} />
+        </>
       )}
       <SectionHeader title={t('unit.checkInArea')} />
       <RowCard>
-        <ValueRow
-          label={t('unit.fields.campusPoint')}
-          value={campusPointText || t('admin.notSet')}
-          isMonospace={campusPointText !== ''}
-        />
+        <OptionalValueRow label={t('unit.fields.campusPoint')} value={campusPointText} />
         <ValueRow label={t('unit.radius')} value={formatDistance(unit.radiusM)} />
         <ValueRow
           label={t('unit.fields.campuses')}
           value={unit.campuses.map(({ name }) => name).join(', ') || t('unit.campuses.none')}
+          isPlaceholder={unit.campuses.length === 0}
         />
       </RowCard>
       <SectionHeader title={t('unit.workingHours')} />
@@ -100,14 +120,15 @@ export function UnitDetails({ unit, accountCounts, onEdit }: UnitDetailsProps): 
           value={t(`unit.attendanceModes.${unit.attendanceMode}`)}
         />
         {TIME_FIELDS[unit.attendanceMode].map((field) => (
-          <ValueRow
+          <OptionalValueRow
             key={field}
             label={t(`unit.fields.${field}`)}
-            value={unit[field] ?? t('admin.notSet')}
-            isMonospace={unit[field] !== null}
+            value={unit[field]}
+            isMonospace
           />
         ))}
       </RowCard>
+      <SectionHeader title={t('admin.manage')} />
       <RowCard>
         <HistoryRow entityId={unit.id} />
         <ArchiveUnitRow unit={unit} />

@@ -48,7 +48,12 @@ function UnitForm({ initialUnit, onSubmit }: UnitFormProps): ReactNode {
       submitLabel={t(isNew ? 'unit.add' : 'actions.save')}
       onSubmit={onSubmit}
     >
-      <TextField control={control} name="name" label={t('unit.fields.name')} />
+      <TextField
+        control={control}
+        name="name"
+        label={t('unit.fields.name')}
+        placeholder={t('admin.examples.unit')}
+      />
       <StaffField
         control={control}
         name="head"

@@ -1,3 +1,5 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Plus from 'lucide-react-native/icons/plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +9,7 @@ import { useUpdateUnit } from '@/domains/unit/queries';
 
 import { StaffOptions } from '../staff/StaffPicker';
 import { Avatar } from '../ui/Avatar';
-import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 import { SegmentedTabs } from '../ui/SegmentedTabs';
 import { Sheet } from '../ui/Sheet';
@@ -42,17 +44,17 @@ export function UnitHeadRow({ unit }: { unit: Unit }): ReactNode {
         title={head?.fullName ?? t('unit.filters.noHead')}
         subtitle={t(head ? 'unit.fields.head' : 'unit.head.missingHint')}
         trailing={
-          <Button
-            size="small"
-            variant={head ? 'secondary' : 'contrast'}
+          <IconButton
+            variant={head ? 'outlined' : 'primary'}
+            icon={head ? ArrowRightLeft : Plus}
             label={t(head ? 'unit.head.change' : 'unit.head.appoint')}
-            isBusy={isPending}
+            isDisabled={isPending}
             onPress={() => setIsSheetOpen(true)}
           />
         }
       />
       {isSheetOpen && (
-        <Sheet isFullHeight title={t('unit.head.sheetTitle')} onClose={() => setIsSheetOpen(false)}>
+        <Sheet isFullHeight title={t('unit.head.appoint')} onClose={() => setIsSheetOpen(false)}>
           <SegmentedTabs
             tabs={[
               { value: 'unit', label: t('unit.head.thisUnit') },

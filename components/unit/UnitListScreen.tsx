@@ -88,8 +88,8 @@ export function UnitListScreen({ initialFilter }: { initialFilter?: UnitFilter }
           : undefined
       }
       renderItem={(unit) => <UnitRow unit={unit} />}
-      controls={<SearchField label={t('pickers.searchUnits')} search={search} />}
-      skeleton={['tiles', 'rows']}
+      controls={query.data && <SearchField label={t('pickers.searchUnits')} search={search} />}
+      skeleton={['input', 'twoTiles', 'rows']}
       summary={
         <StatTileRow>
           {UNIT_FILTERS.map((filter) => {

@@ -7,7 +7,10 @@ import { SemesterLoader } from '@/components/teaching/SemesterLoader';
 export default function QuotasRoute(): ReactNode {
   const { t } = useTranslation();
   return (
-    <SemesterLoader title={t('teaching.workload.quotas.title')}>
+    <SemesterLoader
+      title={t('teaching.workload.quotas.title')}
+      skeleton={['input', 'input', 'rows']}
+    >
       {(options) => <QuotaScreen {...options} />}
     </SemesterLoader>
   );

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +14,7 @@ import { Column, Row } from '../../ui/Flex';
 import { Field } from '../../ui/form/Field';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
+import { useIsNarrow } from '../../ui/windowMetrics';
 
 interface OrderedListProps {
   label: string;
@@ -39,25 +40,32 @@ export function OrderedList({
   onMove,
 }: OrderedListProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <Field label={label} hint={rows.length === 0 ? emptyHint : undefined} error={error}>
       {rows.length > 0 && (
         <RowCard>
-          {rows.map(({ id, ...row }, index) => (
+          {rows.map(({ id, icon, ...row }, index) => (
             <Row key={id} style={styles.row}>
               <Column fill style={styles.content}>
-                <ListRow {...row} tone="processes" trailing={false} onPress={() => onOpen(index)} />
+                <ListRow
+                  {...row}
+                  icon={isNarrow ? undefined : icon}
+                  tone="processes"
+                  trailing={false}
+                  onPress={() => onOpen(index)}
+                />
               </Column>
               <IconButton
                 variant="plain"
-                icon={ChevronUp}
+                icon={ArrowUp}
                 label={t('process.editor.moveUp', { name: row.title })}
                 isDisabled={index === 0}
                 onPress={() => onMove(index, index - 1)}
               />
               <IconButton
                 variant="plain"
-                icon={ChevronDown}
+                icon={ArrowDown}
                 label={t('process.editor.moveDown', { name: row.title })}
                 isDisabled={index === rows.length - 1}
                 onPress={() => onMove(index, index + 1)}

@@ -59,7 +59,12 @@ export function TemplateEditor({ template }: { template?: ProcessTemplate }): Re
       }
     >
       {template?.archived && <Notice tone="warning" message={t('process.editor.archivedNotice')} />}
-      <TextField control={control} name="name" label={t('process.editor.name')} />
+      <TextField
+        control={control}
+        name="name"
+        label={t('process.editor.name')}
+        placeholder={t('admin.examples.template')}
+      />
       <ChoiceField
         control={control}
         name="group"

@@ -19,9 +19,8 @@ export default function LeaveTypesRoute(): ReactNode {
   const { t } = useTranslation();
   const search = useSearch();
   const query = useLeaveTypesQuery();
-  const leaveTypes = (query.data?.items ?? []).filter(({ name, code }) =>
-    matchesSearch(`${name} ${code}`, search.term),
-  );
+  const leaveTypes = query.data?.items ?? [];
+  const activeCount = leaveTypes.filter(({ archived }) => !archived).length;
 
   function describeAllowance({ category, annualAllowanceDays: count }: LeaveType): string {
     if (category !== 'leave') return t('request.leaveTypes.permission');
@@ -32,6 +31,7 @@ export default function LeaveTypesRoute(): ReactNode {
 
   return (
     <ListScreen
+      eyebrow={query.data && t('admin.leaveTypeCount', { count: activeCount })}
       title={t('request.leaveTypes.title')}
       actions={
         <IconButton
@@ -40,9 +40,12 @@ export default function LeaveTypesRoute(): ReactNode {
           onPress={() => router.push('/admin/leave-types/new')}
         />
       }
-      controls={<SearchField label={t('request.leaveTypes.search')} search={search} />}
+      controls={
+        query.data && <SearchField label={t('request.leaveTypes.search')} search={search} />
+      }
       query={query}
-      items={leaveTypes}
+      skeleton={['input', 'rows']}
+      items={leaveTypes.filter(({ name, code }) => matchesSearch(`${name} ${code}`, search.term))}
       getGroup={({ archived, category }) => ({
         title: archived
           ? t('request.leaveTypes.archived')

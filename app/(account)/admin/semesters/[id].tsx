@@ -15,7 +15,7 @@ export default function EditSemesterRoute(): ReactNode {
   if (semester) return <SemesterForm semester={semester} />;
   return (
     <Screen variant="form" title={t('teaching.semesters.editTitle')}>
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={['form']}>
         {() => <UnavailableState message={t('errors.not_found')} />}
       </QueryState>
     </Screen>

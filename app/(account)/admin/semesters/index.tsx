@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { NoSemesters } from '@/components/teaching/NoSemesters';
 import { SemesterRow } from '@/components/teaching/SemesterRow';
-import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListScreen } from '@/components/ui/ListScreen';
 import { NoMatches } from '@/components/ui/NoMatches';
 import { SearchField, useSearch } from '@/components/ui/SearchField';
@@ -21,11 +21,20 @@ export default function SemestersRoute(): ReactNode {
 
   return (
     <ListScreen
+      eyebrow={hasSemesters ? t('admin.semesterCount', { count: semesters.length }) : undefined}
       title={t('teaching.semesters.title')}
+      actions={
+        <IconButton
+          icon={Plus}
+          label={t('teaching.semesters.add')}
+          onPress={() => router.push('/admin/semesters/new')}
+        />
+      }
       controls={
         hasSemesters && <SearchField label={t('teaching.semesters.search')} search={search} />
       }
       query={query}
+      skeleton={['input', 'rows']}
       items={semesters.filter(({ name }) => matchesSearch(name, search.term))}
       renderItem={(semester) => (
         <SemesterRow
@@ -34,15 +43,6 @@ export default function SemestersRoute(): ReactNode {
         />
       )}
       empty={hasSemesters ? <NoMatches onClear={() => search.setText('')} /> : <NoSemesters />}
-      footer={
-        hasSemesters && (
-          <Button
-            icon={Plus}
-            label={t('teaching.semesters.add')}
-            onPress={() => router.push('/admin/semesters/new')}
-          />
-        )
-      }
     />
   );
 }

@@ -16,7 +16,9 @@ export default function EditTemplateRoute(): ReactNode {
   if (query.data && query.isFetchedAfterMount) return <TemplateEditor template={query.data} />;
   return (
     <Screen variant="form" title={t('process.editor.title')}>
-      <QueryState query={query}>{() => <Skeleton shapes={['rows']} />}</QueryState>
+      <QueryState query={query} skeleton={['form']}>
+        {() => <Skeleton shapes={['form']} />}
+      </QueryState>
     </Screen>
   );
 }

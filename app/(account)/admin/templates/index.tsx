@@ -20,9 +20,11 @@ function openStarterTemplates(): void {
 export default function TemplatesRoute(): ReactNode {
   const { t } = useTranslation();
   const query = useAllTemplatesQuery();
+  const activeCount = query.data?.items.filter(({ archived }) => !archived).length;
   const missingStarterCount = useMissingStartersQuery(getLanguage()).data?.length ?? 0;
   return (
     <TemplateListScreen
+      eyebrow={activeCount ? t('admin.templateCount', { count: activeCount }) : undefined}
       title={t('process.admin.title')}
       searchLabel={t('process.admin.search')}
       actions={

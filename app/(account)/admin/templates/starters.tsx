@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StarterTemplatesForm } from '@/components/process/editor/StarterTemplatesForm';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { navigateBack } from '@/components/ui/navigateBack';
 import { type QueryResult, QueryState } from '@/components/ui/QueryState';
 import { Screen } from '@/components/ui/Screen';
 import { getLanguage } from '@/core/i18n';
@@ -20,13 +21,14 @@ export default function StarterTemplatesRoute(): ReactNode {
   const query: QueryResult<unknown> = unitsQuery.data ? startersQuery : unitsQuery;
   return (
     <Screen variant="form" title={t('process.starters.title')}>
-      <QueryState query={query}>
+      <QueryState query={query} skeleton={['form']}>
         {() => (
           <EmptyState
             icon={CircleCheck}
             tone="success"
             title={t('process.starters.completeTitle')}
             message={t('process.starters.completeMessage')}
+            action={{ label: t('actions.goBack'), onPress: navigateBack }}
           />
         )}
       </QueryState>

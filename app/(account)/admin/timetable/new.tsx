@@ -7,7 +7,7 @@ import { SemesterLoader } from '@/components/teaching/SemesterLoader';
 export default function NewSessionRoute(): ReactNode {
   const { t } = useTranslation();
   return (
-    <SemesterLoader variant="form" title={t('teaching.timetable.newTitle')}>
+    <SemesterLoader variant="form" title={t('teaching.timetable.newTitle')} skeleton={['form']}>
       {(options) => <NewSessionForm {...options} />}
     </SemesterLoader>
   );

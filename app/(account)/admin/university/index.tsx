@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { useUniversityQuery } from '@/domains/calendar/queries';
 import { formatTimeZoneName } from '@/domains/calendar/timeZones';
-import { formatWeekday } from '@/domains/calendar/weekdays';
+import { formatWeekdays } from '@/domains/calendar/weekdays';
 
 export default function UniversityRoute(): ReactNode {
   const { t } = useTranslation();
@@ -22,11 +22,13 @@ export default function UniversityRoute(): ReactNode {
     <Screen
       title={t('calendar.university.title')}
       actions={
-        <IconButton
-          icon={Pencil}
-          label={t('actions.edit')}
-          onPress={() => router.push('/admin/university/edit')}
-        />
+        query.data && (
+          <IconButton
+            icon={Pencil}
+            label={t('actions.edit')}
+            onPress={() => router.push('/admin/university/edit')}
+          />
+        )
       }
       onRefresh={query.refetch}
     >
@@ -41,9 +43,7 @@ export default function UniversityRoute(): ReactNode {
               />
               <ValueRow
                 label={t('calendar.university.workingWeekdays')}
-                value={workingWeekdays
-                  .map((weekday) => formatWeekday(formatters, weekday))
-                  .join(', ')}
+                value={formatWeekdays(formatters, workingWeekdays)}
               />
               <ValueRow
                 label={t('calendar.university.quotaUnit')}

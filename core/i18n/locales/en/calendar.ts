@@ -1,7 +1,8 @@
 export const calendar = {
   holidays: {
     title: 'Holidays',
-    eyebrow: 'Days off and swapped working days',
+    upcomingCount_one: '{{count}} day coming up',
+    upcomingCount_other: '{{count}} days coming up',
     add: 'Add a day',
     edit: 'Edit day',
     search: 'Search holidays',
@@ -30,7 +31,7 @@ export const calendar = {
     timeZone: 'Time zone',
     timeZoneHint: 'Every date and time in Rostra follows it.',
     searchTimeZones: 'Search by city',
-    quotaUnit: 'Teaching quota counts',
+    quotaUnit: 'Quotas counted in',
     quotaUnits: { hours: 'Clock hours', periods: 'Periods' },
     workingWeekdays: 'Working days',
     workingWeekdaysHint: 'Attendance is required, and leave is counted, on these days.',

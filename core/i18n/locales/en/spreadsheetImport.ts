@@ -106,12 +106,7 @@ export const spreadsheetImport = {
     ignoredPastCount_one: 'A change to 1 past class is left out.',
     ignoredPastCount_other: 'Changes to {{count, number}} past classes are left out.',
   },
-  semester: {
-    question: 'Which semester is it for?',
-    emptyTitle: 'No semester yet',
-    emptyMessage: 'A timetable belongs to a semester. Add one first.',
-    add: 'Add semester',
-  },
+  semesterQuestion: 'Which semester is it for?',
   statuses: {
     ready: { title: 'Ready to import', message: 'Nothing is saved until you tap Import.' },
     upToDate: { title: 'Already up to date', message: 'Importing this file would change nothing.' },

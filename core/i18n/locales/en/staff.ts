@@ -5,8 +5,10 @@ export const staff = {
   search: 'Name, e-mail or code',
   activeCount_one: '{{count, number}} person',
   activeCount_other: '{{count, number}} people',
+  emptyUnitMessage: 'Add someone, or edit a colleague’s record to move them here.',
   account: 'Account',
   personalDetails: 'Personal details',
+  leaveBalanceHint: 'Days left, and adjustments',
   reactivate: 'Reactivate',
   reactivated: '{{fullName}} is active again',
   fields: {
@@ -69,7 +71,7 @@ export const staff = {
   },
   deactivation: {
     action: 'Deactivate',
-    hint: 'First see what needs handing over',
+    hint: 'Starts with the hand-over',
     confirmTitle: 'Deactivate {{fullName}}?',
     confirmMessage:
       'They are signed out at once. Their records stay, and you can reactivate them later.',
@@ -95,7 +97,7 @@ export const staff = {
     },
     sessionCount_one: '{{count}} class',
     sessionCount_other: '{{count}} classes',
-    nextSession: 'Next {{time}}',
+    nextSession: 'From {{date}}',
     due: 'Due {{time}}',
   },
 };

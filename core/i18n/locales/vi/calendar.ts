@@ -1,7 +1,7 @@
 export const calendar = {
   holidays: {
     title: 'Ngày nghỉ lễ',
-    eyebrow: 'Ngày nghỉ và làm bù',
+    upcomingCount: '{{count}} ngày sắp tới',
     add: 'Thêm ngày',
     edit: 'Sửa ngày',
     search: 'Tìm ngày nghỉ',
@@ -29,7 +29,7 @@ export const calendar = {
     timeZone: 'Múi giờ',
     timeZoneHint: 'Mọi ngày giờ trong Rostra đều theo múi giờ này, dù điện thoại ở đâu.',
     searchTimeZones: 'Tìm theo thành phố',
-    quotaUnit: 'Định mức giảng dạy tính theo',
+    quotaUnit: 'Định mức tính theo',
     quotaUnits: { hours: 'Giờ', periods: 'Tiết' },
     workingWeekdays: 'Ngày làm việc',
     workingWeekdaysHint: 'Những ngày phải chấm công và được tính vào ngày phép.',

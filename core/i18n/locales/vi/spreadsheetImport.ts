@@ -101,12 +101,7 @@ export const spreadsheetImport: Translation<typeof en.spreadsheetImport> = {
     unchangedCount: '{{count, number}} buổi đã có sẵn.',
     ignoredPastCount: 'Không áp dụng thay đổi cho {{count, number}} buổi đã qua.',
   },
-  semester: {
-    question: 'Nhập cho học kỳ nào?',
-    emptyTitle: 'Chưa có học kỳ',
-    emptyMessage: 'Thời khóa biểu phải thuộc một học kỳ. Hãy thêm học kỳ trước.',
-    add: 'Thêm học kỳ',
-  },
+  semesterQuestion: 'Nhập cho học kỳ nào?',
   statuses: {
     ready: { title: 'Sẵn sàng nhập', message: 'Dữ liệu chỉ được lưu khi bạn bấm Nhập dữ liệu.' },
     upToDate: { title: 'Dữ liệu đã khớp', message: 'Nhập tệp này sẽ không thay đổi gì.' },

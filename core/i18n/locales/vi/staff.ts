@@ -4,8 +4,10 @@ export const staff = {
   add: 'Thêm cán bộ',
   search: 'Tên, e-mail hoặc mã',
   activeCount: '{{count, number}} người',
+  emptyUnitMessage: 'Hãy thêm cán bộ mới, hoặc sửa hồ sơ của cán bộ cần chuyển đến.',
   account: 'Tài khoản',
   personalDetails: 'Thông tin cá nhân',
+  leaveBalanceHint: 'Xem và điều chỉnh',
   reactivate: 'Mở lại tài khoản',
   reactivated: 'Đã mở lại tài khoản của {{fullName}}',
   fields: {
@@ -65,7 +67,7 @@ export const staff = {
   },
   deactivation: {
     action: 'Khóa tài khoản',
-    hint: 'Xem trước những việc cần bàn giao',
+    hint: 'Xem việc cần bàn giao',
     confirmTitle: 'Khóa tài khoản của {{fullName}}?',
     confirmMessage: 'Người này sẽ bị đăng xuất ngay. Hồ sơ vẫn được giữ và bạn có thể mở lại sau.',
     done: 'Đã khóa tài khoản của {{fullName}}',
@@ -90,7 +92,7 @@ export const staff = {
       hint: 'Hãy đề nghị trưởng đơn vị hoặc người giao việc giao lại cho người khác.',
     },
     sessionCount: '{{count}} buổi',
-    nextSession: 'Gần nhất {{time}}',
+    nextSession: 'Từ {{date}}',
     due: 'Hạn {{time}}',
   },
 };

@@ -70,7 +70,8 @@ export const teaching = {
     newTitle: 'Buổi dạy mới',
     editTitle: 'Sửa buổi dạy',
     emptyTitle: 'Không có buổi dạy sắp tới',
-    emptyMessage: 'Thêm một buổi hoặc lịch lặp hằng tuần. Xem các buổi đã qua trong Bộ lọc.',
+    emptyMessage:
+      'Nhập từ tệp, hoặc bấm dấu cộng để thêm buổi dạy. Xem các buổi đã qua trong Bộ lọc.',
     sectionHint: 'Nhóm sinh viên theo học.',
     repeatWeekly: 'Lặp lại hằng tuần',
     repeatUntil: 'Lặp đến ngày',
@@ -108,6 +109,8 @@ export const teaching = {
     startHint: 'Tuần 1 là tuần có ngày này.',
     end: 'Ngày kết thúc',
     phases: { upcoming: 'Sắp tới', current: 'Đang diễn ra', ended: 'Đã kết thúc' },
+    progress: 'Tuần {{weekNumber}}/{{weekCount}}',
+    weekCount: '{{count}} tuần',
     emptyTitle: 'Chưa có học kỳ nào',
     emptyMessage: 'Mỗi buổi dạy thuộc một học kỳ, vì vậy hãy thêm học kỳ trước.',
     emptyReaderMessage: 'Phòng Nhân sự chưa thêm học kỳ nào.',

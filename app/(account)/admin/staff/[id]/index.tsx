@@ -27,7 +27,7 @@ export default function StaffRoute(): ReactNode {
       }
       onRefresh={query.refetch}
     >
-      <QueryState query={query} skeleton={['card', 'rows']}>
+      <QueryState query={query} skeleton={['avatar', 'rows']}>
         {(member) => <StaffDetails member={member} />}
       </QueryState>
     </Screen>

@@ -20,8 +20,7 @@ export default function UnitRoute(): ReactNode {
   const openForm = (): void => router.push(`/admin/units/${id}/edit`);
   return (
     <Screen
-      eyebrow={query.data?.archived ? t('unit.archived') : undefined}
-      title={query.data?.name ?? t('staff.fields.unit')}
+      title={t('staff.fields.unit')}
       actions={
         query.data && <IconButton icon={Pencil} label={t('actions.edit')} onPress={openForm} />
       }
@@ -30,7 +29,7 @@ export default function UnitRoute(): ReactNode {
       }
       onRefresh={() => Promise.all([query.refetch(), countsQuery.refetch()])}
     >
-      <QueryState query={query} skeleton={['card', 'tiles', 'rows']}>
+      <QueryState query={query} skeleton={['avatar', 'rows', 'tiles']}>
         {(unit) => <UnitDetails unit={unit} accountCounts={countsQuery.data} onEdit={openForm} />}
       </QueryState>
     </Screen>
