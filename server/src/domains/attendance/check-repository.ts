@@ -1,11 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { defineBatch, defineBatchedQuery } from '../../database/batched-query.ts';
-import { definePreparedQuery } from '../../database/queries.ts';
-import { attendanceRecords, type NewAttendanceRow } from '../../database/schema/attendance.ts';
+import type { Executor } from '../../database/client.ts';
+import { createPlaceholders } from '../../database/placeholders.ts';
+import { definePreparedQuery, getSingleRow } from '../../database/queries.ts';
+import {
+  attendanceRecords,
+  type AttendanceRow,
+  type NewAttendanceRow,
+} from '../../database/schema/attendance.ts';
 import { newRecordRows, recordJson, selectStaffRecord } from './record-columns.ts';
+import type { AttendanceRecord } from './schemas.ts';
 
 const prepareCheckInInsert = definePreparedQuery((executor) =>
   executor
@@ -27,6 +34,34 @@ export const insertCheckIn = defineBatch(
     return rows.map(({ id }) => recordsById.get(id));
   },
 );
+
+const checkOutPlaceholders = createPlaceholders(
+  'checkOut',
+  'checkOutReceivedAt',
+  'checkOutKey',
+  'flags',
+  'status',
+  'missingReason',
+  'isScheduled',
+  'expectedStartTime',
+  'expectedEndTime',
+);
+
+const prepareCheckOutUpdate = definePreparedQuery((executor) =>
+  executor
+    .update(attendanceRecords)
+    .set(checkOutPlaceholders)
+    .where(eq(attendanceRecords.id, sql.placeholder('id')))
+    .returning({ record: recordJson })
+    .prepare('update_check_out'),
+);
+
+export async function updateCheckOut(
+  executor: Executor,
+  values: Pick<AttendanceRow, 'id' | keyof typeof checkOutPlaceholders>,
+): Promise<AttendanceRecord> {
+  return getSingleRow(await prepareCheckOutUpdate(executor).execute(values)).record;
+}
 
 const KEY_PARAMETER_TYPES = { staffId: 'uuid', idempotencyKey: 'text' } as const;
 

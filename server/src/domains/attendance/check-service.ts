@@ -8,6 +8,7 @@ import {
   findRecordByCheckInKey,
   findRecordByCheckOutKey,
   insertCheckIn,
+  updateCheckOut,
 } from './check-repository.ts';
 import {
   listCheckInFlags,
@@ -117,7 +118,8 @@ export async function recordCheckOut(
         `checkOut must be after checkIn ${record.checkIn}`,
       );
     }
-    return updateRecord(transaction, record.id, {
+    return updateCheckOut(transaction, {
+      ...record,
       checkOut,
       checkOutReceivedAt: input.capturedAt ? now : null,
       checkOutKey: idempotencyKey,
