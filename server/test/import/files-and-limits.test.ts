@@ -107,14 +107,15 @@ function buildClassRows(rowCount: number) {
   return [WEEKLY_HEADER, ...Array.from({ length: rowCount }, buildRow)];
 }
 
-const DISTANT_CELL_XML =
-  '<worksheet><sheetData><row r="90000"><c r="XFD90000"><v>1</v></c></row></sheetData></worksheet>';
+const WIDE_ROWS_XML = `<worksheet><sheetData>${'<row><c r="XFD1"><v>1</v></c></row>'.repeat(200)}</sheetData></worksheet>`;
+const MANY_ROWS_XML = `<worksheet><sheetData>${'<row><c><v>1</v></c></row>'.repeat(MAX_ROW_COUNT + 1)}</sheetData></worksheet>`;
 
 test.each([
   ['file_too_large', () => buildTextFile('x'.repeat(21 * 1_048_576))],
   ['import_too_many_rows', () => buildTextFile('x\n'.repeat(MAX_ROW_COUNT + 1))],
   ['import_too_many_cells', () => buildTextFile(','.repeat(2_000_000))],
-  ['import_too_many_cells', () => buildWorkbookWithSheet(strToU8(DISTANT_CELL_XML))],
+  ['import_too_many_cells', () => buildWorkbookWithSheet(strToU8(WIDE_ROWS_XML))],
+  ['import_too_many_rows', () => buildWorkbookWithSheet(strToU8(MANY_ROWS_XML))],
   ['import_too_many_sessions', () => buildClassRows(MAX_SESSION_COUNT / 20 + 1)],
   [
     'import_unpacked_too_large',

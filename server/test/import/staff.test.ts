@@ -91,6 +91,11 @@ test('an unnamed column after the name raises a question', async () => {
   });
 });
 
+test('a phone number that was exported as a decimal is restored', async () => {
+  await importRows([MAI.with(4, '911222333.0')]);
+  expect(await listLecturers()).toMatchObject([{ phone: '0911222333' }]);
+});
+
 test('a preview shows old and new values and writes nothing', async () => {
   await importRows([MAI]);
   const { body } = await importRows([MAI.with(1, 'Đỗ Mai')], { dryRun: true });

@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { university } from '../../src/database/schema/calendar.ts';
+import { createStaff } from '../factories/staff.ts';
 import { buildXlsx, FILE_ENCODERS } from './files.ts';
 import { DATED_HEADER, setUpTimetableImport, WEEKLY_HEADER } from './timetable-fixture.ts';
 
@@ -130,6 +131,29 @@ test.each(['L1, L2', 'L1\nL2', 'L1;l2@example.edu;L1'])(
   },
 );
 
+test.each([
+  [['50101'], ['50101']],
+  [
+    ['50101', '50', '101'],
+    ['101', '50'],
+  ],
+])('among the staff codes %j, the lecturer 50,101 is %j', async (staffCodes, expectedCodes) => {
+  for (const staffCode of staffCodes) await createStaff(server.database, { staffCode });
+  await importTimetable([DATED_HEADER, ['50,101', 'Optics', '2027-03-01', '08:00', '09:00']]);
+  expect(await listSessions()).toEqual(
+    expectedCodes.map((staffCode) => `2027-03-01 08:00-09:00 ${staffCode} Optics`),
+  );
+});
+
+test.each([
+  ['2027-03-27', '2027-03-27T07:00:00.000Z'],
+  ['2027-03-28', '2027-03-28T06:00:00.000Z'],
+])('08:00 on %s follows daylight saving time', async (date, startsAt) => {
+  await server.database.update(university).set({ timeZone: 'Europe/Berlin' });
+  const report = await previewTimetable([DATED_HEADER, ['L1', 'Optics', date, '08:00', '09:00']]);
+  expect(report.changes).toMatchObject([{ startsAt }]);
+});
+
 test('every sheet is read under its own header, and errors name their cell', async () => {
   const report = await previewTimetable(
     await buildXlsx({
@@ -163,9 +187,12 @@ test('every sheet is read under its own header, and errors name their cell', asy
 test.each([
   ['A', 'L9', 'unknown_lecturer'],
   ['B', '', 'value_required'],
+  ['B', '#REF!', 'value_required'],
   ['B', 'x'.repeat(201), 'value_too_long'],
+  ['C', '7.02E+04', 'converted_to_number'],
   ['E', 'Someday', 'invalid_weekday'],
   ['F', '', 'value_required'],
+  ['F', '#N/A', 'value_required'],
   ['F', '0900-0800', 'end_before_start'],
   ['G', '9-2', 'invalid_weeks'],
   ['G', '2-Sep', 'converted_to_date'],

@@ -74,7 +74,7 @@ test('other letter case and a section without its leading zero change nothing', 
   ).toMatchObject(NO_CHANGES);
 });
 
-test.each(['70,215', '70 215', '70.215', '70215.0', '７０２１５'])(
+test.each(['70,215', '70 215', '70.215', '70215.0', '7.0215E+04', '７０２１５'])(
   'the section %s is the stored 70215',
   async (section) => {
     await importTimetable(buildRows({ section: '70215' }));
@@ -222,6 +222,13 @@ test('a repeated row is skipped, and one that contradicts it is refused', async 
     createdCount: 2,
     skippedRows: [{ code: 'duplicate_row', row: 3, otherRow: 2 }],
     errors: [{ code: 'conflicting_session', row: 4, otherRow: 2 }],
+  });
+});
+
+test('a repeated row with its room in another letter case is no conflict', async () => {
+  expect(await previewTimetable(buildRows({}, { room: 'b2' }))).toMatchObject({
+    skippedRows: [{ code: 'duplicate_row', row: 3 }],
+    errors: [],
   });
 });
 

@@ -6,8 +6,8 @@ import type { CellLocation } from '../schemas.ts';
 import type { SheetRow } from './sheet.ts';
 import type { RawValue } from './text.ts';
 
-const PLACEHOLDER_PATTERN = /^(null|#?n\/a|\*+|[-–—]+)$/i;
-const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+\d+$/i;
+const PLACEHOLDER_PATTERN = /^(null|n\/a|\*+|[-–—]+)$/i;
+const SCIENTIFIC_NOTATION_PATTERN = /^(\d)(?:[.,](\d+))?e\+(\d+)$/i;
 
 /** Longer than any valid value. It bounds the input of the parsers' regular expressions. */
 const MAX_VALUE_LENGTH = 1000;
@@ -66,11 +66,17 @@ export function getIntegerText({ value }: Cell): string {
   return value.replace(/^(\d+)\.0+$/, '$1');
 }
 
-/** Undoes the number format of an all-digit code: `50,101` and `50101.0` are `50101`. */
-export function parseCode(cell: Cell, schema: z.ZodString): string {
+/** Undoes the number format of an all-digit code: `50,101`, `50101.0` and `5.0101E+04`. */
+export function getCodeText(cell: Cell): string {
   const text = getIntegerText(cell);
-  const value = /^[1-9]\d{0,2}([, ]\d{3})+$/.test(text) ? text.replace(/\D/g, '') : text;
-  return parseText({ ...cell, value }, schema);
+  if (/^[1-9]\d{0,2}([, ]\d{3})+$/.test(text)) return text.replace(/\D/g, '');
+  const [, firstDigit, decimals = '', exponent] = SCIENTIFIC_NOTATION_PATTERN.exec(text) ?? [];
+  // With fewer decimals, digits were rounded away.
+  return firstDigit && decimals.length === Number(exponent) ? firstDigit + decimals : text;
+}
+
+export function parseCode(cell: Cell, schema: z.ZodString): string {
+  return parseText({ ...cell, value: getCodeText(cell) }, schema);
 }
 
 export function parsePositiveInteger(cell: Cell, limit: number): number {

@@ -7,7 +7,7 @@ import { CellError, type IssueLog } from '../issue-log.ts';
 import type { Answers } from '../schemas.ts';
 import { type Cell, getIntegerText, memoizeParser, requireValue } from './cell.ts';
 import type { TableRow } from './table.ts';
-import { foldText } from './text.ts';
+import { foldText, SERIAL_NUMBER_EPOCH } from './text.ts';
 
 type DateOrder = NonNullable<Answers['dateOrder']>;
 
@@ -15,7 +15,6 @@ type DateOrder = NonNullable<Answers['dateOrder']>;
 export type DateParser = (cell: Cell) => string;
 
 const MONTH_NAMES = Info.months('long', { locale: 'en' }).map(foldText);
-const SERIAL_NUMBER_EPOCH = '1899-12-30';
 /** A two-digit year is at most this far in the future. */
 const FUTURE_YEAR_COUNT = 10;
 
@@ -111,9 +110,9 @@ export async function createDateParser<Field>(
   }
 
   return memoizeParser((cell) => {
-      const text = getIntegerText(requireValue(cell));
-      const date = convertToIsoDate(text, now.getUTCFullYear(), () => getOrder(cell));
-      if (!isValidDate(date)) throw new CellError('invalid_date', cell);
-      return date;
-    });
+    const text = getIntegerText(requireValue(cell));
+    const date = convertToIsoDate(text, now.getUTCFullYear(), () => getOrder(cell));
+    if (!isValidDate(date)) throw new CellError('invalid_date', cell);
+    return date;
+  });
 }

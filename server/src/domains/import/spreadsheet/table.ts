@@ -9,7 +9,7 @@ import { type Cell, locateCell } from './cell.ts';
 import { readCsv } from './csv.ts';
 import { type Header, HeaderMatcher, type TableFormat } from './header.ts';
 import { listTexts, type Sheet, type SheetRow } from './sheet.ts';
-import { readXlsx } from './xlsx.ts';
+import { readXlsx } from './xlsx/reader.ts';
 
 const TEXT_EXTENSIONS = ['.csv', '.tsv', '.txt'];
 

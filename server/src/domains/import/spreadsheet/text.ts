@@ -1,7 +1,11 @@
 /** A Date holds the cell's calendar date and clock time in its UTC fields. */
 export type RawValue = string | number | boolean | Date | null;
 
+/** A spreadsheet stores a date as the number of days since this one. */
+export const SERIAL_NUMBER_EPOCH = '1899-12-30';
+
 const FULL_WIDTH_PATTERN = /[\uFF01-\uFF5E]/g;
+const FORMULA_ERROR_PATTERN = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!)$/i;
 const CLEAN_ASCII_PATTERN = /^[\w@.:/-]*$/;
 
 /** Returns NFC text with single spaces, without invisible characters and text markers. */
@@ -18,6 +22,8 @@ export function convertToText(rawValue: RawValue): string {
       .replace(FULL_WIDTH_PATTERN, (character) => character.normalize('NFKC'))
       .replace(/[\s\p{Control}]+/gu, ' ')
       .trim()
+      // A failed formula is empty, as its cell is in XLSX.
+      .replace(FORMULA_ERROR_PATTERN, '')
       // Exports write '0123 or ="0123" to keep a leading zero.
       .replace(/^'(?=[\d+])|^="(.*)"$/, '$1')
       .normalize('NFC')

@@ -4,7 +4,13 @@ import { unitSchema } from '../../unit/schemas.ts';
 import { forEachYielding } from '../collections.ts';
 import { CellError, createIssue, type IssueLog } from '../issue-log.ts';
 import type { StaffField } from '../schemas.ts';
-import { type Cell, parseCode, parseText, requireValue } from '../spreadsheet/cell.ts';
+import {
+  type Cell,
+  getIntegerText,
+  parseCode,
+  parseText,
+  requireValue,
+} from '../spreadsheet/cell.ts';
 import { createDateParser, type DateParser } from '../spreadsheet/dates.ts';
 import type { TableRow } from '../spreadsheet/table.ts';
 import type { StaffColumn } from './format.ts';
@@ -63,7 +69,7 @@ function parseEmail(cell: Cell): string {
 }
 
 function parsePhone(cell: Cell, { log, timeZone }: ParserContext): string {
-  const phone = parseText(cell, fieldSchemas.phone.unwrap());
+  const phone = parseText({ ...cell, value: getIntegerText(cell) }, fieldSchemas.phone.unwrap());
   const hasLostZero = VIETNAM_TIME_ZONES.includes(timeZone)
     ? UNPREFIXED_VIETNAM_PHONE_PATTERN.test(phone)
     : typeof cell.rawValue === 'number' && log.requireAnswer('phoneZero', cell) === 'restore';

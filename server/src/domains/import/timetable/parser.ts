@@ -4,7 +4,13 @@ import type { StaffIdentity } from '../../staff/import-repository.ts';
 import { newSessionSchema } from '../../teaching/timetable-schemas.ts';
 import { forEachYielding } from '../collections.ts';
 import { createIssue, type IssueLog } from '../issue-log.ts';
-import { type Cell, memoizeParser, parseCode, parseText, requireValue } from '../spreadsheet/cell.ts';
+import {
+  type Cell,
+  memoizeParser,
+  parseCode,
+  parseText,
+  requireValue,
+} from '../spreadsheet/cell.ts';
 import { createDateParser } from '../spreadsheet/dates.ts';
 import type { TimetableRow } from './format.ts';
 import { createLecturerReader } from './lecturers.ts';
@@ -54,7 +60,9 @@ export async function parseTimetable(
   { university, semester, members, now, log }: ParserContext,
 ): Promise<Timetable> {
   const readLecturerIds = createLecturerReader(members, log);
-  const readSectionCode = memoizeParser((cell) => parseCode(cell, fieldSchemas.sectionCode.unwrap().unwrap()));
+  const readSectionCode = memoizeParser((cell) =>
+    parseCode(cell, fieldSchemas.sectionCode.unwrap().unwrap()),
+  );
   const parseDate = await createDateParser(rows, ['date', 'firstDate', 'lastDate'], now, log);
   const dateReader = new DateReader(semester, parseDate, log);
   const readTimes = await createTimeReader(rows, university.periods, log);
@@ -67,8 +75,7 @@ export async function parseTimetable(
     }
     const courseCell = row.getCell('course');
     const course = parseText(requireValue(courseCell), fieldSchemas.course);
-    const sectionCode =
-      readSectionCode(row.getCell('section')) || null;
+    const sectionCode = readSectionCode(row.getCell('section')) || null;
 
     const unscheduledCell = findUnscheduledCell(scheduleCells);
     if (unscheduledCell) {
@@ -82,8 +89,7 @@ export async function parseTimetable(
     if (lecturerCell.value === '') {
       log.skippedRows.addIssue(createIssue('no_lecturer', { ...lecturerCell, value: course }));
     }
-    const staffIds =
-      lecturerCell.value === '' ? [] : readLecturerIds(lecturerCell);
+    const staffIds = lecturerCell.value === '' ? [] : readLecturerIds(lecturerCell);
     if (staffIds.length === 0) {
       const cell = row.getCell('section');
       if (sectionCode)

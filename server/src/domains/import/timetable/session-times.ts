@@ -1,7 +1,12 @@
 import type { UniversityRow } from '../../../database/schema/calendar.ts';
 import { forEachYielding, listIntegers } from '../collections.ts';
 import { CellError, type IssueLog } from '../issue-log.ts';
-import { type Cell, getIntegerText, memoizeParser, parsePositiveInteger } from '../spreadsheet/cell.ts';
+import {
+  type Cell,
+  getIntegerText,
+  memoizeParser,
+  parsePositiveInteger,
+} from '../spreadsheet/cell.ts';
 import {
   parseClockTime,
   parseTimeRange,

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { getInstant } from '../../../core/dates.ts';
 import type { ImportedSession, TaughtClass } from '../../teaching/import-repository.ts';
 import { getOrInsert } from '../collections.ts';
 import { createIssue, type IssueLog } from '../issue-log.ts';
@@ -8,6 +7,7 @@ import { createLimitError, MAX_SESSION_COUNT } from '../limits.ts';
 import type { Cell } from '../spreadsheet/cell.ts';
 import type { TimeRange } from '../spreadsheet/times.ts';
 import { ClassNames, ClassSet } from './class-set.ts';
+import { createInstantConverter, type InstantConverter } from './instants.ts';
 
 /** One lecturer's part in one row of the file. */
 export interface TimetableEntry extends TaughtClass, TimeRange {
@@ -24,14 +24,16 @@ export class Timetable {
   readonly unassignedSections: (TaughtClass & { cell: Cell })[] = [];
   /** Per lecturer, the entries of each class and start time. */
   private readonly entriesByStaffId = new Map<string, Map<string, TimetableEntry[]>>();
-  private readonly instantsByDate = new Map<string, Map<string, Date>>();
+  private readonly getInstant: InstantConverter;
   private readonly names = new ClassNames();
   private sessionCount = 0;
 
   constructor(
-    private readonly timeZone: string,
+    timeZone: string,
     private readonly log: IssueLog,
-  ) {}
+  ) {
+    this.getInstant = createInstantConverter(timeZone);
+  }
 
   /** Adds the dates of `entry` that no earlier row has scheduled. */
   addEntry(entry: TimetableEntry, cell: Cell): void {
@@ -45,7 +47,8 @@ export class Timetable {
     for (const earlierEntry of entries) {
       if (!dates.some((date) => earlierEntry.dates.includes(date))) continue;
       const details = { otherRow: earlierEntry.rowNumber };
-      if (earlierEntry.end !== entry.end || earlierEntry.room !== entry.room) {
+      const isSameRoom = this.names.foldName(earlierEntry.room) === this.names.foldName(entry.room);
+      if (earlierEntry.end !== entry.end || !isSameRoom) {
         return this.log.errors.addIssue(createIssue('conflicting_session', cell, details));
       }
       dates = dates.filter((date) => !earlierEntry.dates.includes(date));
@@ -69,11 +72,5 @@ export class Timetable {
         return { staffId, course, sectionCode, room, startsAt, endsAt, seriesId };
       });
     });
-  }
-
-  /** Zone arithmetic is slow, and a semester has few distinct dates and times. */
-  private getInstant(date: string, clockTime: string): Date {
-    const instants = getOrInsert(this.instantsByDate, date, () => new Map());
-    return getOrInsert(instants, clockTime, () => getInstant(date, clockTime, this.timeZone));
   }
 }
