@@ -71,8 +71,8 @@ export class TestServer {
     return entries.filter((entry) => entry.isFile()).length;
   }
 
-  async startApp() {
-    this.databaseName = await createTestDatabase(inject('templateName'));
+  async startApp(templateName = inject('templateName')) {
+    this.databaseName = await createTestDatabase(templateName);
     const config = {
       ...createDevConfig(this.databaseName),
       STORAGE_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'rostra-test-')),
