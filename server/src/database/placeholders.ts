@@ -25,11 +25,16 @@ export function createPlaceholders<Name extends string>(...names: Name[]): Recor
 }
 
 /**
- * Matches the ids in the array placeholder `name`. The subquery hides the array's length: given a
- * short array, PostgreSQL rejects its cached plan and plans every execution anew.
+ * A placeholder in a subquery, which hides its value from the planner. When a known value promises
+ * a cheaper plan, PostgreSQL rejects the cached one and plans every execution anew.
  */
+export function selectPlaceholder(name: string, sqlType: 'uuid' | 'uuid[]'): SQL {
+  return sql`(select ${sql.placeholder(name)}::${sql.raw(sqlType)})`;
+}
+
+/** Matches the ids in the array placeholder `name`. */
 export function matchAnyId(column: SQLWrapper, name: string): SQL {
-  return sql`${column} = any((select ${sql.placeholder(name)}::uuid[])::uuid[])`;
+  return sql`${column} = any(${selectPlaceholder(name, 'uuid[]')}::uuid[])`;
 }
 
 /** Matches every row when the placeholder `name` is null. `column` must be `not null`. */

@@ -81,3 +81,9 @@ test("the history omits other people's decisions", async () => {
   await sendDecision(clients.head, overtime.id);
   expect(await fetchIds(clients.hrAdmin, '/approvals/history')).toEqual([]);
 });
+
+test('every page of the queue counts the whole queue', async () => {
+  const firstPage = (await clients.head.get('/approvals?limit=2')).body;
+  const lastPage = (await clients.head.get(`/approvals?cursor=${firstPage.nextCursor}`)).body;
+  expect([firstPage.pendingCount, lastPage.pendingCount]).toEqual([3, 3]);
+});

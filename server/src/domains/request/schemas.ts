@@ -91,8 +91,6 @@ export const requestSchema = z
   ])
   .meta({ id: 'StaffRequest' });
 
-/** Pages a list that is sorted by an instant and an id. */
-
 export const requestQuerySchema = chronologicalPageQuerySchema.extend({
   kind: z.enum(requestKindEnum.enumValues).optional(),
   status: requestStatusSchema.optional(),

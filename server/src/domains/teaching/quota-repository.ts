@@ -1,8 +1,13 @@
-import { and, eq, inArray, or, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { and, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 
 import { getLocalDate, parseMinutes } from '../../core/dates.ts';
 import type { Executor } from '../../database/client.ts';
-import { createPlaceholders, matchAnyId, type PreparedQuery } from '../../database/placeholders.ts';
+import {
+  createPlaceholders,
+  matchAnyId,
+  type PreparedQuery,
+  selectPlaceholder,
+} from '../../database/placeholders.ts';
 import { definePreparedQuery, splitIntoBatches } from '../../database/queries.ts';
 import type { UniversityRow } from '../../database/schema/calendar.ts';
 import { staff } from '../../database/schema/staff.ts';
@@ -30,7 +35,7 @@ const FIGURE_CONDITIONS: Record<WorkloadFigure, SQL> = {
   toMakeUp: sql`${teachingSessions.makeUpStatus} = 'pending'`,
 };
 
-function matchQuota(semesterId: string | Placeholder): SQL | undefined {
+function matchQuota(semesterId: string | SQL): SQL | undefined {
   return and(eq(teachingQuotas.staffId, staff.id), eq(teachingQuotas.semesterId, semesterId));
 }
 
@@ -62,7 +67,7 @@ function buildPeriodParameters({ periods }: UniversityRow): Record<string, unkno
 }
 
 function defineWorkloadQuery(unit: Workload['unit'], amount: SQL): PreparedQuery<StaffWorkload> {
-  const semesterId = sql.placeholder('semesterId');
+  const semesterId = selectPlaceholder('semesterId', 'uuid');
   const sumFigure = (figure: WorkloadFigure): SQL<number> =>
     sql`coalesce(sum(${amount}) filter (where ${FIGURE_CONDITIONS[figure]}), 0)`.mapWith(Number);
   return definePreparedQuery((executor) =>

@@ -10,7 +10,7 @@ import type { TimetableEntry } from './schedule-schemas.ts';
 import { entryColumns, matchSessionOverlap, type StatusParameters } from './session-columns.ts';
 import type { TimetableQuery } from './timetable-schemas.ts';
 
-const { course, sectionCode, room, startsAt, endsAt } = teachingSessions;
+const { course, sectionCode, room, startsAt } = teachingSessions;
 
 const MAX_CLASH_COUNT = 1000;
 
