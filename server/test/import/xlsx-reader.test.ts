@@ -59,12 +59,17 @@ test.each([
   expect(await readFirstRow({ cells })).toEqual([expectedValue]);
 });
 
-test.each(['<c s="1"/>', '<c><v/></c>', '<c><f>1+1</f></c>', '<c t="e"><v>#REF!</v></c>', ''])(
+test.each(['<c s="1"/>', '<c><v/></c>', '<c><f>1+1</f></c>', ''])(
   'the cell %j is empty',
   async (cell) => {
     expect(await readFirstRow({ cells: `${cell}<c r="B1"><v>7</v></c>` })).toEqual([null, 7]);
   },
 );
+
+test('a failed formula has its error value', async () => {
+  const cells = '<c t="e"><v>#REF!</v></c><c><v>7</v></c>';
+  expect(await readFirstRow({ cells })).toEqual(['#REF!', 7]);
+});
 
 test('a shared string joins its runs without the phonetic guide', async () => {
   const strings = '<si/><si><r><t>Giải </t></r><r><t>tích</t></r><rPh><t>x</t></rPh></si>';

@@ -14,6 +14,7 @@ const issues = {
     'The spreadsheet turned this cell into a date. Format the column as Text and type it again.',
   converted_to_number:
     'The spreadsheet turned this cell into the number {{value}}. Format the column as Text and type it again.',
+  formula_error: 'The formula in this cell gives {{value}}. Correct it, or type the value.',
   invalid_date: '“{{value}}” is not a date. Write it like 25/03/2027.',
   mixed_date_order:
     'Some dates in this file start with the day and others with the month, so “{{value}}” could be either. Write them all one way.',

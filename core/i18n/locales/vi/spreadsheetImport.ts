@@ -13,6 +13,7 @@ const issues = {
     'Bảng tính đã tự đổi ô này thành ngày tháng. Hãy định dạng cột là Text rồi nhập lại.',
   converted_to_number:
     'Bảng tính đã tự đổi ô này thành số {{value}}. Hãy định dạng cột là Text rồi nhập lại.',
+  formula_error: 'Công thức trong ô này báo lỗi {{value}}. Hãy sửa công thức hoặc nhập giá trị.',
   invalid_date: '“{{value}}” không phải là ngày. Hãy ghi như 25/03/2027.',
   mixed_date_order:
     'Trong tệp có chỗ ghi ngày trước, có chỗ ghi tháng trước nên không rõ “{{value}}” là ngày nào. Hãy ghi thống nhất.',

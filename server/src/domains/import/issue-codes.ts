@@ -9,6 +9,7 @@ export const ISSUE_MESSAGES = {
   value_too_long: 'The value has more characters than limit',
   converted_to_date: 'The spreadsheet converted the value to a date',
   converted_to_number: 'The spreadsheet converted the value to a number',
+  formula_error: 'The cell holds the error value of a formula',
   invalid_date: 'The value is not a date',
   mixed_date_order: 'The file has both day-first and month-first dates, and the value fits both',
   invalid_email: 'The value is not an e-mail address',

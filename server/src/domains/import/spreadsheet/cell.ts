@@ -4,7 +4,7 @@ import { getOrInsert } from '../collections.ts';
 import { CellError } from '../issue-log.ts';
 import type { CellLocation } from '../schemas.ts';
 import type { SheetRow } from './sheet.ts';
-import type { RawValue } from './text.ts';
+import { FORMULA_ERROR_PATTERN, type RawValue } from './text.ts';
 
 const PLACEHOLDER_PATTERN = /^(null|n\/a|\*+|[-–—]+)$/i;
 const SCIENTIFIC_NOTATION_PATTERN = /^(\d)(?:[.,](\d+))?e\+(\d+)$/i;
@@ -44,7 +44,21 @@ export function memoizeParser<Result>(parseCell: (cell: Cell) => Result): (cell:
   return (cell) => getOrInsert(resultsByValue, cell.rawValue, () => parseCell(cell));
 }
 
+/** For a column in which a failed formula, read as empty, would erase a stored value. */
+export function requireNoFormulaError(cell: Cell): Cell {
+  const { rawValue } = cell;
+  if (
+    cell.value === '' &&
+    typeof rawValue === 'string' &&
+    FORMULA_ERROR_PATTERN.test(rawValue.trim())
+  ) {
+    throw new CellError('formula_error', { ...cell, value: rawValue.trim() });
+  }
+  return cell;
+}
+
 export function requireValue(cell: Cell): Cell {
+  requireNoFormulaError(cell);
   if (cell.value === '') throw new CellError('value_required', cell);
   return cell;
 }

@@ -5,7 +5,7 @@ export type RawValue = string | number | boolean | Date | null;
 export const SERIAL_NUMBER_EPOCH = '1899-12-30';
 
 const FULL_WIDTH_PATTERN = /[\uFF01-\uFF5E]/g;
-const FORMULA_ERROR_PATTERN = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!)$/i;
+export const FORMULA_ERROR_PATTERN = /^#(N\/A|NAME\?|DIV\/0!|GETTING_DATA|[A-Z]+!)$/i;
 const CLEAN_ASCII_PATTERN = /^[\w@.:/-]*$/;
 
 /** Returns NFC text with single spaces, without invisible characters and text markers. */
@@ -22,7 +22,6 @@ export function convertToText(rawValue: RawValue): string {
       .replace(FULL_WIDTH_PATTERN, (character) => character.normalize('NFKC'))
       .replace(/[\s\p{Control}]+/gu, ' ')
       .trim()
-      // A failed formula is empty, as its cell is in XLSX.
       .replace(FORMULA_ERROR_PATTERN, '')
       // Exports write '0123 or ="0123" to keep a leading zero.
       .replace(/^'(?=[\d+])|^="(.*)"$/, '$1')

@@ -9,6 +9,7 @@ import {
   memoizeParser,
   parseCode,
   parseText,
+  requireNoFormulaError,
   requireValue,
 } from '../spreadsheet/cell.ts';
 import { createDateParser } from '../spreadsheet/dates.ts';
@@ -61,7 +62,7 @@ export async function parseTimetable(
 ): Promise<Timetable> {
   const readLecturerIds = createLecturerReader(members, log);
   const readSectionCode = memoizeParser((cell) =>
-    parseCode(cell, fieldSchemas.sectionCode.unwrap().unwrap()),
+    parseCode(requireNoFormulaError(cell), fieldSchemas.sectionCode.unwrap().unwrap()),
   );
   const parseDate = await createDateParser(rows, ['date', 'firstDate', 'lastDate'], now, log);
   const dateReader = new DateReader(semester, parseDate, log);
@@ -99,7 +100,7 @@ export async function parseTimetable(
 
     const dates = log.catchCellError(() => dateReader.listDates(row));
     const times = log.catchCellError(() => readTimes(row));
-    const room = parseText(row.getCell('room'), fieldSchemas.room.unwrap());
+    const room = parseText(requireNoFormulaError(row.getCell('room')), fieldSchemas.room.unwrap());
     if (!dates || !times) return;
     const { start, end } = times;
     for (const staffId of staffIds) {

@@ -57,8 +57,6 @@ function convertToValue(
       return text === '1' || text === 'true';
     case 'str':
       return unescapeText(text);
-    case 'e':
-      return null;
     default:
       return text;
   }
