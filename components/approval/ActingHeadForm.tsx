@@ -12,12 +12,11 @@ import { useAccount } from '@/domains/auth/account';
 import { useUnitNamesQuery } from '@/domains/staff/directoryQueries';
 
 import { StaffField } from '../staff/StaffPicker';
-import { RowCard } from '../ui/Card';
 import { ChoiceField } from '../ui/form/ChoiceField';
 import { DateField } from '../ui/form/DateField';
 import { FormScreen } from '../ui/form/FormScreen';
+import { SwitchInput } from '../ui/form/SwitchField';
 import { Notice } from '../ui/Notice';
-import { SwitchRow } from '../ui/SwitchRow';
 import { useToast } from '../ui/Toast';
 import { UnitField } from '../unit/UnitPicker';
 
@@ -76,13 +75,11 @@ export function ActingHeadForm(): ReactNode {
         unitId={includesOtherUnits || unitId === '' ? undefined : unitId}
         excludedStaffId={headedUnitIds.includes(unitId) ? accountId : undefined}
       />
-      <RowCard>
-        <SwitchRow
-          title={t('approval.actingHead.otherUnit')}
-          value={includesOtherUnits}
-          onChange={setIncludesOtherUnits}
-        />
-      </RowCard>
+      <SwitchInput
+        title={t('approval.actingHead.otherUnit')}
+        value={includesOtherUnits}
+        onChange={setIncludesOtherUnits}
+      />
       <DateField
         control={control}
         name="from"

@@ -115,8 +115,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
   },
-  // Gives the glyph's blank sides to the text.
-  chevron: { marginLeft: -spacing.sm, marginRight: -spacing.xs },
+  // Gives the glyph's blank side to the text.
+  chevron: { marginLeft: -spacing.sm },
   statusLine: { marginTop: spacing.xs },
   label: { maxWidth: '50%' },
 });

@@ -8,7 +8,7 @@ import { ListRow, type ListRowProps } from './ListRow';
 import { Touchable } from './Touchable';
 import { useIsNarrow } from './windowMetrics';
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
+export interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
   value: boolean;
   onChange: (value: boolean) => void;
   isDisabled?: boolean;

@@ -3,16 +3,16 @@ import { accounts, test } from './fixtures.ts';
 
 test('lecturer', async ({ openApp, context, text, captureScreen }) => {
   const page = await openApp(accounts.lecturer);
+  await getButton(page, text.attendance.actions.check_in).waitFor();
+  await getButton(page, text.home.create.open).click();
+  await captureScreen(page, 'home-create-menu');
+  await getButton(page, text.home.create.close).click();
 
   for (const groupName of ['work', 'lecturers', 'processes']) {
     await getButton(page, new RegExp(`^${text.home.groups[groupName]}`)).click();
     await captureScreen(page, `home-group-${groupName}`);
     await getButton(page, text.actions.back).click();
   }
-
-  await getButton(page, text.home.create.open).click();
-  await captureScreen(page, 'home-create-menu');
-  await getButton(page, text.home.create.close).click();
 
   await context.setOffline(true);
   await getButton(page, text.attendance.actions.check_in).click();

@@ -2,9 +2,17 @@ import type { ReactNode } from 'react';
 import { Controller, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { SwitchRow } from '../SwitchRow';
+import { SwitchRow, type SwitchRowProps } from '../SwitchRow';
 import { type BoundFieldProps, Field } from './Field';
 import { InputFrame } from './InputFrame';
+
+export function SwitchInput(props: SwitchRowProps): ReactNode {
+  return (
+    <InputFrame style={styles.frame}>
+      <SwitchRow {...props} />
+    </InputFrame>
+  );
+}
 
 export function SwitchField<Values extends FieldValues, Output>({
   control,
@@ -18,9 +26,7 @@ export function SwitchField<Values extends FieldValues, Output>({
       name={name}
       render={({ field: { value, onChange }, fieldState: { error } }) => (
         <Field error={error?.message}>
-          <InputFrame style={styles.frame}>
-            <SwitchRow title={label} subtitle={hint} value={Boolean(value)} onChange={onChange} />
-          </InputFrame>
+          <SwitchInput title={label} subtitle={hint} value={Boolean(value)} onChange={onChange} />
         </Field>
       )}
     />
