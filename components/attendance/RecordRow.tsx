@@ -16,7 +16,6 @@ import { sizes, spacing } from '@/tokens';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
 import { StatusChip } from '../ui/StatusChip';
-import { Subtitle } from '../ui/Subtitle';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { STATUS_APPEARANCES } from './statusAppearance';
@@ -56,11 +55,11 @@ export function RecordRow({ day, onPress }: { day: HistoryDay; onPress: () => vo
         </Column>
         <Column fill>
           {times !== '' && <Text variant="time">{times}</Text>}
-          <Subtitle
-            variant={times ? 'detail' : 'label'}
-            color={times ? 'secondaryText' : 'text'}
-            text={notes}
-          />
+          {notes !== '' && (
+            <Text variant={times ? 'detail' : 'label'} color={times ? 'secondaryText' : 'text'}>
+              {notes}
+            </Text>
+          )}
         </Column>
         {chip && <StatusChip {...chip} />}
       </Touchable>

@@ -57,9 +57,9 @@ export function Timeline({ entries }: { entries: TimelineEntry[] }): ReactNode {
                   {chip && !isNarrow && <StatusChip {...chip} />}
                 </Row>
                 <Subtitle text={subtitle} />
-                <Row wrap gap="xs" justify="space-between">
+                <Row wrap gap="xs" justify="flex-end">
                   {occurredAt && (
-                    <Text variant="caption" color="secondaryText">
+                    <Text variant="caption" color="secondaryText" style={styles.time}>
                       {formatDateTime(occurredAt)}
                     </Text>
                   )}
@@ -96,6 +96,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.border,
   },
+  time: { flexGrow: 1 },
   spacedEntry: { paddingBottom: spacing.page },
   comment: {
     marginTop: spacing.xs,

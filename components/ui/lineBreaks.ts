@@ -1,8 +1,8 @@
 const NO_BREAK_SPACE = '\u00A0';
 const WORD_JOINER = '\u2060';
 const SEPARATOR = ' · ';
-/** The narrowest row fits this many characters on a line. */
-const MAX_UNBROKEN_LENGTH = 18;
+/** The length of the longest Vietnamese date. A longer part can exceed a line of a narrow row. */
+const MAX_UNBROKEN_LENGTH = 16;
 
 /** Makes metadata break after a middle dot, and not inside a short part such as a date. */
 export function joinShortParts(text: string): string {
