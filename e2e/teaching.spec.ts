@@ -89,6 +89,20 @@ test('HR adds a semester', async ({ openApp }) => {
   await expect(getButton(page, 'Summer 5 Jul – 15 Aug 2027 Upcoming')).toBeVisible();
 });
 
+test("the picker for a future semester's last day opens on its first day", async ({ openApp }) => {
+  const page = await openApp(hrAdmin, '/admin/semesters/new');
+  await pickDateOrTime(page, 'First day', '2027-07-05');
+  await getButton(page, /^Last day: /).click();
+  await expect(page.getByRole('dialog').locator('input')).toHaveValue('2027-07-05');
+});
+
+test("the picker for a new class's end opens at its start", async ({ openApp }) => {
+  const page = await openApp(hrAdmin, '/admin/timetable/new');
+  await pickDateOrTime(page, 'Starts', '13:00');
+  await getButton(page, /^Ends: /).click();
+  await expect(page.getByRole('dialog').locator('input')).toHaveValue('13:00');
+});
+
 test('HR deletes an empty semester', async ({ server, openApp }) => {
   await createSemester(server.database, { name: 'Summer' });
   const page = await openApp(hrAdmin, '/admin/semesters');

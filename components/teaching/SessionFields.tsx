@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Semester } from '@/core/api/generated';
@@ -14,6 +14,7 @@ import { TextField } from '../ui/form/TextField';
 export function SessionFields({ semester }: { semester: Semester | undefined }): ReactNode {
   const { t } = useTranslation();
   const { control } = useFormContext<SessionFieldInput>();
+  const startTime = useWatch({ control, name: 'startTime' });
   return (
     <>
       <StaffField control={control} name="lecturer" label={t('teaching.fields.lecturer')} />
@@ -63,6 +64,7 @@ export function SessionFields({ semester }: { semester: Semester | undefined }):
             name="endTime"
             mode="time"
             label={t('teaching.fields.endTime')}
+            initialTime={startTime || undefined}
           />
         </Column>
       </Row>

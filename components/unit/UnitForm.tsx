@@ -39,7 +39,10 @@ function UnitForm({ initialUnit, onSubmit }: UnitFormProps): ReactNode {
     defaultValues: getUnitFormValues(initialUnit),
   });
   const { control } = form;
-  const attendanceMode = useWatch({ control, name: 'attendanceMode' });
+  const [attendanceMode, afternoonStartTime] = useWatch({
+    control,
+    name: ['attendanceMode', 'afternoonStartTime'],
+  });
   const isNew = initialUnit.id === undefined;
   return (
     <FormScreen
@@ -90,6 +93,7 @@ function UnitForm({ initialUnit, onSubmit }: UnitFormProps): ReactNode {
           mode="time"
           label={t(`unit.fields.${name}`)}
           hint={t(`unit.form.timeHints.${name}`)}
+          initialTime={afternoonStartTime}
           isOptional={name === 'workdayEndTime'}
         />
       ))}

@@ -13,13 +13,15 @@ import { type Choice, ChoiceChips } from '../ChoiceChips';
 import { type BoundFieldProps, Field } from './Field';
 import { PickerButton } from './PickerButton';
 
-const INITIAL_TIME = '08:00';
+const DEFAULT_INITIAL_TIME = '08:00';
 
 interface DateFieldProps<Values extends FieldValues, Output>
   extends
     BoundFieldProps<Values, Output>,
     Partial<Pick<DatePickerProps, 'mode' | 'minimumDate' | 'maximumDate'>> {
   shortcuts?: Choice<string>[];
+  /** The `HH:mm` at which the picker opens while the field is empty. */
+  initialTime?: string;
   /** Runs after the form's value has changed, for fields that follow this one. */
   onSelect?: (value: string) => void;
 }
@@ -32,6 +34,7 @@ export function DateField<Values extends FieldValues, Output>({
   minimumDate,
   maximumDate,
   shortcuts,
+  initialTime = DEFAULT_INITIAL_TIME,
   onSelect,
   ...labelProps
 }: DateFieldProps<Values, Output>): ReactNode {
@@ -43,6 +46,7 @@ export function DateField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   const value: string = field.value;
   const isDate = mode === 'date';
+  const initialDate = minimumDate && minimumDate > today ? minimumDate : today;
 
   function selectValue(nextValue: string): void {
     setIsPickerOpen(false);
@@ -78,7 +82,7 @@ export function DateField<Values extends FieldValues, Output>({
         <DatePicker
           mode={mode}
           title={labelProps.label}
-          value={value || (isDate ? today : INITIAL_TIME)}
+          value={value || (isDate ? initialDate : initialTime)}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           onSelect={selectValue}
