@@ -46,8 +46,8 @@ test('a time zone is shown by its name', () => {
 });
 
 test.each([
-  ['created', [null, '2027-06-17'], 'Holiday added · 17 Jun 2027'],
-  ['deleted', ['2027-06-17', null], 'Holiday deleted · 17 Jun 2027'],
+  ['created', [null, '2027-06-17'], 'Holiday added · 17\u00A0Jun\u00A02027'],
+  ['deleted', ['2027-06-17', null], 'Holiday deleted · 17\u00A0Jun\u00A02027'],
 ])('a %s holiday has its date', (action, date, expectedSummary) => {
   expect(summarizeValues(action, 'holiday', { date })).toBe(expectedSummary);
 });

@@ -5,6 +5,7 @@ import { joinMetadata } from '@/core/i18n/format';
 import type { Formatters } from '@/core/i18n/useFormatters';
 import { describeChange } from '@/domains/audit/describeChange';
 
+const NO_BREAK_SPACE = '\u00A0';
 const CONTEXT_FIELDS = ['date', 'year', 'leaveType', 'reason', 'sessionCount'];
 /** Boolean fields whose change has a name of its own, such as "Deactivated". */
 const FLAG_FIELDS = ['active', 'archived', 'cancelled', 'isCorrected'] as const;
@@ -51,6 +52,6 @@ export function summarizeEntry(
     action === 'created'
       ? t(`audit.creations.${entityType}`)
       : t('audit.deletion', { entityType: t(`audit.entityTypes.${entityType}`) }),
-    date?.newText ?? date?.oldText,
+    (date?.newText ?? date?.oldText)?.replaceAll(' ', NO_BREAK_SPACE),
   );
 }

@@ -15,7 +15,7 @@ export function WorkloadLegend(): ReactNode {
   const { t } = useTranslation();
   const { tones } = useColors();
   return (
-    <Row aria-hidden wrap gap="xs" style={styles.legend}>
+    <Row aria-hidden wrap gap="md" style={styles.legend}>
       {WORKLOAD_FIGURES.map((figure) => (
         <Row key={figure} gap="xs">
           <View style={[styles.dot, { backgroundColor: tones[FIGURE_TONES[figure]].fill }]} />
@@ -29,6 +29,6 @@ export function WorkloadLegend(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: spacing.md, marginTop: spacing.xs },
+  legend: { marginTop: spacing.xs },
   dot: { width: sizes.dot, height: sizes.dot, borderRadius: radii.pill },
 });

@@ -45,25 +45,27 @@ export function CampusesField({
       label={t('unit.fields.campuses')}
       hint={t(choices.length > 0 ? 'unit.campuses.fieldHint' : 'unit.campuses.fieldEmptyHint')}
     >
-      <Row wrap>
-        {choices.map((campus) => (
-          <Chip
-            key={campus.id}
-            role="checkbox"
-            icon={MapPin}
-            label={campus.name}
-            isSelected={isSelected(campus)}
-            onPress={() => toggleCampus(campus)}
-          />
-        ))}
-        <Button
-          variant="outlined"
-          size="small"
-          icon={Plus}
-          label={t('unit.campuses.add')}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </Row>
+      {choices.length > 0 && (
+        <Row wrap>
+          {choices.map((campus) => (
+            <Chip
+              key={campus.id}
+              role="checkbox"
+              icon={MapPin}
+              label={campus.name}
+              isSelected={isSelected(campus)}
+              onPress={() => toggleCampus(campus)}
+            />
+          ))}
+        </Row>
+      )}
+      <Button
+        variant="outlined"
+        size="small"
+        icon={Plus}
+        label={t('unit.campuses.add')}
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && <CampusSheet onSave={toggleCampus} onClose={() => setIsSheetOpen(false)} />}
     </Field>
   );

@@ -1,7 +1,7 @@
 export const calendar = {
   holidays: {
     title: 'Ngày nghỉ lễ',
-    upcomingCount: '{{count}} ngày sắp tới',
+    upcomingCount: 'Sắp tới có {{count}} ngày',
     add: 'Thêm ngày',
     edit: 'Sửa ngày',
     search: 'Tìm ngày nghỉ',
