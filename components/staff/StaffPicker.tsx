@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { Colleague, Person } from '@/core/api/generated';
 import { listPageItems } from '@/core/api/paging';
-import { joinMetadata } from '@/core/i18n/format';
 import { useColleaguesQuery } from '@/domains/staff/directoryQueries';
 import { sizes } from '@/tokens';
 
@@ -16,6 +15,7 @@ import { ListRow } from '../ui/ListRow';
 import { SearchableOptions } from '../ui/SearchableOptions';
 import { useSearch } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
+import { Subtitle } from '../ui/Subtitle';
 
 interface StaffFilter {
   unitId?: string;
@@ -39,10 +39,12 @@ export function StaffOptions({
           key={colleague.id}
           leading={<Avatar person={colleague} />}
           title={colleague.fullName}
-          subtitle={joinMetadata(colleague.unitName, colleague.email)}
+          subtitle={colleague.unitName}
           trailing={false}
           onPress={() => onSelect(colleague)}
-        />
+        >
+          <Subtitle text={colleague.email} />
+        </ListRow>
       ))}
     </SearchableOptions>
   );
