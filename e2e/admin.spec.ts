@@ -72,7 +72,7 @@ test('one day of a holiday range can be deleted', async ({ openApp }) => {
   await getButton(page, 'Save').click();
   await getButton(page, /^Spring break.*29 Apr/).click();
   await pressAndConfirm(page, 'Delete');
-  await expect(getButton(page, /^Spring break/)).toHaveText([/28 Apr/, /30 Apr/]);
+  await expect(getButton(page, /^Spring break/)).toHaveText([/28\sApr/, /30\sApr/]);
 });
 
 test('a new period continues from the previous one', async ({ openApp }) => {

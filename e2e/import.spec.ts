@@ -29,7 +29,7 @@ test('HR corrects a staff file, answers its questions and imports it', async ({
     `${row},mai@example.edu`,
   ]);
   await getRadio(page, 'The day').click();
-  await expect(getVisibleText(page, /2 Sept? 1988/)).toBeVisible();
+  await expect(getVisibleText(page, /2\sSept?\s1988/)).toBeVisible();
   await expect(getButton(page, 'Import')).toBeDisabled();
   await getButton(page, 'Set campus point').click();
   await getTextbox(page, 'Campus point').fill('21.0045, 105.8435');
