@@ -96,7 +96,7 @@ test('the empty list shows the first task after going back to it', async ({ open
   await getButton(page, 'New task').click();
   await getTextbox(page, 'Title').fill('Order chalk');
   await getButton(page, 'Create task').click();
-  await getVisibleText(page, 'No comments yet.').waitFor();
+  await getVisibleText(page, 'No comments yet').waitFor();
   await getButton(page, 'Back').click();
   await expect(getButton(page, /^0% Order chalk/)).toBeInViewport();
 });
