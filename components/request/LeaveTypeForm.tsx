@@ -23,7 +23,7 @@ const NEW_TYPE_CATEGORIES = ['leave', 'official_business'] as const;
 export function LeaveTypeForm({ leaveType }: { leaveType?: LeaveType }): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
-  const { mutateAsync: saveLeaveType } = useSaveLeaveType(leaveType?.id);
+  const { mutateAsync: saveLeaveType } = useSaveLeaveType(leaveType);
   const form = useForm({
     resolver: zodResolver(leaveTypeFormSchema),
     defaultValues: {

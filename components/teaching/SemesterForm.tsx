@@ -23,7 +23,7 @@ export function SemesterForm({ semester }: { semester?: Semester }): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
   const requestConfirmation = useConfirmation();
-  const { mutateAsync: saveSemester } = useSaveSemester(semester?.id);
+  const { mutateAsync: saveSemester } = useSaveSemester(semester);
   const { mutate: deleteSemester, isPending: isDeleting } = useDeleteSemester();
   const form = useForm<SemesterFormValues>({
     resolver: zodResolver(semesterFormSchema),

@@ -4,9 +4,11 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import * as api from '@/core/api/generated';
 import { listSemestersOptions } from '@/core/api/generated/@tanstack/react-query.gen';
+import { pickChangedFields } from '@/core/changedFields';
 
 import type { SemesterFormValues } from './semesterForm';
 
@@ -14,13 +16,19 @@ export function useSemestersQuery(): UseQueryResult<api.ListSemestersResponse> {
   return useQuery(listSemestersOptions());
 }
 
-/** Creates a semester when `id` is undefined. */
+/** Creates a semester, or sends the fields that differ from `semester` as it was on mount. */
 export function useSaveSemester(
-  id: string | undefined,
+  semester: api.Semester | undefined,
 ): UseMutationResult<unknown, Error, SemesterFormValues> {
+  const [original] = useState(semester);
   return useMutation({
-    mutationFn: (body) =>
-      id ? api.updateSemester({ path: { id }, body }) : api.createSemester({ body }),
+    mutationFn: (values) =>
+      original
+        ? api.updateSemester({
+            path: { id: original.id },
+            body: pickChangedFields(original, values),
+          })
+        : api.createSemester({ body: values }),
   });
 }
 
