@@ -34,12 +34,9 @@ export const teachingSessions = pgTable(
   'teaching_sessions',
   {
     id: uuid().primaryKey().defaultRandom(),
-    staffId: uuid()
-      .notNull()
-      .references(() => staff.id),
-    semesterId: uuid()
-      .notNull()
-      .references(() => semesters.id),
+    // Triggers enforce these two references: see migrations/0005_session_references.sql.
+    staffId: uuid().notNull(),
+    semesterId: uuid().notNull(),
     course: text().notNull(),
     /** The group of students taught. */
     sectionCode: text(),
@@ -61,12 +58,21 @@ export const teachingSessions = pgTable(
   },
   (table) => [
     index('teaching_sessions_staff_index').on(table.staffId, table.startsAt),
-    index('teaching_sessions_semester_index').on(table.semesterId, table.startsAt),
     // With `cancelled`, the count of the university's upcoming sessions reads only the index.
     index('teaching_sessions_start_index').on(table.startsAt, table.cancelled),
-    index('teaching_sessions_room_index').on(sql`lower(${table.room})`, table.startsAt),
-    index('teaching_sessions_section_index').on(table.sectionCode, table.startsAt),
-    index('teaching_sessions_course_index').on(table.semesterId, table.course),
+    // These three serve equality only, so they compare bytes, which is faster than a collation.
+    index('teaching_sessions_room_index').on(
+      sql`lower(${table.room}) text_pattern_ops`,
+      table.startsAt,
+    ),
+    index('teaching_sessions_section_index').on(
+      table.sectionCode.op('text_pattern_ops'),
+      table.startsAt,
+    ),
+    index('teaching_sessions_course_index').on(
+      table.semesterId,
+      table.course.op('text_pattern_ops'),
+    ),
     index('teaching_sessions_make_up_index')
       .on(table.staffId)
       .where(sql`${table.makeUpStatus} = 'pending'`),

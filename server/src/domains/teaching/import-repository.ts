@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import { and, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { v7 as createOrderedUuid } from 'uuid';
 
 import type { Executor } from '../../database/client.ts';
 import { splitIntoBatches } from '../../database/queries.ts';
@@ -125,8 +124,8 @@ export async function detachImportedSession(
 /** A batch is one JSON parameter, which is many times faster to build than a parameter per value. */
 function buildRecordSet(sessions: (ImportedSession & { id?: string })[]): SQL {
   const records = sessions.map((session) => ({
-    // For a new session. This is several times faster than the column's default.
-    id: session.id ?? randomUUID(),
+    // Ascending ids append to the primary key, which is faster than the column's random default.
+    id: session.id ?? createOrderedUuid(),
     staffId: session.staffId,
     course: session.course,
     sectionCode: session.sectionCode,

@@ -30,13 +30,20 @@ function selectEntries(
     .execute(parameters);
 }
 
+/** The bounds, wide enough for any time zone, limit the scan of the index on `startsAt`. */
+function matchSemester(semesterId: string): SQL {
+  const semester = sql`from semesters where id = ${semesterId}`;
+  return sql`${teachingSessions.semesterId} = ${semesterId}
+    and ${startsAt} between (select start - 2 ${semester}) and (select "end" + 3 ${semester})`;
+}
+
 export function listEntries(
   executor: Executor,
   { semesterId, staffId, from, to, search, cursor, limit }: TimetableQuery,
   parameters: StatusParameters,
 ): Promise<TimetableEntry[]> {
   const condition = and(
-    semesterId ? eq(teachingSessions.semesterId, semesterId) : undefined,
+    semesterId ? matchSemester(semesterId) : undefined,
     staffId ? eq(teachingSessions.staffId, staffId) : undefined,
     from ? gte(startsAt, getInstant(from, '00:00', parameters.timeZone)) : undefined,
     to ? lt(startsAt, getInstant(addDays(to, 1), '00:00', parameters.timeZone)) : undefined,
