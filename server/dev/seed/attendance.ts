@@ -7,8 +7,8 @@ import {
   type NewAttendanceRow,
 } from '../../src/database/schema/attendance.ts';
 import { correctAttendanceDay } from '../../src/domains/attendance/correction-service.ts';
+import { listRecords } from '../../src/domains/attendance/history-repository.ts';
 import { finalizeAttendanceDays } from '../../src/domains/attendance/recompute-service.ts';
-import { listRecords } from '../../src/domains/attendance/repository.ts';
 import { listCalendarDays } from '../../src/domains/calendar/service.ts';
 import { HISTORY_DAY_COUNT } from './calendar.ts';
 import { createActor, createPastContext, type Demo } from './demo.ts';

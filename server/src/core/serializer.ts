@@ -1,4 +1,4 @@
-import type { FastifySerializerCompiler } from 'fastify';
+import type { FastifyReply, FastifySerializerCompiler } from 'fastify';
 import { ResponseSerializationError } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
@@ -20,3 +20,21 @@ export const compileSerializer: FastifySerializerCompiler<z.ZodType> = ({
     return JSON.stringify(data);
   };
 };
+
+/** A list whose items are JSON text from `selectSerializedRows`. */
+export type SerializedList<List> = Omit<List, 'items'> & { items: string[] };
+
+/**
+ * For the busiest lists, where parsing and serializing the items again is a third of the work. The
+ * response schema is not applied, so a test must compare the response with it.
+ */
+export function sendSerializedList(
+  reply: FastifyReply,
+  { items, ...otherFields }: { items: string[] },
+): FastifyReply {
+  const members = Object.entries(otherFields).map(
+    ([name, value]) => `,"${name}":${JSON.stringify(value)}`,
+  );
+  const body = `{"items":[${items.join(',')}]${members.join('')}}`;
+  return reply.type('application/json; charset=utf-8').send(Buffer.from(body));
+}

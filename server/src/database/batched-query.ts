@@ -49,25 +49,41 @@ export function defineBatchedQuery<const Types extends SqlTypes, Result>(
   parameterTypes: Types,
   selectResult: (parameters: Record<keyof Types, SQL>) => SQL<Result>,
 ): (executor: Executor, values: Values<Types>) => Promise<Result> {
+  // Serializing a Date costs more than the rest of a call, so an instant goes as epoch seconds.
   const entries = Object.entries(parameterTypes);
-  const definitions = entries.map(([name, type]) => sql`${sql.identifier(name)} ${sql.raw(type)}`);
+  const definitions = entries.map(([name, type]) =>
+    sql.raw(`"${name}" ${type === 'timestamptz' ? 'float8' : type}`),
+  );
   const parameters = Object.fromEntries(
-    entries.map(([name]) => [name, sql`batch.${sql.identifier(name)}`]),
+    entries.map(([name, type]) => {
+      const value = sql`batch.${sql.identifier(name)}`;
+      return [name, type === 'timestamptz' ? sql`to_timestamp(${value})` : value];
+    }),
   ) as Record<keyof Types, SQL>;
+  const encodeCall = (call: Record<string, unknown>): object =>
+    Object.fromEntries(
+      entries.map(([name]) => [
+        name,
+        call[name] instanceof Date ? call[name].getTime() / 1000 : call[name],
+      ]),
+    );
   const batch = sql`rows from (
     json_to_recordset(${sql.placeholder('calls')}) as (${sql.join(definitions, sql`, `)})
   ) with ordinality as batch`;
 
   const prepareQuery = definePreparedQuery((executor) =>
     executor
-      // The outer `sql` keeps Drizzle from removing the table names from the expression's columns.
-      .select({ result: sql<Result>`${selectResult(parameters)}` })
+      .select({ result: selectResult(parameters) })
       .from(batch)
+      // Drizzle qualifies the expression's columns with their tables only in a select with a join.
+      .crossJoin(sql`(select) as single_row`)
       .orderBy(sql`batch.ordinality`)
       .prepare(statementName),
   );
   return defineBatch(async (executor, calls) => {
-    const rows = await prepareQuery(executor).execute({ calls: JSON.stringify(calls) });
+    const rows = await prepareQuery(executor).execute({
+      calls: JSON.stringify(calls.map(encodeCall)),
+    });
     return rows.map(({ result }) => result);
   });
 }

@@ -22,6 +22,9 @@ type SelectedRow<Selection extends Fields> = {
       : never;
 };
 
+/** A selection that gives `Row`. */
+export type FieldsOf<Row> = Record<keyof Row, AnyColumn | SQL>;
+
 type JsonValue<Value> = Value extends Date ? string : Value;
 
 /** `Row` with each Date as ISO 8601 text. */
@@ -67,6 +70,14 @@ export function selectJsonRows<Selection extends Fields>(
   clauses: SQL,
 ): SQL<JsonRow<SelectedRow<Selection>>[]> {
   return sql`to_json(array(${buildRowQuery(fields, clauses)}))`;
+}
+
+/** Like `selectJsonRows`, but each row stays JSON text. It cannot be a field of another row. */
+export function selectSerializedRows(fields: Fields, clauses: SQL): SQL<string[]> {
+  // JSON escapes every line break within a row.
+  return sql`array_to_string(array(${buildRowQuery(fields, clauses)}), chr(10))`.mapWith(
+    (lines: string) => (lines === '' ? [] : lines.split('\n')),
+  );
 }
 
 /** The number of rows of `select clauses`. */

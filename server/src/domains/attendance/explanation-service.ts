@@ -9,8 +9,8 @@ import {
   getExplanationWindow,
   suggestExplanationIssue,
 } from './explanation-rules.ts';
-import { findRecordByDate, listRecords } from './repository.ts';
-import { getPeriodRequests } from './request-repository.ts';
+import { getPeriodEntries, listRecords } from './history-repository.ts';
+import { findRecordByDate } from './repository.ts';
 import type { AttendanceRecord, ExplainableDay } from './schemas.ts';
 
 /** Newest first. */
@@ -22,7 +22,7 @@ export async function listExplainableDays(
   const range = getExplanationWindow(today);
   const [records, { explanations }] = await Promise.all([
     listRecords(database, { staffId, ...range }),
-    getPeriodRequests(database, { staffId, ...range }),
+    getPeriodEntries(database, { staffId, ...range }),
   ]);
   return records
     .filter((record) => findExplanationRefusal(record, explanations, range) === null)
@@ -36,11 +36,13 @@ export async function requireExplainableDay(
   date: string,
   today: string,
 ): Promise<void> {
-  const range = { from: date, to: date };
-  const [record] = await listRecords(executor, { staffId, ...range });
-  const { explanations } = await getPeriodRequests(executor, { staffId, ...range });
+  const { records, explanations } = await getPeriodEntries(executor, {
+    staffId,
+    from: date,
+    to: date,
+  });
   const code = findExplanationRefusal(
-    { ...record, date },
+    records[0] ?? { date },
     explanations,
     getExplanationWindow(today),
   );

@@ -3,6 +3,7 @@ import { getToday } from '../../core/clock.ts';
 import type { AppContext } from '../../core/context.ts';
 import type { DateRange } from '../../core/dates.ts';
 import { requireFound } from '../../core/errors.ts';
+import type { SerializedList } from '../../core/serializer.ts';
 import type { CalendarDay } from '../calendar/schemas.ts';
 import { listCalendarDays } from '../calendar/service.ts';
 import {
@@ -10,9 +11,9 @@ import {
   getExplanationWindow,
   sumAddedWorkHours,
 } from './explanation-rules.ts';
+import { getPeriodEntries, listRecords, listSerializedRecords } from './history-repository.ts';
 import { mapDayLeaves } from './mappers.ts';
-import { findRecordWithOwner, listRecords } from './repository.ts';
-import { getPeriodRequests } from './request-repository.ts';
+import { findRecordWithOwner } from './repository.ts';
 import type {
   AttendanceDay,
   AttendancePeriod,
@@ -55,30 +56,31 @@ export async function getAttendanceRecord(
   return record;
 }
 
-/** The caller checks access to a `staffId` other than the actor's. */
-export async function getAttendancePeriod(
+async function summarizePeriod(
   { database, clock }: AppContext,
   actor: Actor,
   range: DateRange,
-  staffId = actor.staffId,
-): Promise<AttendancePeriod> {
+  staffId: string,
+): Promise<Omit<AttendancePeriod, 'items'>> {
   const explanationWindow = getExplanationWindow(getToday(clock, actor));
-  const [records, calendarDays, { leaves, explanations }] = await Promise.all([
-    listRecords(database, { staffId, ...range }),
+  const [calendarDays, { records, leaves, explanations }] = await Promise.all([
     listCalendarDays(database, range),
-    getPeriodRequests(database, { staffId, ...range }),
+    getPeriodEntries(database, { staffId, ...range }),
   ]);
   const recordsByDate = new Map(records.map((record) => [record.date, record]));
 
   function buildDay(calendarDay: CalendarDay): AttendanceDay {
     const { date, dayType, holidayName } = calendarDay;
     const record = recordsByDate.get(date);
+    const explanation = explanations.find((candidate) => candidate.date === date);
     return {
       date,
       dayType,
       holidayName,
       leaves: mapDayLeaves(leaves, calendarDay, actor.language),
-      explanation: explanations.find((explanation) => explanation.date === date) ?? null,
+      explanation: explanation
+        ? { requestId: explanation.requestId, status: explanation.status }
+        : null,
       addedWorkHours: sumAddedWorkHours(explanations, date),
       canExplain:
         staffId === actor.staffId &&
@@ -88,5 +90,31 @@ export async function getAttendancePeriod(
 
   const counts = { present: 0, late: 0, missing: 0, leave: 0, holiday: 0 };
   for (const { status } of records) counts[status] += 1;
-  return { items: records, days: calendarDays.map(buildDay), counts };
+  return { days: calendarDays.map(buildDay), counts };
+}
+
+/** The caller checks access to a `staffId` other than the actor's. */
+export async function getAttendancePeriod(
+  context: AppContext,
+  actor: Actor,
+  range: DateRange,
+  staffId = actor.staffId,
+): Promise<AttendancePeriod> {
+  const [items, summary] = await Promise.all([
+    listRecords(context.database, { staffId, ...range }),
+    summarizePeriod(context, actor, range, staffId),
+  ]);
+  return { items, ...summary };
+}
+
+export async function getOwnHistory(
+  context: AppContext,
+  actor: Actor,
+  range: DateRange,
+): Promise<SerializedList<AttendancePeriod>> {
+  const [items, summary] = await Promise.all([
+    listSerializedRecords(context.database, { staffId: actor.staffId, ...range }),
+    summarizePeriod(context, actor, range, actor.staffId),
+  ]);
+  return { items, ...summary };
 }

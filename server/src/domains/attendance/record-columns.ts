@@ -12,7 +12,9 @@ export const recordFields = {
   date: records.date,
   status: records.status,
   missingReason: records.missingReason,
-  correction: records.correction,
+  correction: sql<
+    AttendanceRecord['correction']
+  >`${records.correction} - 'status' - 'missingReason'`,
   flags: records.flags,
   expectedStartTime: records.expectedStartTime,
   expectedEndTime: records.expectedEndTime,

@@ -3,7 +3,6 @@ import { and, between, eq, inArray, max, sql } from 'drizzle-orm';
 import type { DateRange } from '../../core/dates.ts';
 import { defineBatchedQuery } from '../../database/batched-query.ts';
 import type { Executor } from '../../database/client.ts';
-import { selectJsonRows } from '../../database/json.ts';
 import { definePreparedQuery, getSingleRow, splitIntoBatches } from '../../database/queries.ts';
 import {
   attendanceRecords,
@@ -13,20 +12,8 @@ import {
 } from '../../database/schema/attendance.ts';
 import { staff } from '../../database/schema/staff.ts';
 import type { DaySettings } from './day-requirement.ts';
-import { newRecordRows, recordFields, recordJson, selectStaffRecord } from './record-columns.ts';
+import { newRecordRows, recordJson, selectStaffRecord } from './record-columns.ts';
 import type { AttendanceRecord } from './schemas.ts';
-
-export const listRecords = defineBatchedQuery(
-  'list_attendance_records',
-  { staffId: 'uuid', from: 'date', to: 'date' },
-  ({ staffId, from, to }) =>
-    selectJsonRows(
-      recordFields,
-      sql`from ${attendanceRecords}
-        where ${eq(attendanceRecords.staffId, staffId)} and ${between(attendanceRecords.date, from, to)}
-        order by ${attendanceRecords.date}`,
-    ),
-);
 
 export const findRecordByDate = defineBatchedQuery(
   'find_attendance_record_by_date',

@@ -1,7 +1,5 @@
 import { and, between, eq, gte, lte, or, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-import { defineBatchedQuery } from '../../database/batched-query.ts';
-import { selectJsonObject } from '../../database/json.ts';
 import { leaveIntervals, leaveTypes, requests } from '../../database/schema/request.ts';
 import { staff } from '../../database/schema/staff.ts';
 import type { ApprovedLeave } from './day-requirement.ts';
@@ -55,13 +53,3 @@ export function selectExplanations(from: SQLWrapper, to: SQLWrapper): SQL<DayExp
     where ${isOwnExplanation} and ${requests.status} in ('pending', 'approved')
       and ${or(between(requests.date, from, to), between(addedWorkDate, from, to))})`;
 }
-
-export const getPeriodRequests = defineBatchedQuery(
-  'get_period_requests',
-  { staffId: 'uuid', from: 'date', to: 'date' },
-  ({ staffId, from, to }) =>
-    selectJsonObject(
-      { leaves: selectApprovedLeaves(from, to), explanations: selectExplanations(from, to) },
-      sql`from ${staff} where ${eq(staff.id, staffId)}`,
-    ),
-);

@@ -2,11 +2,12 @@ import type { AppContext } from '../../core/context.ts';
 import { getMonthRange } from '../../core/dates.ts';
 import type { Router } from '../../core/routing.ts';
 import { createListSchema, idParamsSchema } from '../../core/schemas.ts';
+import { sendSerializedList } from '../../core/serializer.ts';
 import { fileReferenceSchema } from '../file/schemas.ts';
 import { sendDownload } from '../file/transfer.ts';
 import { recordCheckIn, recordCheckOut } from './check-service.ts';
 import { listExplainableDays } from './explanation-service.ts';
-import { getAttendancePeriod, getAttendanceRecord } from './history-service.ts';
+import { getAttendanceRecord, getOwnHistory } from './history-service.ts';
 import { attachPhoto, openPhoto } from './photo-service.ts';
 import * as schemas from './schemas.ts';
 import { registerSupervisionRoutes } from './supervision-routes.ts';
@@ -50,7 +51,8 @@ export function registerAttendanceRoutes(router: Router, context: AppContext): v
         response: { 200: schemas.attendancePeriodSchema },
       },
     },
-    ({ actor, query }) => getAttendancePeriod(context, actor, getMonthRange(query.month)),
+    async ({ actor, query }, reply) =>
+      sendSerializedList(reply, await getOwnHistory(context, actor, getMonthRange(query.month))),
   );
 
   router.get(

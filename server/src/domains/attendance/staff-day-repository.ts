@@ -58,8 +58,8 @@ const times = sql<DayTimes>`case when ${hasRecord}
   then ${selectTimes(attendanceRecords)} else ${selectTimes(units)} end`;
 
 function selectDayRecord(): SQL<DayRecord | null> {
-  const { dayType, isScheduled, checkInKey, checkOutKey } = attendanceRecords;
-  const fields = { ...recordFields, dayType, isScheduled, checkInKey, checkOutKey };
+  const { correction, dayType, isScheduled, checkInKey, checkOutKey } = attendanceRecords;
+  const fields = { ...recordFields, correction, dayType, isScheduled, checkInKey, checkOutKey };
   return selectJsonRow(fields, sql`where ${hasRecord}`);
 }
 

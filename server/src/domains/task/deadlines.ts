@@ -1,5 +1,5 @@
 import { addDays, type DateRange, getInstant, getLocalDate } from '../../core/dates.ts';
-import type { NewTask, Task } from './schemas.ts';
+import type { NewTask } from './schemas.ts';
 
 const DUE_WINDOW_DAYS = 7;
 
@@ -42,26 +42,4 @@ export function getInstantRange({ from, to }: Partial<DateRange>, timeZone: stri
 
 export function resolveDeadline(deadline: NewTask['deadline'], timeZone: string): Date {
   return deadline instanceof Date ? deadline : getInstant(deadline.date, deadline.time, timeZone);
-}
-
-interface DeadlineState {
-  isOpen: boolean;
-  deadline: Date | string;
-}
-
-function getUrgency(task: DeadlineState, bounds: DueBounds): Task['urgency'] {
-  if (!task.isOpen) return 'closed';
-  const deadline = new Date(task.deadline);
-  if (deadline < bounds.now) return 'overdue';
-  if (deadline < bounds.todayEnd) return 'today';
-  return deadline < bounds.dueWindowEnd ? 'next_7_days' : 'later';
-}
-
-/** Changes `row`, because copying each row of a list is slow. */
-export function addUrgency<Row extends DeadlineState>(
-  row: Row,
-  bounds: DueBounds,
-): Row & Pick<Task, 'urgency' | 'isOverdue'> {
-  const urgency = getUrgency(row, bounds);
-  return Object.assign(row, { urgency, isOverdue: urgency === 'overdue' });
 }

@@ -2,19 +2,16 @@ import { and, asc, desc, eq, lt, not, type SQL, sql } from 'drizzle-orm';
 
 import { defineBatchedQuery } from '../../database/batched-query.ts';
 import type { Executor } from '../../database/client.ts';
-import { selectJsonRows } from '../../database/json.ts';
+import { selectSerializedRows } from '../../database/json.ts';
 import { getSingleRow } from '../../database/queries.ts';
 import { staff } from '../../database/schema/staff.ts';
 import { tasks } from '../../database/schema/task.ts';
 import { matchSearchWords } from '../../database/search.ts';
 import { matchDueFilter, matchPeriod, matchSenderUnits, type ScopeIds } from './conditions.ts';
 import type { DueBounds, InstantRange } from './deadlines.ts';
-import { assigneeColumns, assigneeJoin } from './repository.ts';
+import { assigneeJoin } from './repository.ts';
 import type { Task, TaskQuery } from './schemas.ts';
-
-export interface TaskListRow extends Omit<Task, 'urgency' | 'isOverdue'> {
-  isOpen: boolean;
-}
+import { BOUND_TYPES, selectTaskFields } from './task-columns.ts';
 
 export interface TaskListOptions extends Pick<
   TaskQuery,
@@ -26,24 +23,6 @@ export interface TaskListOptions extends Pick<
   isOpen: boolean;
   rowCount: number;
 }
-
-const listFields = {
-  id: tasks.id,
-  title: tasks.title,
-  description: tasks.description,
-  assigneeStaffId: tasks.assigneeStaffId,
-  assigneeUnitId: tasks.assigneeUnitId,
-  ...assigneeColumns,
-  creatorId: tasks.creatorId,
-  deadline: tasks.deadline,
-  priority: tasks.priority,
-  status: tasks.status,
-  progress: tasks.progress,
-  isOpen: tasks.isOpen,
-  completedAt: tasks.completedAt,
-  createdAt: tasks.createdAt,
-  updatedAt: tasks.updatedAt,
-};
 
 function buildFilter({
   isOpen,
@@ -69,32 +48,32 @@ const PAGE_PARAMETER_TYPES = {
   assigneeIds: 'uuid[]',
   unitIds: 'uuid[]',
   rowCount: 'integer',
+  ...BOUND_TYPES,
 } as const;
 
 function selectPage(
-  { assigneeIds, unitIds, rowCount }: Record<keyof typeof PAGE_PARAMETER_TYPES, SQL>,
+  { assigneeIds, unitIds, rowCount, ...bounds }: Record<keyof typeof PAGE_PARAMETER_TYPES, SQL>,
   isOpen: boolean,
   filter?: SQL,
-): SQL<TaskListRow[]> {
+): SQL<string[]> {
   const applyDirection = isOpen ? asc : desc;
   const order = sql`order by ${applyDirection(tasks.deadline)}, ${applyDirection(tasks.id)}`;
   const isInSection = isOpen ? tasks.isOpen : not(tasks.isOpen);
-  const selectFirstKeys = (source: SQL): SQL => sql`(
-    select ${tasks.id}, ${tasks.deadline} from ${tasks}
-    where ${and(source, isInSection, filter)} ${order} limit ${rowCount})`;
+  const selectFirstRows = (source: SQL): SQL => sql`(
+    select * from ${tasks} where ${and(source, isInSection, filter)} ${order} limit ${rowCount})`;
+  const isSentOutsideScope = sql`${matchSenderUnits(unitIds)} and ${tasks.assigneeId} <> all(${assigneeIds})`;
 
   // Reads one page per assignee from tasks_list_index and merges them, so the cost does not grow
-  // with the number of tasks. The alias `tasks` lets `order` sort the merged keys too.
-  const pageIds = sql`
-    select id from (
+  // with the number of tasks. The alias `tasks` lets `order` and the fields read the merged rows.
+  const page = sql`
+    select * from (
       select assigned.* from unnest(${assigneeIds}) as scope_id
-      cross join lateral ${selectFirstKeys(sql`${tasks.assigneeId} = scope_id`)} as assigned
-      union ${selectFirstKeys(matchSenderUnits(unitIds))}
+      cross join lateral ${selectFirstRows(sql`${tasks.assigneeId} = scope_id`)} as assigned
+      union all ${selectFirstRows(isSentOutsideScope)}
     ) as tasks ${order} limit ${rowCount}`;
-  return selectJsonRows(
-    listFields,
-    sql`from ${tasks} left join ${staff} on ${assigneeJoin}
-      where ${tasks.id} = any(array(${pageIds})) ${order}`,
+  return selectSerializedRows(
+    selectTaskFields(bounds),
+    sql`from (${page}) as tasks left join ${staff} on ${assigneeJoin} ${order}`,
   );
 }
 
@@ -110,28 +89,51 @@ const listClosedTasks = defineBatchedQuery(
 /** The first open tasks whose deadline is before `dueWindowEnd`. */
 export const listDueTasks = defineBatchedQuery(
   'list_due_tasks',
-  { ...PAGE_PARAMETER_TYPES, dueWindowEnd: 'timestamptz' },
+  PAGE_PARAMETER_TYPES,
   (parameters) => selectPage(parameters, true, lt(tasks.deadline, parameters.dueWindowEnd)),
 );
 
-/** Open tasks come by earliest deadline, and closed tasks by latest. */
-export async function listTasks(
-  executor: Executor,
-  options: TaskListOptions,
-): Promise<TaskListRow[]> {
-  const { scopeIds, isOpen, rowCount } = options;
+/** Each item is a `Task` as JSON text. Open tasks come by earliest deadline, and closed tasks by latest. */
+export async function listTasks(executor: Executor, options: TaskListOptions): Promise<string[]> {
+  const { scopeIds, bounds, isOpen, rowCount } = options;
   const filter = buildFilter(options);
   if (!filter) {
     const listSection = isOpen ? listOpenTasks : listClosedTasks;
-    return listSection(executor, { ...scopeIds, rowCount });
+    return listSection(executor, { rowCount, ...scopeIds, ...bounds });
   }
   const parameters = {
     assigneeIds: sql`${sql.param(scopeIds.assigneeIds)}::uuid[]`,
     unitIds: sql`${sql.param(scopeIds.unitIds)}::uuid[]`,
     rowCount: sql`${rowCount}`,
+    now: sql`${bounds.now}`,
+    todayEnd: sql`${bounds.todayEnd}`,
+    dueWindowEnd: sql`${bounds.dueWindowEnd}`,
   };
-  const { rows } = await executor.execute<{ page: TaskListRow[] }>(
-    sql`select ${selectPage(parameters, isOpen, filter)} as page`,
-  );
+  const rows = await executor
+    .select({ page: selectPage(parameters, isOpen, filter) })
+    .from(sql`(select) as single_row`);
   return getSingleRow(rows).page;
+}
+
+const listTasksById = defineBatchedQuery(
+  'get_listed_task',
+  { id: 'uuid', ...BOUND_TYPES },
+  ({ id, ...bounds }) =>
+    selectSerializedRows(
+      selectTaskFields(bounds),
+      sql`from ${tasks} left join ${staff} on ${assigneeJoin} where ${eq(tasks.id, id)}`,
+    ),
+);
+
+export function parseTask(json: string): Task {
+  return JSON.parse(json) as Task;
+}
+
+export async function findListedTask(
+  executor: Executor,
+  id: string,
+  bounds: DueBounds,
+): Promise<Task | undefined> {
+  const [task] = (await listTasksById(executor, { id, ...bounds })).map(parseTask);
+  return task;
 }

@@ -2,11 +2,12 @@ import type { Actor } from '../../core/actor.ts';
 import type { AppContext } from '../../core/context.ts';
 import { requireFound } from '../../core/errors.ts';
 import { buildPage, type Page } from '../../core/pagination.ts';
+import type { SerializedList } from '../../core/serializer.ts';
 import type { Executor } from '../../database/client.ts';
 import { canRemoveAttachment, listAllowedActions, requireAccess } from './access.ts';
 import { resolveScopeIds } from './assignee-service.ts';
 import { listAttachments } from './attachment-repository.ts';
-import { addUrgency, getDueBounds, getInstantRange } from './deadlines.ts';
+import { getDueBounds, getInstantRange } from './deadlines.ts';
 import * as listRepository from './list-repository.ts';
 import * as repository from './repository.ts';
 import type { Task, TaskDetail, TaskQuery } from './schemas.ts';
@@ -16,12 +17,12 @@ export async function listTasks(
   { database, clock }: AppContext,
   actor: Actor,
   { scope, cursor, limit, from, to, ...filters }: TaskQuery,
-): Promise<Page<Task>> {
+): Promise<SerializedList<Page<Task>>> {
   const bounds = getDueBounds(clock.now(), actor.timeZone);
   const scopeIds = await resolveScopeIds(database, actor, scope);
   const period = getInstantRange({ from, to }, actor.timeZone);
 
-  const rows: listRepository.TaskListRow[] = [];
+  const rows: string[] = [];
   const startsWithOpenTasks = cursor?.[0] ?? true;
   for (const isOpen of startsWithOpenTasks ? [true, false] : [false]) {
     const rowCount = limit + 1 - rows.length;
@@ -30,8 +31,10 @@ export async function listTasks(
     const sectionCursor = isOpen === startsWithOpenTasks ? cursor : undefined;
     rows.push(...(await listRepository.listTasks(database, { ...options, cursor: sectionCursor })));
   }
-  const items = rows.map((row) => addUrgency(row, bounds));
-  return buildPage(items, limit, ({ isOpen, deadline, id }) => [isOpen, deadline, id]);
+  return buildPage(rows, limit, (json) => {
+    const { urgency, deadline, id } = listRepository.parseTask(json);
+    return [urgency !== 'closed', deadline, id];
+  });
 }
 
 /** Has no access check. */
@@ -58,9 +61,16 @@ export async function buildTaskDetail(
   task: repository.TaskDetailRow,
   now: Date,
 ): Promise<TaskDetail> {
+  const listedTask = await listRepository.findListedTask(
+    executor,
+    task.id,
+    getDueBounds(now, actor.timeZone),
+  );
   const attachments = await listAttachments(executor, task.id);
   return {
-    ...addUrgency(task, getDueBounds(now, actor.timeZone)),
+    ...requireFound(listedTask, `Task ${task.id}`),
+    creator: task.creator,
+    isOnTime: task.isOnTime,
     allowedActions: listAllowedActions(actor, task),
     attachments: attachments.map((file) => ({
       ...file,

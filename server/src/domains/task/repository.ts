@@ -3,7 +3,7 @@ import { alias } from 'drizzle-orm/pg-core';
 
 import type { Person } from '../../core/person.ts';
 import type { Executor } from '../../database/client.ts';
-import { selectOptionalPerson, selectPerson } from '../../database/person.ts';
+import { selectPerson } from '../../database/person.ts';
 import { definePreparedQuery, splitIntoBatches } from '../../database/queries.ts';
 import { staff, units } from '../../database/schema/staff.ts';
 import { type NewTaskRow, type TaskRow, tasks } from '../../database/schema/task.ts';
@@ -11,7 +11,6 @@ import { onTimeCondition } from './conditions.ts';
 
 export interface TaskDetailRow extends TaskRow {
   assigneeName: string;
-  assigneeStaff: Person | null;
   /** The assigned unit, or the assigned person's current unit. */
   unitId: string;
   headStaffId: string | null;
@@ -23,17 +22,14 @@ const creator = alias(staff, 'creator');
 export const assigneeJoin = eq(staff.id, tasks.assigneeStaffId);
 
 /** Requires `assigneeJoin`. */
-export const assigneeColumns = {
-  assigneeName: sql<string>`coalesce(${staff.fullName},
-    (select ${units.name} from ${units} where ${eq(units.id, tasks.assigneeUnitId)}))`,
-  assigneeStaff: selectOptionalPerson(staff),
-};
+export const assigneeName = sql<string>`coalesce(${staff.fullName},
+    (select ${units.name} from ${units} where ${eq(units.id, tasks.assigneeUnitId)}))`;
 
 const prepareDetailQuery = definePreparedQuery((executor) =>
   executor
     .select({
       ...getTableColumns(tasks),
-      ...assigneeColumns,
+      assigneeName,
       unitId: units.id,
       headStaffId: units.headStaffId,
       creator: selectPerson(creator),

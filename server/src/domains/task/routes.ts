@@ -2,6 +2,7 @@ import type { AppContext } from '../../core/context.ts';
 import { createPageSchema } from '../../core/pagination.ts';
 import type { Router } from '../../core/routing.ts';
 import { idParamsSchema, noContentSchema } from '../../core/schemas.ts';
+import { sendSerializedList } from '../../core/serializer.ts';
 import { fileReferenceSchema } from '../file/schemas.ts';
 import { sendDownload } from '../file/transfer.ts';
 import { addAttachment, openAttachment, removeAttachment } from './attachment-service.ts';
@@ -22,7 +23,8 @@ function registerReadRoutes(router: Router, context: AppContext): void {
         response: { 200: createPageSchema(schemas.taskSchema) },
       },
     },
-    ({ actor, query }) => listTasks(context, actor, query),
+    async ({ actor, query }, reply) =>
+      sendSerializedList(reply, await listTasks(context, actor, query)),
   );
 
   router.get(

@@ -64,10 +64,6 @@ const attachmentSchema = storedFileSchema
 
 export const taskDetailSchema = taskSchema
   .extend({
-    deadline: instantSchema,
-    completedAt: instantSchema.nullable(),
-    createdAt: instantSchema,
-    updatedAt: instantSchema,
     creator: personSchema,
     isOnTime: z.boolean().nullable().describe('Null unless the task is done'),
     attachments: z.array(attachmentSchema),

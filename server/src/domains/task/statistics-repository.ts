@@ -15,6 +15,7 @@ import {
   type SqlRange,
 } from './conditions.ts';
 import type { TaskCounts } from './statistics-schemas.ts';
+import { BOUND_TYPES } from './task-columns.ts';
 
 const SCOPE_TYPES = { assigneeIds: 'uuid[]', unitIds: 'uuid[]' } as const;
 const PERIOD_TYPES = { start: 'timestamptz', end: 'timestamptz', now: 'timestamptz' } as const;
@@ -109,7 +110,7 @@ export const countOpenTasksByStatus = defineBatchedQuery(
 
 export const countOpenTasksByDeadline = defineBatchedQuery(
   'count_open_tasks_by_deadline',
-  { staffId: 'uuid', now: 'timestamptz', todayEnd: 'timestamptz', dueWindowEnd: 'timestamptz' },
+  { staffId: 'uuid', ...BOUND_TYPES },
   ({ staffId, now, todayEnd, dueWindowEnd }) =>
     selectJsonObject(
       {

@@ -3,8 +3,8 @@ import type { AppContext } from '../../core/context.ts';
 import { addDays, type DateRange, getLocalDate, listDates } from '../../core/dates.ts';
 import { ApiError } from '../../core/errors.ts';
 import { getPersonalScopeIds, resolveScopeIds } from './assignee-service.ts';
-import { addUrgency, getDayStart, getDueBounds, getInstantRange } from './deadlines.ts';
-import { listDueTasks } from './list-repository.ts';
+import { getDayStart, getDueBounds, getInstantRange } from './deadlines.ts';
+import { listDueTasks, parseTask } from './list-repository.ts';
 import type { TaskScope } from './schemas.ts';
 import * as repository from './statistics-repository.ts';
 import type {
@@ -85,16 +85,10 @@ export async function getTaskSummary(
   actor: Actor,
 ): Promise<TaskSummary> {
   const bounds = getDueBounds(clock.now(), actor.timeZone);
-  const { now, todayEnd, dueWindowEnd } = bounds;
   const scopeIds = getPersonalScopeIds(actor.staffId);
-  const [counts, rows] = await Promise.all([
-    repository.countOpenTasksByDeadline(database, {
-      staffId: actor.staffId,
-      now,
-      todayEnd,
-      dueWindowEnd,
-    }),
-    listDueTasks(database, { ...scopeIds, dueWindowEnd, rowCount: SUMMARY_TASK_COUNT }),
+  const [counts, dueTasks] = await Promise.all([
+    repository.countOpenTasksByDeadline(database, { staffId: actor.staffId, ...bounds }),
+    listDueTasks(database, { rowCount: SUMMARY_TASK_COUNT, ...scopeIds, ...bounds }),
   ]);
-  return { dueTasks: rows.map((row) => addUrgency(row, bounds)), ...counts };
+  return { dueTasks: dueTasks.map(parseTask), ...counts };
 }

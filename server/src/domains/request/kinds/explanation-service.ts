@@ -9,8 +9,8 @@ import {
   listExplainedRecords,
   requireExplainableDay,
 } from '../../attendance/explanation-service.ts';
+import { getPeriodEntries } from '../../attendance/history-repository.ts';
 import { recomputeStaffDays } from '../../attendance/recompute-service.ts';
-import { getPeriodRequests } from '../../attendance/request-repository.ts';
 import { insertRequest } from '../repository.ts';
 import { type ExplanationPayload, explanationPayloadSchema } from '../schemas.ts';
 import type { RequestKindHandler } from './definition.ts';
@@ -49,7 +49,7 @@ async function requireDailyLimit(
   { addedWorkDate: date, addedWorkHours }: ExplanationPayload,
 ): Promise<void> {
   if (date === null || addedWorkHours === null) return;
-  const { explanations } = await getPeriodRequests(executor, { staffId, from: date, to: date });
+  const { explanations } = await getPeriodEntries(executor, { staffId, from: date, to: date });
   const claimedHours = explanations
     .filter(({ addedWorkDate }) => addedWorkDate === date)
     .reduce((sum, explanation) => sum + (explanation.addedWorkHours ?? 0), 0);
