@@ -1,10 +1,9 @@
 import { Readable } from 'node:stream';
 
-import writeXlsxFile from 'write-excel-file/node';
-
 import type { Language } from '../../core/language.ts';
 import { XLSX_MIME_TYPE } from '../file/file-types.ts';
 import type { Download } from '../file/transfer.ts';
+import { getOrInsert } from './collections.ts';
 import { type ImportKind, staffFieldSchema } from './schemas.ts';
 import type { ColumnHeaders, TableFormat } from './spreadsheet/header.ts';
 import { staffFormat } from './staff/format.ts';
@@ -54,7 +53,12 @@ const TEMPLATE_SHEETS: Record<ImportKind, TemplateSheet[]> = {
   ],
 };
 
-export async function buildTemplate(kind: ImportKind, language: Language): Promise<Download> {
+/** Writing a workbook starts worker threads, so each template is written once. */
+const bytesByTemplate = new Map<string, Promise<Buffer>>();
+
+async function writeTemplate(kind: ImportKind, language: Language): Promise<Buffer> {
+  // Loaded on demand: the module takes 8 MiB, and most processes never write a template.
+  const { default: writeXlsxFile } = await import('write-excel-file/node');
   const sheets = TEMPLATE_SHEETS[kind].map(({ names, columns }) => ({
     sheet: names[language],
     stickyRowsCount: 1,
@@ -66,7 +70,13 @@ export async function buildTemplate(kind: ImportKind, language: Language): Promi
       ),
     ],
   }));
-  const bytes = await writeXlsxFile(sheets).toBuffer();
+  return writeXlsxFile(sheets).toBuffer();
+}
+
+export async function buildTemplate(kind: ImportKind, language: Language): Promise<Download> {
+  const bytes = await getOrInsert(bytesByTemplate, `${kind} ${language}`, () =>
+    writeTemplate(kind, language),
+  );
   return {
     file: { name: `${kind}-template.xlsx`, mimeType: XLSX_MIME_TYPE, sizeBytes: bytes.length },
     content: Readable.from(bytes),

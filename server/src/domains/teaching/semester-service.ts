@@ -104,7 +104,9 @@ export async function updateSemester(
       `Semester ${id}`,
     );
     const semester = await saveSemester(transaction, { ...oldSemester, ...patch });
-    await requireSessionsInside(transaction, semester, actor.timeZone);
+    if (semester.start > oldSemester.start || semester.end < oldSemester.end) {
+      await requireSessionsInside(transaction, semester, actor.timeZone);
+    }
     const change = describeSemesterChange(oldSemester, semester);
     await recordAuditEntries(transaction, actor, context.clock.now(), [change]);
   });
