@@ -35,7 +35,7 @@ export function EntryRow({
       subtitle={joinMetadata(
         t(entry.requiredDays > 0 ? 'timesheet.totals.worked' : 'timesheet.totals.notRequired', {
           worked: formatNumber(entry.workedDays),
-          required: formatNumber(entry.requiredDays),
+          count: entry.requiredDays,
         }),
         ...totals.map(
           ([name, total]) =>

@@ -5,7 +5,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeError, getRefusal } from '@/core/api/errors';
+import { describeError, getRefusal, isRecordMissing } from '@/core/api/errors';
 
 import { EmptyState } from './EmptyState';
 import { useLastUpdatedBar } from './LastUpdatedBar';
@@ -52,10 +52,10 @@ export function QueryState<Data>({
   useLastUpdatedBar(query);
 
   const refusal = getRefusal(error);
-  if (refusal) {
-    const message = refusal.code === 'not_found' ? notFoundMessage : undefined;
-    return <UnavailableState message={message ?? describeError(error)} />;
+  if (refusal && isRecordMissing(refusal)) {
+    return <UnavailableState message={notFoundMessage ?? t('errors.not_found')} />;
   }
+  if (refusal) return <UnavailableState message={describeError(error)} />;
   if (data !== undefined) return children(data);
   if (!error) return <Skeleton shapes={skeleton} />;
   return (

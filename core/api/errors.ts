@@ -37,6 +37,11 @@ export function getRefusal(error: unknown): ErrorResponse | undefined {
   return response && !TRANSIENT_CODES.includes(response.code) ? response : undefined;
 }
 
+/** A link with a malformed id names no record either. */
+export function isRecordMissing({ code, details }: ErrorResponse): boolean {
+  return code === 'not_found' || (code === 'invalid_input' && details?.field === 'id');
+}
+
 export function isCancellation(error: unknown): boolean {
   return isCancel(error);
 }

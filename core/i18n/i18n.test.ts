@@ -32,3 +32,8 @@ test("an instant is shown in the university's zone, not the phone's", () => {
 test("a date keeps its day in the phone's zone", () => {
   expect(formatDate('en-GB', '2027-03-08', 'short')).toBe('8 Mar');
 });
+
+test('one required day is singular in English', async () => {
+  await applyLanguage('en');
+  expect(t('timesheet.totals.worked', { worked: '0', count: 1 })).toBe('0 of 1 day');
+});

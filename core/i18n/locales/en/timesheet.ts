@@ -21,7 +21,8 @@ export const timesheet = {
     holiday: 'Holiday',
   },
   totals: {
-    worked: '{{worked}} of {{required}} days',
+    worked_one: '{{worked}} of {{count, number}} day',
+    worked_other: '{{worked}} of {{count, number}} days',
     notRequired: 'No required days',
     leave: '{{total}}\u00A0away',
     late: '{{total}}\u00A0late',

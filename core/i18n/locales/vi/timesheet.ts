@@ -18,7 +18,7 @@ export const timesheet = {
     holiday: 'Nghỉ lễ',
   },
   totals: {
-    worked: '{{worked}}/{{required}} công',
+    worked: '{{worked}}/{{count, number}} công',
     notRequired: 'Chưa có ngày công',
     leave: '{{total}}\u00A0có\u00A0phép',
     late: '{{total}}\u00A0muộn',
