@@ -1,4 +1,5 @@
 import closeWithGrace from 'close-with-grace';
+import { destination } from 'pino';
 
 import { buildApp } from './app.ts';
 import { systemClock } from './core/clock.ts';
@@ -28,7 +29,8 @@ await runCommand(async () => {
   const fileStore = createFileStore(process.env);
   await requireCurrentSchema(config.DATABASE_URL);
 
-  const logger = createLogger(config.LOG_LEVEL);
+  // Asynchronous, so that the lines of a burst share one write. pino flushes it on exit.
+  const logger = createLogger(config.LOG_LEVEL, destination({ sync: false }));
   const database = createDatabase(config.DATABASE_URL, logger, DATABASE_RESPONSE_TIMEOUT_MS);
   const context: AppContext = {
     config,

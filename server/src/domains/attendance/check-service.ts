@@ -59,13 +59,15 @@ export async function recordCheckIn(
   input: CheckIn,
 ): Promise<AttendanceRecord> {
   const { idempotencyKey } = input;
-  const firstResult = await findRecordByCheckInKey(database, { staffId, idempotencyKey });
+  const now = clock.now();
+  const date = getLocalDate(input.capturedAt ?? now, timeZone);
+  const [firstResult, day] = await Promise.all([
+    findRecordByCheckInKey(database, { staffId, idempotencyKey }),
+    getStaffDay(database, staffId, date),
+  ]);
   if (firstResult) return firstResult;
 
-  const now = clock.now();
   const checkIn = resolveCheckTime(input.capturedAt, now, 'check_in_too_old');
-  const date = getLocalDate(checkIn, timeZone);
-  const day = await getStaffDay(database, staffId, date);
   const campus = requireOnCampus(input, day.campuses);
 
   const columns: CheckInColumns = {

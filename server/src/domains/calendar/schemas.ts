@@ -28,14 +28,16 @@ const periodSchema = z
 export const universitySchema = z
   .object({
     name: createTextSchema(200).min(1),
-    timeZone: timeZoneSchema,
+    timeZone: z.string(),
     workingWeekdays: z.array(z.int().min(1).max(7)).min(1).max(7).describe('1 is Monday'),
     periods: z.array(periodSchema).max(MAX_PERIOD_NUMBER),
     quotaUnit: z.enum(quotaUnitEnum.enumValues).describe('What teaching quotas count'),
   })
   .meta({ id: 'University' });
 
-export const universityPatchSchema = universitySchema.partial();
+export const universityPatchSchema = universitySchema
+  .extend({ timeZone: timeZoneSchema })
+  .partial();
 
 const holidayFieldsSchema = z.object({
   date: dateSchema,
