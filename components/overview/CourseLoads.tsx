@@ -13,7 +13,6 @@ import { ListRow } from '../ui/ListRow';
 import { ProgressBar } from '../ui/ProgressBar';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Subtitle } from '../ui/Subtitle';
-import { Text } from '../ui/Text';
 
 function CourseLoadRow({ load }: { load: CourseLoad }): ReactNode {
   const { t } = useTranslation();

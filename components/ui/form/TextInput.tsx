@@ -6,7 +6,7 @@ import {
 } from 'react-native';
 
 import { createThemedStyles, useColors, useThemeName } from '@/core/theme';
-import { fontScales, radii, sizes, spacing, typography } from '@/tokens';
+import { fontScales, sizes, spacing, typography } from '@/tokens';
 
 import { Icon } from '../Icon';
 import { InputFrame } from './InputFrame';
