@@ -100,7 +100,7 @@ test.describe('a balance adjustment', () => {
 
   test.beforeEach(async ({ server, openApp }) => {
     hrPage = await openApp(await createHrAdmin(server.database), `/admin/staff/${lecturer.id}`);
-    await getButton(hrPage, 'Leave balance').click();
+    await getButton(hrPage, /^Leave balance/).click();
     await getButton(hrPage, 'Adjust balance').click();
     await getTextbox(hrPage, 'Number of days').fill('2,5');
   });
