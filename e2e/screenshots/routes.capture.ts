@@ -18,7 +18,11 @@ const test = baseTest.extend({
     context.on('response', (response) => pendingRequests.delete(response.request()));
     context.on('requestfailed', (request) => pendingRequests.delete(request));
     return provideFixture(async (page) => {
-      const countPendingRequests = () => waitForStableDom(page).then(() => pendingRequests.size);
+      // A request that a closed page had in flight never ends.
+      const countPendingRequests = async () => {
+        await waitForStableDom(page);
+        return [...pendingRequests].filter((request) => request.frame().page() === page).length;
+      };
       await expect.poll(countPendingRequests, { intervals: [0] }).toBe(0);
       await waitForStableDom(page);
     });
