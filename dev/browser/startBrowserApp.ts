@@ -6,6 +6,7 @@ import { DevClock, getDevApiUrl } from '../devServer';
 import testLogins from '../test-logins.json';
 import { createBrowserServices } from './services';
 import { getSimulation } from './simulation';
+import { remeasureSlidersOnPress } from './sliderPosition';
 import { urlParameters } from './urlParameters';
 
 const apiUrl = getSimulation().apiUrl ?? getDevApiUrl(window.location.hostname);
@@ -29,6 +30,7 @@ async function switchAccount(session: Session, account: string): Promise<void> {
 }
 
 export async function startBrowserApp(): Promise<Runtime> {
+  remeasureSlidersOnPress();
   if (urlParameters.clock) await setDevClock(urlParameters.clock);
   await clock.startFollowing();
   const runtime = await startRuntime(await createBrowserServices(apiUrl, clock));
