@@ -30,7 +30,7 @@ test("the text is in the reader's language and the campus time zone", async () =
     url: '/notifications',
     headers: { 'accept-language': 'vi' },
   });
-  expect(body.items[0].body).toBe('Nguyễn Văn Đức giao cho bạn · Hạn 08/03, 00:30');
+  expect(body.items[0].body).toBe('Nguyễn Văn Đức giao cho bạn · Hạn 8 thg 3, 00:30');
 });
 
 test('nobody is notified of their own action', async () => {

@@ -33,10 +33,8 @@ const ENGLISH_MONTH_NAMES = Info.months('short', { locale: 'en' });
 /** `value` is a date or an ISO 8601 instant. */
 export function formatDate(value: string, { language, timeZone }: Reader): string {
   const date = value.includes('T') ? getLocalDate(new Date(value), timeZone) : value;
-  const [, month, day] = date.split('-');
-  return language === 'vi'
-    ? `${day}/${month}`
-    : `${Number(day)} ${ENGLISH_MONTH_NAMES[Number(month) - 1]}`;
+  const [, month = 1, day] = date.split('-').map(Number);
+  return language === 'vi' ? `${day} thg ${month}` : `${day} ${ENGLISH_MONTH_NAMES[month - 1]}`;
 }
 
 export function formatDateTime(instant: string, reader: Reader): string {
