@@ -26,7 +26,7 @@ const STEP_ROUTES: Record<SetupStep, Href> = {
   timetable: '/admin/import/timetable',
 };
 
-/** The next step on the blue card and the other open ones below it. Hidden once all are done. */
+/** The next step on the blue card and the other open ones below it. */
 export function SetupChecklist({ summary }: { summary: AdminSummary }): ReactNode {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);

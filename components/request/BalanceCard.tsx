@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { LeaveBalance } from '@/core/api/generated';
 import { useFormatters } from '@/core/i18n/useFormatters';
+import { findMainBalance, getRemainingFraction } from '@/domains/request/balance';
 import { describeBalance } from '@/domains/request/describeBalance';
 import { sizes, spacing } from '@/tokens';
 
@@ -21,11 +22,7 @@ function BalanceRing({ balance }: { balance: LeaveBalance }): ReactNode {
   const remainingDays = balance.remainingDays ?? 0;
   return (
     <Row gap="lg" style={styles.ringRow}>
-      <ProgressRing
-        tone="leave"
-        size={sizes.largeAvatar}
-        fraction={allowanceDays ? Math.max(0, remainingDays) / allowanceDays : 0}
-      >
+      <ProgressRing tone="leave" size={sizes.largeAvatar} fraction={getRemainingFraction(balance)}>
         <Text
           variant="title"
           color={remainingDays < 0 ? 'danger' : 'text'}
@@ -61,7 +58,7 @@ export function BalanceCard({
 }: PropsWithChildren<{ balances: LeaveBalance[] }>): ReactNode {
   const { t } = useTranslation();
   if (balances.length === 0) return null;
-  const mainBalance = balances.find(({ allowanceDays }) => allowanceDays !== null);
+  const mainBalance = findMainBalance(balances);
   return (
     <RowCard>
       {mainBalance && <BalanceRing balance={mainBalance} />}

@@ -2,12 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TimesheetSummary } from '@/core/api/generated';
-import { sizes } from '@/tokens';
 
 import { Card } from '../ui/Card';
-import { Column, Row } from '../ui/Flex';
-import { ProgressRing } from '../ui/ProgressRing';
-import { Text } from '../ui/Text';
+import { RingSummary } from '../ui/RingSummary';
 import { OpenItemChips } from './OpenItemChips';
 
 export function ReadinessCard({ summary }: { summary: TimesheetSummary }): ReactNode {
@@ -16,21 +13,12 @@ export function ReadinessCard({ summary }: { summary: TimesheetSummary }): React
   const readyCount = staffCount - openStaffCount;
   return (
     <Card>
-      <Row gap="lg">
-        <ProgressRing fraction={readyCount / staffCount} tone="success" size={sizes.largeIconTile}>
-          <Text variant="chip" maxFontSizeMultiplier={1}>
-            {Math.floor((100 * readyCount) / staffCount)}%
-          </Text>
-        </ProgressRing>
-        <Column fill>
-          <Text role="heading" variant="section">
-            {t('timesheet.readyCount', { readyCount, count: staffCount })}
-          </Text>
-          <Text variant="detail" color="secondaryText">
-            {t('timesheet.ready')}
-          </Text>
-        </Column>
-      </Row>
+      <RingSummary
+        count={readyCount}
+        totalCount={staffCount}
+        title={t('timesheet.readyCount', { readyCount, count: staffCount })}
+        caption={t('timesheet.ready')}
+      />
       <OpenItemChips counts={summary} />
     </Card>
   );

@@ -95,6 +95,14 @@ const PLACEHOLDERS = {
       <Block width="60%" />
     </Column>
   ),
+  twoCards: buildEqualRow(
+    2,
+    <Card>
+      <Block width="60%" />
+      <Block height={sizes.largeIconTile} radius={radii.iconTile} />
+      <Block width="80%" />
+    </Card>,
+  ),
   twoTiles: buildEqualRow(2, <Tile />),
   tiles: buildEqualRow(3, <Tile />),
   fourTiles: buildEqualRow(4, <Tile />),

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { GroupRows } from '@/components/home/GroupRows';
 import { GROUP_NAMES } from '@/components/home/groups';
+import { Highlights } from '@/components/home/Highlights';
 import { UnitSection } from '@/components/home/UnitSection';
 import { Avatar } from '@/components/ui/Avatar';
 import { RowCard } from '@/components/ui/Card';
@@ -16,12 +17,14 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { joinMetadata } from '@/core/i18n/format';
 import { useAccount } from '@/domains/auth/account';
 import { useHomeQuery } from '@/domains/home/queries';
+import { useLeaveBalancesQuery } from '@/domains/request/queries';
 import { sizes } from '@/tokens';
 
 export default function MoreRoute(): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const { data: home, refetch } = useHomeQuery();
+  const { refetch: refetchBalances } = useLeaveBalancesQuery();
   const unreadCount = home?.unreadNotificationCount ?? 0;
 
   return (
@@ -29,7 +32,7 @@ export default function MoreRoute(): ReactNode {
       variant="tab"
       eyebrow={account.universityName}
       title={t('home.tabs.more')}
-      onRefresh={refetch}
+      onRefresh={() => Promise.all([refetch(), refetchBalances()])}
     >
       <RowCard>
         <ListRow
@@ -39,6 +42,7 @@ export default function MoreRoute(): ReactNode {
           onPress={() => router.push('/profile')}
         />
       </RowCard>
+      <Highlights />
       {account.role === 'hr_admin' && (
         <RowCard>
           <ListRow

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountOverview } from '@/components/admin/AccountOverview';
 import { AdminMenu } from '@/components/admin/AdminMenu';
 import { SetupChecklist } from '@/components/admin/SetupChecklist';
 import { QueryState } from '@/components/ui/QueryState';
@@ -14,10 +15,14 @@ export default function AdminRoute(): ReactNode {
   const query = useAdminSummaryQuery();
   return (
     <Screen eyebrow={universityName} title={t('admin.title')} onRefresh={query.refetch}>
-      <QueryState query={query} skeleton={['rows', 'rows']}>
+      <QueryState query={query} skeleton={['card', 'tiles', 'rows']}>
         {(summary) => (
           <>
-            <SetupChecklist summary={summary} />
+            {summary.checklist.every(({ isDone }) => isDone) ? (
+              <AccountOverview counts={summary.accounts} />
+            ) : (
+              <SetupChecklist summary={summary} />
+            )}
             <AdminMenu summary={summary} />
           </>
         )}

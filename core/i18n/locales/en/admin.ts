@@ -4,6 +4,8 @@ export const admin = {
   notSet: 'Not set',
   manage: 'Manage',
   sections: { people: 'People', teaching: 'Teaching', university: 'University' },
+  signInCount: '{{passwordSetCount, number}} of {{activeCount, number}} can sign in',
+  signInHint: 'Active staff who have set a password',
   uninvitedCount_one: '{{count, number}} to invite',
   uninvitedCount_other: '{{count, number}} to invite',
   withoutHeadCount_one: '{{count, number}} has no head',

@@ -9,6 +9,7 @@ export const home = {
   allUnits: 'Units',
   myTasks: 'My tasks',
   unitTasks: 'Unit tasks',
+  highlights: { onTime: 'Days on time', daysLeft: 'Days left in {{year}}' },
   figures: {
     leaveDays_one: '{{count, number}} leave day left',
     leaveDays_other: '{{count, number}} leave days left',

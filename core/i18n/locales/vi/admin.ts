@@ -4,6 +4,8 @@ export const admin = {
   notSet: 'Chưa có',
   manage: 'Quản lý',
   sections: { people: 'Nhân sự', teaching: 'Giảng dạy', university: 'Nhà trường' },
+  signInCount: '{{passwordSetCount, number}}/{{activeCount, number}} đăng nhập được',
+  signInHint: 'Cán bộ đang làm việc đã đặt mật khẩu',
   uninvitedCount: '{{count, number}} người cần mời',
   withoutHeadCount: '{{count, number}} chưa có trưởng',
   profileChangeCount: '{{count, number}} chờ xác minh',

@@ -9,6 +9,7 @@ export const home = {
   allUnits: 'Các đơn vị',
   myTasks: 'Việc của tôi',
   unitTasks: 'Việc của đơn vị',
+  highlights: { onTime: 'Ngày đúng giờ', daysLeft: 'Còn lại năm {{year}}' },
   figures: {
     leaveDays: 'Còn {{count, number}} ngày phép',
     pending: '{{count, number}} đang chờ',
