@@ -50,7 +50,7 @@ export function HolidayListScreen(): ReactNode {
   const holidays = query.data?.items ?? [];
   const matches = holidays.filter(({ name }) => matchesSearch(name, search.term));
   const upcomingCount = holidays.filter(({ date }) => date >= today).length;
-  const addAction = { label: t('calendar.holidays.add'), onPress: () => setSheet({}) };
+  const addAction = { icon: Plus, label: t('calendar.holidays.add'), onPress: () => setSheet({}) };
 
   return (
     <ListScreen
@@ -60,7 +60,7 @@ export function HolidayListScreen(): ReactNode {
           : undefined
       }
       title={t('calendar.holidays.title')}
-      actions={<IconButton icon={Plus} {...addAction} />}
+      actions={holidays.length > 0 && <IconButton {...addAction} />}
       query={query}
       skeleton={['input', 'rows']}
       items={[

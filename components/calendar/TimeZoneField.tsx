@@ -50,6 +50,7 @@ function TimeZoneOptions({ currentTimeZone, onSelect }: TimeZoneOptionsProps): R
               {formatUtcOffset(utcOffsetMinutes)}
             </Text>
           }
+          isSelected={name === currentTimeZone}
           onPress={() => onSelect(name)}
         />
       ))}

@@ -10,7 +10,7 @@ import { describeCancellationState } from '@/domains/request/describeRequest';
 import { RowCard } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
-import { KIND_APPEARANCES, LEAVE_APPEARANCES } from './requestAppearance';
+import { getLeaveAppearance, KIND_APPEARANCES } from './requestAppearance';
 
 /** Qualifies the status of a leave, which stays approved after a cancellation. */
 export function CancellationNote({ request }: { request: StaffRequest }): ReactNode {
@@ -33,7 +33,7 @@ export function CancellationLinks({ request }: { request: StaffRequest }): React
     return (
       <RowCard>
         <ListRow
-          {...LEAVE_APPEARANCES[request.leaveCategory]}
+          {...getLeaveAppearance(request.payload.leaveType, request.leaveCategory)}
           title={t('request.cancellation.original')}
           subtitle={request.leaveTypeName}
           onPress={() => router.push(`/requests/${request.payload.leaveRequestId}`)}

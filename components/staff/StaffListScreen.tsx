@@ -53,6 +53,7 @@ export function StaffListScreen({
   const isUnitEmpty =
     query.isSuccess && members.length === 0 && !search.term && !role && !accountStatus;
   const addAction = {
+    icon: Plus,
     label: t('staff.add'),
     onPress: () => router.push({ pathname: '/admin/staff/new', params: { unitId } }),
   };
@@ -96,7 +97,7 @@ export function StaffListScreen({
               ]}
             />
           </FilterSheet>
-          <IconButton icon={Plus} {...addAction} />
+          <IconButton {...addAction} />
         </>
       }
       query={{ ...query, refetch: () => Promise.all([query.refetch(), refetchCounts()]) }}

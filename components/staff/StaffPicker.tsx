@@ -22,12 +22,18 @@ interface StaffFilter {
   excludedStaffId?: string;
 }
 
+interface StaffOptionsProps extends StaffFilter {
+  selectedId?: string;
+  onSelect: (colleague: Colleague) => void;
+}
+
 /** The searchable content of a sheet that picks a colleague. */
 export function StaffOptions({
   unitId,
   excludedStaffId,
+  selectedId,
   onSelect,
-}: StaffFilter & { onSelect: (colleague: Colleague) => void }): ReactNode {
+}: StaffOptionsProps): ReactNode {
   const { t } = useTranslation();
   const search = useSearch();
   const query = useColleaguesQuery({ unitId, search: search.term });
@@ -40,7 +46,7 @@ export function StaffOptions({
           leading={<Avatar person={colleague} />}
           title={colleague.fullName}
           subtitle={colleague.unitName}
-          trailing={false}
+          isSelected={colleague.id === selectedId}
           onPress={() => onSelect(colleague)}
         >
           <Subtitle text={colleague.email} />
@@ -82,7 +88,12 @@ export function StaffField<Values extends FieldValues, Output>({
       />
       {isOpen && (
         <Sheet isFullHeight title={labelProps.label} onClose={() => setIsOpen(false)}>
-          <StaffOptions unitId={unitId} excludedStaffId={excludedStaffId} onSelect={selectPerson} />
+          <StaffOptions
+            unitId={unitId}
+            excludedStaffId={excludedStaffId}
+            selectedId={person?.id}
+            onSelect={selectPerson}
+          />
         </Sheet>
       )}
     </Field>

@@ -11,11 +11,16 @@ import { Sheet } from '../ui/Sheet';
 import { UnitChoice, useUnitChoice } from './UnitChoice';
 
 interface AssigneeFilterSheetProps {
+  selectedId: string | undefined;
   onSelect: (assigneeId: string, assigneeName: string) => void;
   onClose: () => void;
 }
 
-export function AssigneeFilterSheet({ onSelect, onClose }: AssigneeFilterSheetProps): ReactNode {
+export function AssigneeFilterSheet({
+  selectedId,
+  onSelect,
+  onClose,
+}: AssigneeFilterSheetProps): ReactNode {
   const { t } = useTranslation();
   const account = useAccount();
   const unitChoice = useUnitChoice([account.unitId, ...account.headedUnitIds]);
@@ -30,12 +35,14 @@ export function AssigneeFilterSheet({ onSelect, onClose }: AssigneeFilterSheetPr
             tone="work"
             title={unit.name}
             subtitle={t('task.detail.sharedStatus')}
+            isSelected={unit.id === selectedId}
             onPress={() => onSelect(unit.id, unit.name)}
           />
         </RowCard>
       )}
       <StaffOptions
         unitId={unitChoice.unitId}
+        selectedId={selectedId}
         onSelect={({ id, fullName }) => onSelect(id, fullName)}
       />
     </Sheet>

@@ -42,6 +42,7 @@ function AssigneeFilter({ filters, onChange }: FilterProps): ReactNode {
       />
       {isOpen && (
         <AssigneeFilterSheet
+          selectedId={filters.assigneeId}
           onSelect={(assigneeId, assigneeName) => {
             setIsOpen(false);
             onChange({ assigneeId, assigneeName });

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +12,7 @@ export function NoSemesters(): ReactNode {
   const { t } = useTranslation();
   const isHrAdmin = useAccount().role === 'hr_admin';
   const action = {
+    icon: Plus,
     label: t('teaching.semesters.add'),
     onPress: () => router.push('/admin/semesters/new'),
   };

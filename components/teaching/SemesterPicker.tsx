@@ -1,5 +1,4 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
-import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +6,6 @@ import type { Semester } from '@/core/api/generated';
 
 import { RowCard } from '../ui/Card';
 import { PickerButton } from '../ui/form/PickerButton';
-import { Icon } from '../ui/Icon';
 import { Sheet } from '../ui/Sheet';
 import { SemesterRow } from './SemesterRow';
 
@@ -44,7 +42,7 @@ export function SemesterPicker({ semesters, value, onChange }: SemesterPickerPro
               <SemesterRow
                 key={semester.id}
                 semester={semester}
-                trailing={semester.id === value.id && <Icon icon={Check} color="primary" />}
+                isSelected={semester.id === value.id}
                 onPress={() => selectSemester(semester)}
               />
             ))}

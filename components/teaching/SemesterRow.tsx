@@ -24,7 +24,7 @@ const PHASE_TONES: Record<SemesterPhase, Tone> = {
   ended: 'neutral',
 };
 
-interface SemesterRowProps extends Pick<ListRowProps, 'trailing' | 'onPress'> {
+interface SemesterRowProps extends Pick<ListRowProps, 'isSelected' | 'onPress'> {
   semester: Semester;
 }
 

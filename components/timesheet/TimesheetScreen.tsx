@@ -63,6 +63,7 @@ export function TimesheetScreen({ initialUnitId }: { initialUnitId?: string }): 
       actions={
         <UnitSwitchButton
           label={t('pickers.chooseUnit')}
+          selectedId={unitId}
           onSelect={setUnitId}
           onSelectUniversity={() => setUnitId(undefined)}
         />

@@ -1,6 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing, type Tone } from '@/tokens';
@@ -28,9 +30,20 @@ export interface ListRowProps {
   /** Replaces the chevron, or follows the text on a narrow screen. */
   status?: StatusChipProps;
   badgeCount?: number;
+  /** Makes the row an option of a picker, with a check mark instead of the chevron while true. */
+  isSelected?: boolean;
   onPress?: () => void;
   /** Further lines under the subtitle. */
   children?: ReactNode;
+}
+
+function SelectionMark(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View role="img" aria-label={t('pickers.selected')}>
+      <Icon icon={Check} color="primary" />
+    </View>
+  );
 }
 
 export function ListRow({
@@ -43,12 +56,13 @@ export function ListRow({
   trailing,
   status,
   badgeCount,
+  isSelected,
   onPress,
   children,
 }: ListRowProps): ReactNode {
   const isNarrow = useIsNarrow();
   const chip = status && <StatusChip {...status} />;
-  const chevron = onPress && (
+  const chevron = onPress && isSelected === undefined && (
     <View style={styles.chevron}>
       <Icon icon={ChevronRight} color="secondaryText" />
     </View>
@@ -66,6 +80,7 @@ export function ListRow({
       </Column>
       <CountBadge count={badgeCount} />
       {trailing ?? (chip ? !isNarrow && chip : chevron)}
+      {isSelected && <SelectionMark />}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

@@ -45,14 +45,15 @@ export function CampusListScreen(): ReactNode {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<{ campus?: AdditionalCampus } | null>(null);
   const query = useCampusesQuery();
-  const addAction = { label: t('unit.campuses.add'), onPress: () => setSheet({}) };
+  const campuses = query.data?.items ?? [];
+  const addAction = { icon: Plus, label: t('unit.campuses.add'), onPress: () => setSheet({}) };
   return (
     <ListScreen
       eyebrow={t('unit.campuses.eyebrow')}
       title={t('unit.campuses.title')}
-      actions={<IconButton icon={Plus} {...addAction} />}
+      actions={campuses.length > 0 && <IconButton {...addAction} />}
       query={query}
-      items={query.data?.items ?? []}
+      items={campuses}
       renderItem={(campus) => <CampusRow campus={campus} onPress={() => setSheet({ campus })} />}
       empty={
         <EmptyState

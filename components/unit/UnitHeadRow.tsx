@@ -63,7 +63,11 @@ export function UnitHeadRow({ unit }: { unit: Unit }): ReactNode {
             value={scope}
             onChange={setScope}
           />
-          <StaffOptions unitId={scope === 'unit' ? unit.id : undefined} onSelect={appointHead} />
+          <StaffOptions
+            unitId={scope === 'unit' ? unit.id : undefined}
+            selectedId={unit.head?.id}
+            onSelect={appointHead}
+          />
         </Sheet>
       )}
     </>

@@ -18,11 +18,12 @@ import { Sheet } from '../ui/Sheet';
 interface UnitOptionsProps {
   /** Limits the list to these units. */
   unitIds?: string[];
+  selectedId: string | undefined;
   onSelect: (unit: UnitName) => void;
 }
 
 /** The searchable content of a sheet that picks a unit. */
-export function UnitOptions({ unitIds, onSelect }: UnitOptionsProps): ReactNode {
+export function UnitOptions({ unitIds, selectedId, onSelect }: UnitOptionsProps): ReactNode {
   const { t } = useTranslation();
   const search = useSearch();
   const query = useUnitNamesQuery();
@@ -37,7 +38,7 @@ export function UnitOptions({ unitIds, onSelect }: UnitOptionsProps): ReactNode 
           icon={Building}
           tone={getCategoryTone(unit.name)}
           title={unit.name}
-          trailing={false}
+          isSelected={unit.id === selectedId}
           onPress={() => onSelect(unit)}
         />
       ))}
@@ -74,7 +75,7 @@ export function UnitField<Values extends FieldValues, Output>({
       />
       {isOpen && (
         <Sheet isFullHeight title={labelProps.label} onClose={() => setIsOpen(false)}>
-          <UnitOptions onSelect={({ id }) => selectUnitId(id)} />
+          <UnitOptions selectedId={unit?.id} onSelect={({ id }) => selectUnitId(id)} />
         </Sheet>
       )}
     </Field>

@@ -13,6 +13,7 @@ import { UnitOptions } from './UnitPicker';
 
 interface UnitSwitchButtonProps {
   label: string;
+  selectedId: string | undefined;
   onSelect: (unitId: string) => void;
   /** Offers HR the whole university above the units. */
   onSelectUniversity?: () => void;
@@ -21,6 +22,7 @@ interface UnitSwitchButtonProps {
 /** Shown to HR and to the head of several units. */
 export function UnitSwitchButton({
   label,
+  selectedId,
   onSelect,
   onSelectUniversity,
 }: UnitSwitchButtonProps): ReactNode {
@@ -51,11 +53,16 @@ export function UnitSwitchButton({
                 icon={University}
                 tone="primary"
                 title={t('timesheet.wholeUniversity')}
+                isSelected={selectedId === undefined}
                 onPress={selectUniversity}
               />
             </RowCard>
           )}
-          <UnitOptions unitIds={isHrAdmin ? undefined : headedUnitIds} onSelect={selectUnit} />
+          <UnitOptions
+            unitIds={isHrAdmin ? undefined : headedUnitIds}
+            selectedId={selectedId}
+            onSelect={selectUnit}
+          />
         </Sheet>
       )}
     </>

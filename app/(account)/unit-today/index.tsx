@@ -24,6 +24,7 @@ export default function UnitTodayRoute(): ReactNode {
       actions={
         <UnitSwitchButton
           label={t('attendance.unitToday.changeUnit')}
+          selectedId={query.data?.unit.id}
           onSelect={(id) => router.setParams({ unitId: id })}
         />
       }

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { LEAVE_APPEARANCES } from '@/components/request/requestAppearance';
+import { getLeaveAppearance } from '@/components/request/requestAppearance';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListScreen } from '@/components/ui/ListScreen';
@@ -53,8 +53,8 @@ export default function LeaveTypesRoute(): ReactNode {
       })}
       renderItem={(leaveType) => (
         <ListRow
-          icon={LEAVE_APPEARANCES[leaveType.category].icon}
-          tone={leaveType.archived ? 'neutral' : LEAVE_APPEARANCES[leaveType.category].tone}
+          {...getLeaveAppearance(leaveType.code, leaveType.category)}
+          {...(leaveType.archived && { tone: 'neutral' })}
           title={leaveType.name}
           subtitle={joinMetadata(
             describeAllowance(leaveType),

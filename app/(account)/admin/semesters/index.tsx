@@ -24,11 +24,13 @@ export default function SemestersRoute(): ReactNode {
       eyebrow={hasSemesters ? t('admin.semesterCount', { count: semesters.length }) : undefined}
       title={t('teaching.semesters.title')}
       actions={
-        <IconButton
-          icon={Plus}
-          label={t('teaching.semesters.add')}
-          onPress={() => router.push('/admin/semesters/new')}
-        />
+        hasSemesters && (
+          <IconButton
+            icon={Plus}
+            label={t('teaching.semesters.add')}
+            onPress={() => router.push('/admin/semesters/new')}
+          />
+        )
       }
       controls={
         hasSemesters && <SearchField label={t('teaching.semesters.search')} search={search} />

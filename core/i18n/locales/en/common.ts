@@ -32,6 +32,7 @@ export const common = {
     noMatchesHint: 'Try other words or fewer filters.',
   },
   pickers: {
+    selected: 'Selected',
     choosePerson: 'Choose a person',
     chooseUnit: 'Choose a unit',
     searchPeople: 'Search people',

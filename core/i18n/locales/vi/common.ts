@@ -32,6 +32,7 @@ export const common = {
     noMatchesHint: 'Hãy thử từ khóa khác hoặc bớt bộ lọc.',
   },
   pickers: {
+    selected: 'Đang chọn',
     choosePerson: 'Chọn cán bộ',
     chooseUnit: 'Chọn đơn vị',
     searchPeople: 'Tìm cán bộ',
