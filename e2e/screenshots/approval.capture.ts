@@ -52,7 +52,7 @@ test('adjusting a balance', async ({ openApp, text, captureScreen }) => {
   const { adjustment } = text.request;
   const hrPage = await openApp(accounts.hr, '/admin/staff');
   await getRow(hrPage, 'Bùi Anh Tuấn').click();
-  await getButton(hrPage, adjustment.title).click();
+  await getRow(hrPage, adjustment.title).click();
   await getButton(hrPage, adjustment.create).waitFor();
   await captureScreen(hrPage, 'approval-balance-empty');
   await getButton(hrPage, adjustment.create).click();
