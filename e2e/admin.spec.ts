@@ -30,7 +30,7 @@ test('a new staff member is invited and found without accents', async ({ server,
   await expect(getButton(page, /^Nguyễn Văn Đức.*Invited/)).toBeVisible();
 });
 
-test('deactivation shows the hand-over and signs the person out', async ({ server, openApp }) => {
+test('deactivation shows the handover and signs the person out', async ({ server, openApp }) => {
   const head = await createUnitHead(server.database);
   const task = await createTask(server.database, { creatorId: head.id });
   const headPage = await openApp(head);

@@ -92,9 +92,7 @@ test('a head opens a late person and sees both times of their offline check-in',
   await page.getByRole('checkbox', { name: 'Late: 1' }).click();
   await getButton(page, /Ngô Thanh Mai/).click();
   await getButton(page, /Late · 07:50/).click();
-  await expect(page.getByRole('dialog')).toContainText(
-    /Phone time.*07:50.*Check-in arrived.*09:10/,
-  );
+  await expect(page.getByRole('dialog')).toContainText(/Phone time.*07:50.*Check-in synced.*09:10/);
   await expect(getButton(page, 'Correct this day')).toBeHidden();
 });
 

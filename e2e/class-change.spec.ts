@@ -46,9 +46,9 @@ test('of two classes in approved leave, one is made up and a colleague takes the
 
   await test.step('the leave is approved', async () => {
     await getRadio(page, 'Tomorrow').click();
-    await expect(page.getByText('Covers 2 classes')).toBeVisible();
+    await expect(page.getByText('Affects 2 classes')).toBeVisible();
     await getButton(page, 'Send request').click();
-    await approveOnlyRequest(headPage, 'Covers 2 classes');
+    await approveOnlyRequest(headPage, 'Affects 2 classes');
     await getButton(page, 'Back').click();
     await getButton(page, /^2 classes to make up/).click();
   });

@@ -78,9 +78,7 @@ test('a template built in the editor is started and approved by three people', a
   await addStep(editor, 'Second opinion', 'A named colleague', () =>
     getRadio(editor, 'Referee').click(),
   );
-  await addStep(editor, 'Payment', 'Head of an office', () =>
-    pickOption(editor, 'Office', 'Finance'),
-  );
+  await addStep(editor, 'Payment', 'Office head', () => pickOption(editor, 'Office', 'Finance'));
   await getButton(editor, 'Move Second opinion up').click();
   await getButton(editor, 'Save template').click();
   await getButton(editor, /Textbook order.*2 fields · 3 steps/).waitFor();
@@ -133,7 +131,7 @@ test('answers of every field type are kept when a cancelled process is started a
   await getButton(page, 'Submit').click();
   await pressAndConfirm(page, 'Cancel process');
 
-  await getButton(page, 'Start again with these answers').click();
+  await getButton(page, 'Edit and send again').click();
   await getButton(page, 'Submit').click();
 
   await getButton(page, 'Cancel process').waitFor();

@@ -138,6 +138,8 @@ test('with phones in Los Angeles, both parties see the requested date', async ({
   const page = await openApp(lecturer, '/requests/leave');
   await page.getByRole('radio', { name: '8 Mar' }).click();
   await getButton(page, 'Send request').click();
-  await expect(getButton(page, /8 Mar · 1 day.*Pending/)).toBeVisible();
-  await expect(getButton(await openApp(head, '/approvals'), /8 Mar · 1 day/)).toBeVisible();
+  await expect(getButton(page, /8\sMar\s·\s1\sworking\sday.*Pending/)).toBeVisible();
+  await expect(
+    getButton(await openApp(head, '/approvals'), /8\sMar\s·\s1\sworking\sday/),
+  ).toBeVisible();
 });

@@ -1,12 +1,20 @@
 import { type Href, router } from 'expo-router';
+import Building from 'lucide-react-native/icons/building';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Check from 'lucide-react-native/icons/check';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import Send from 'lucide-react-native/icons/send';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AdminSummary, SetupStep } from '@/core/api/generated';
 
+import type { Appearance } from '../ui/appearance';
 import { Button } from '../ui/Button';
 import { Card, RowCard } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
@@ -15,15 +23,15 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { StatusChip } from '../ui/StatusChip';
 import { Text } from '../ui/Text';
 
-const STEP_ROUTES: Record<SetupStep, Href> = {
-  campus_points: '/admin/units?filter=noCampus',
-  staff: '/admin/import/staff',
-  unit_heads: '/admin/units?filter=noHead',
-  second_hr_admin: '/admin/staff',
-  invitations: '/admin/staff?accountStatus=uninvited',
-  holidays: '/admin/holidays',
-  semester: '/admin/semesters',
-  timetable: '/admin/import/timetable',
+const STEPS: Record<SetupStep, Appearance & { href: Href }> = {
+  campus_points: { icon: MapPin, tone: 'hr', href: '/admin/units?filter=noCampus' },
+  staff: { icon: Users, tone: 'hr', href: '/admin/import/staff' },
+  unit_heads: { icon: Building, tone: 'hr', href: '/admin/units?filter=noHead' },
+  second_hr_admin: { icon: ShieldCheck, tone: 'primary', href: '/admin/staff' },
+  invitations: { icon: Send, tone: 'leave', href: '/admin/staff?accountStatus=uninvited' },
+  holidays: { icon: PartyPopper, tone: 'work', href: '/admin/holidays' },
+  semester: { icon: CalendarRange, tone: 'lecturers', href: '/admin/semesters' },
+  timetable: { icon: CalendarClock, tone: 'lecturers', href: '/admin/import/timetable' },
 };
 
 /** The next step on the blue card and the other open ones below it. */
@@ -68,7 +76,7 @@ export function SetupChecklist({ summary }: { summary: AdminSummary }): ReactNod
             fill
             variant="onFill"
             label={t('admin.setup.continue')}
-            onPress={() => router.push(STEP_ROUTES[nextItem.step])}
+            onPress={() => router.push(STEPS[nextItem.step].href)}
           />
           {doneCount > 0 && (
             <Button
@@ -84,11 +92,11 @@ export function SetupChecklist({ summary }: { summary: AdminSummary }): ReactNod
           {listedItems.map(({ step, isDone }) => (
             <ListRow
               key={step}
-              icon={isDone ? Check : CircleDashed}
-              tone={isDone ? 'success' : 'neutral'}
+              icon={isDone ? Check : STEPS[step].icon}
+              tone={isDone ? 'success' : STEPS[step].tone}
               title={t(`admin.setup.steps.${step}`)}
               subtitle={isDone ? t('admin.setup.done') : describeOpenStep(step)}
-              onPress={() => router.push(STEP_ROUTES[step])}
+              onPress={() => router.push(STEPS[step].href)}
             />
           ))}
         </RowCard>

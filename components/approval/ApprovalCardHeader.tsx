@@ -1,12 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Person } from '@/core/api/generated';
 import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
-import { useRelativeDate } from '@/core/i18n/useRelativeDate';
 import { useColors } from '@/core/theme';
 import { radii, spacing, type Tone } from '@/tokens';
 
@@ -39,8 +39,8 @@ export function ApprovalCardHeader({
   summary,
   onPress,
 }: ApprovalCardHeaderProps): ReactNode {
-  const { getLocalDate } = useFormatters();
-  const formatRelativeDate = useRelativeDate();
+  const { t } = useTranslation();
+  const { formatDate, getLocalDate } = useFormatters();
   const { tint } = useColors().tones[tone];
   return (
     <Touchable onPress={onPress} style={styles.link}>
@@ -48,7 +48,12 @@ export function ApprovalCardHeader({
         <Avatar person={person} />
         <Column fill>
           <Text variant="rowTitle">{person.fullName}</Text>
-          <Subtitle text={joinMetadata(unitName, formatRelativeDate(getLocalDate(createdAt)))} />
+          <Subtitle
+            text={joinMetadata(
+              unitName,
+              t('approval.sentOn', { date: formatDate(getLocalDate(createdAt), 'short') }),
+            )}
+          />
         </Column>
       </Row>
       <Row gap="md" style={[styles.subject, { backgroundColor: tint }]}>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '@/core/i18n/useFormatters';
 import type { DayState } from '@/domains/attendance/dayState';
+import { fontScales } from '@/tokens';
 import { spacing } from '@/tokens';
 
 import { Column } from '../ui/Flex';
@@ -21,7 +22,12 @@ export function DayClock({ day }: { day: DayState }): ReactNode {
     <Column gap="md" align="center" style={styles.clock}>
       <ProgressRing fraction={Math.max(progress?.fraction ?? 0, START_MARKER_FRACTION)}>
         <Text variant="clock">{currentTime}</Text>
-        <Text variant="eyebrow" color="secondaryText" align="center">
+        <Text
+          variant="eyebrow"
+          color="secondaryText"
+          align="center"
+          maxFontSizeMultiplier={fontScales.large}
+        >
           {progress?.duration ?? formatDate(day.date)}
         </Text>
       </ProgressRing>

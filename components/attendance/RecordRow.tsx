@@ -16,6 +16,7 @@ import { sizes, spacing } from '@/tokens';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
 import { StatusChip } from '../ui/StatusChip';
+import { Subtitle } from '../ui/Subtitle';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { STATUS_APPEARANCES } from './statusAppearance';
@@ -55,10 +56,10 @@ export function RecordRow({ day, onPress }: { day: HistoryDay; onPress: () => vo
         </Column>
         <Column fill>
           {times !== '' && <Text variant="time">{times}</Text>}
-          {notes !== '' && (
-            <Text variant={times ? 'detail' : 'label'} color={times ? 'secondaryText' : 'text'}>
-              {notes}
-            </Text>
+          {times ? (
+            <Subtitle text={notes} />
+          ) : (
+            <Subtitle variant="label" color="text" text={notes} />
           )}
         </Column>
         {chip && <StatusChip {...chip} />}

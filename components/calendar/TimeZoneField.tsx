@@ -76,6 +76,7 @@ export function TimeZoneField({ control }: { control: Control<UniversityFormValu
       error={fieldState.error?.message}
     >
       <PickerButton
+        hasChevron
         label={label}
         icon={Globe}
         valueText={formatTimeZoneName(field.value)}

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { type Control, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { University } from '@/core/api/generated';
 import { pickChangedFields } from '@/core/changedFields';
@@ -15,7 +16,7 @@ import { useUpdateUniversity } from '@/domains/calendar/queries';
 import { formatWeekday, WEEKDAYS } from '@/domains/calendar/weekdays';
 
 import { Chip } from '../ui/ChoiceChips';
-import { Row } from '../ui/Flex';
+import { Column, Row } from '../ui/Flex';
 import { ChoiceField } from '../ui/form/ChoiceField';
 import { Field } from '../ui/form/Field';
 import { FormScreen } from '../ui/form/FormScreen';
@@ -46,13 +47,15 @@ function WeekdaysField({ control }: { control: Control<UniversityFormValues> }):
     >
       <Row wrap>
         {WEEKDAYS.map((weekday) => (
-          <Chip
-            key={weekday}
-            role="checkbox"
-            label={formatWeekday(formatters, weekday)}
-            isSelected={selectedWeekdays.includes(weekday)}
-            onPress={() => toggleWeekday(weekday)}
-          />
+          <Column key={weekday} style={styles.weekday}>
+            <Chip
+              fill
+              role="checkbox"
+              label={formatWeekday(formatters, weekday)}
+              isSelected={selectedWeekdays.includes(weekday)}
+              onPress={() => toggleWeekday(weekday)}
+            />
+          </Column>
         ))}
       </Row>
     </Field>
@@ -97,3 +100,5 @@ export function UniversityForm({ university }: { university: University }): Reac
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({ weekday: { minWidth: '22%' } });

@@ -56,7 +56,13 @@ export function CourseChart({ courses, selectedCourse, onSelect }: CourseChartPr
       >
         <View style={[styles.accent, { backgroundColor: tones[tone].fill }]} />
         <Column style={styles.labels}>
-          <Text variant="tabLabel" color={color} align="center" numberOfLines={3}>
+          <Text
+            variant="tabLabel"
+            color={color}
+            align="center"
+            numberOfLines={3}
+            maxFontSizeMultiplier={1}
+          >
             {label}
           </Text>
           <Text variant="section" color={color} align="center">

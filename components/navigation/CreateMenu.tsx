@@ -16,6 +16,7 @@ import { Overlay } from '../ui/Overlay';
 import { Scrim } from '../ui/Scrim';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { useIsLargeText } from '../ui/windowMetrics';
 import { CREATE_ACTIONS } from './createActions';
 import { CreateButton } from './CreateButton';
 
@@ -23,6 +24,7 @@ import { CreateButton } from './CreateButton';
 export function CreateMenu({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
 
   return (
@@ -36,7 +38,7 @@ export function CreateMenu({ onClose }: { onClose: () => void }): ReactNode {
               {CREATE_ACTIONS.map(({ labelKey, icon, tone, href }) => (
                 <Touchable
                   key={labelKey}
-                  style={styles.action}
+                  style={[styles.action, isLargeText && styles.wideAction]}
                   onPress={() => {
                     onClose();
                     router.push(href);
@@ -68,6 +70,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   content: { gap: spacing.md, padding: spacing.lg },
+  wideAction: { flexBasis: '45%' },
   action: {
     flexGrow: 1,
     flexBasis: '30%',

@@ -24,7 +24,7 @@ import { Touchable } from '../ui/Touchable';
 
 const APPEARANCES: Record<NotificationRefType, Appearance> = {
   attendance: { icon: CalendarCheck, tone: 'hr' },
-  request: { icon: FileText, tone: 'hr' },
+  request: { icon: FileText, tone: 'neutral' },
   task: { icon: CircleCheckBig, tone: 'work' },
   process: { icon: Workflow, tone: 'processes' },
   profile: { icon: User, tone: 'hr' },
@@ -50,12 +50,12 @@ export function NotificationRow({
       <Column fill>
         <Text variant="rowTitle">{notification.title}</Text>
         <Subtitle text={notification.body} />
-      </Column>
-      <Column gap="xs" align="center">
-        <IconTile {...APPEARANCES[notification.refType]} />
-        <Text variant="time" color="secondaryText">
+        <Text variant="caption" color="secondaryText">
           {formatTime(notification.createdAt)}
         </Text>
+      </Column>
+      <Column>
+        <IconTile {...APPEARANCES[notification.refType]} />
         {!notification.read && (
           <View role="img" aria-label={t('notification.unread')} style={styles.unreadDot} />
         )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { SemesterOverview } from '@/core/api/generated';
 import { useFormatters } from '@/core/i18n/useFormatters';
+import { fontScales } from '@/tokens';
 
 import { Column } from '../ui/Flex';
 import { ProgressRing } from '../ui/ProgressRing';
@@ -27,10 +28,15 @@ export function TeachingHours({
       <ProgressRing fraction={doneHours / plannedHours}>
         <Column accessible align="center">
           <Text variant="figure">{formatNumber(doneHours)}</Text>
-          <Text variant="label" align="center">
+          <Text variant="label" align="center" maxFontSizeMultiplier={fontScales.large}>
             {t('overview.hoursDone')}
           </Text>
-          <Text variant="caption" color="secondaryText" align="center">
+          <Text
+            variant="caption"
+            color="secondaryText"
+            align="center"
+            maxFontSizeMultiplier={fontScales.large}
+          >
             {t('overview.hoursPlanned', { hours: formatNumber(plannedHours) })}
           </Text>
         </Column>

@@ -44,8 +44,12 @@ function BalanceRing({ balance }: { balance: LeaveBalance }): ReactNode {
           </Text>
         </Row>
         <LegendItem tone="neutral" label={t('request.balance.used')} dayCount={usedDays} />
-        <LegendItem tone="warning" label={t('request.balance.pending')} dayCount={pendingDays} />
         <LegendItem tone="leave" label={t('request.balance.remaining')} dayCount={remainingDays} />
+        {pendingDays > 0 && (
+          <Text variant="caption" color="warning">
+            {t('request.balance.includesPending', { days: pendingDays })}
+          </Text>
+        )}
       </Column>
     </Row>
   );

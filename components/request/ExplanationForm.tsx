@@ -103,10 +103,12 @@ export function ExplanationForm({
           value={dateField.value}
           onChange={selectDate}
         />
-        {selectedDay && (
-          <CheckTimeTiles checkIn={selectedDay.checkIn} checkOut={selectedDay.checkOut} />
-        )}
       </Field>
+      {selectedDay && (
+        <Field label={t('request.explanation.recordedTimes')}>
+          <CheckTimeTiles checkIn={selectedDay.checkIn} checkOut={selectedDay.checkOut} />
+        </Field>
+      )}
       <ChoiceField
         control={control}
         name="issue"

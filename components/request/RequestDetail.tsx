@@ -15,6 +15,7 @@ import { IconTile } from '../ui/IconTile';
 import { ValueRow } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
 import { StatusChip } from '../ui/StatusChip';
+import { Subtitle } from '../ui/Subtitle';
 import { Text } from '../ui/Text';
 import { CancellationLinks, CancellationNote } from './CancellationLinks';
 import { getRequestAppearance, REQUEST_STATUS_APPEARANCES } from './requestAppearance';
@@ -23,7 +24,7 @@ import { RequestTimeline } from './RequestTimeline';
 
 export function RequestDetail({ request }: { request: StaffRequest }): ReactNode {
   const { t } = useTranslation();
-  const { title, note, fields } = describeRequest(t, useFormatters(), request);
+  const { title, summary, note, fields } = describeRequest(t, useFormatters(), request);
   const { id, status, attachment } = request;
   return (
     <>
@@ -34,6 +35,7 @@ export function RequestDetail({ request }: { request: StaffRequest }): ReactNode
             <Text role="heading" variant="title">
               {title}
             </Text>
+            {request.kind === 'leave' && <Subtitle text={summary} />}
             <StatusChip
               label={t(`request.statuses.${status}`)}
               {...REQUEST_STATUS_APPEARANCES[status]}

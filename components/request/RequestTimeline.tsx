@@ -41,7 +41,9 @@ export function RequestTimeline({ request }: { request: StaffRequest }): ReactNo
             ? t('approval.actingHead.onBehalfOf', { name: onBehalfOf.fullName })
             : t(`request.timeline.${OUTCOME_KEYS[status]}`),
           chip: {
-            label: t(`request.statuses.${status}`),
+            label: t(
+              status === 'rejected' ? 'request.timeline.rejected' : `request.statuses.${status}`,
+            ),
             tone: REQUEST_STATUS_APPEARANCES[status].tone,
           },
           occurredAt: request.decidedAt,

@@ -64,7 +64,7 @@ test('a quota of 0 is refused in the form', async () => {
       nextCursor: null,
     },
   });
-  await userEvent.press(await screen.findByText('75 periods in all'));
+  await userEvent.press(await screen.findByText('75 periods expected'));
   await fillField('Quota in periods', '0');
   await pressControl('Save');
   expect(await screen.findByText('Enter a number from 1 to 5000.')).toBeOnTheScreen();

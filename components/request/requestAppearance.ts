@@ -29,7 +29,7 @@ export const KIND_APPEARANCES: Record<StaffRequest['kind'], Appearance> = {
   overtime: { icon: Timer, tone: 'work' },
   explanation: { icon: MessageSquareText, tone: 'pink' },
   class_change: { icon: CalendarClock, tone: 'lecturers' },
-  leave_cancellation: { icon: CalendarX, tone: 'danger' },
+  leave_cancellation: { icon: CalendarX, tone: 'neutral' },
 };
 
 export const LEAVE_APPEARANCES: Record<LeaveCategory, Appearance> = {

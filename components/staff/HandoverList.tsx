@@ -6,6 +6,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Handover, StaffMember } from '@/core/api/generated';
+import { useNow } from '@/core/hooks/useNow';
 import { joinMetadata } from '@/core/i18n/format';
 import { useFormatters } from '@/core/i18n/useFormatters';
 import { getCategoryTone } from '@/tokens';
@@ -49,6 +50,7 @@ export function HandoverList({
 }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatDateTime, getLocalDate } = useFormatters();
+  const now = useNow();
   const { headedUnits, openTasks, openTaskCount, futureCourses, pendingItemCount } = handover;
   const futureSessionCount = futureCourses.reduce(
     (total, { sessionCount }) => total + sessionCount,
@@ -110,6 +112,11 @@ export function HandoverList({
             tone="work"
             title={title}
             subtitle={t('staff.handover.due', { time: formatDateTime(deadline) })}
+            status={
+              new Date(deadline) < now
+                ? { label: t('task.urgencies.overdue'), tone: 'danger' }
+                : undefined
+            }
           />
         ))}
       </HandoverSection>

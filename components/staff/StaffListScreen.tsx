@@ -66,7 +66,7 @@ export function StaffListScreen({
 
   return (
     <ListScreen
-      eyebrow={unit?.name ?? (counts && t('staff.activeCount', { count: counts.activeCount }))}
+      eyebrow={unit?.name ?? (counts && t('staff.activeTotal', { count: counts.activeCount }))}
       title={t('staff.title')}
       actions={
         <>

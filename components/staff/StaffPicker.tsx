@@ -77,6 +77,7 @@ export function StaffField<Values extends FieldValues, Output>({
   return (
     <Field {...labelProps} error={fieldState.error?.message}>
       <PickerButton
+        hasChevron
         label={labelProps.label}
         icon={User}
         leading={person && <Avatar person={person} size={sizes.largeIcon} />}

@@ -71,6 +71,14 @@ export function DeadlineStrip({ days }: Pick<TaskWorkload, 'days'>): ReactNode {
           ))}
         </Row>
       )}
+      {days.some(({ highPriorityCount }) => highPriorityCount > 0) && (
+        <Row gap="xs">
+          <View style={[styles.mark, styles.priorityShare, { height: MARK_SIZE }]} />
+          <Text variant="caption" color="secondaryText">
+            {t('task.priorityLabels.high')}
+          </Text>
+        </Row>
+      )}
     </Card>
   );
 }

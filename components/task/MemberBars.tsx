@@ -18,7 +18,6 @@ interface MemberBarsProps {
 
 export function MemberBars({ members, onSelect }: MemberBarsProps): ReactNode {
   const { t } = useTranslation();
-  const maxCount = Math.max(...members.map(({ totalCount }) => totalCount));
 
   function describeCounts(counts: TaskCounts): string {
     const { totalCount, statusCounts, overdueCount, onTimeRate } = counts;
@@ -44,7 +43,7 @@ export function MemberBars({ members, onSelect }: MemberBarsProps): ReactNode {
             trailing={false}
             onPress={() => onSelect(person)}
           >
-            <StackedBar counts={counts.statusCounts} maxCount={maxCount} />
+            <StackedBar counts={counts.statusCounts} />
           </ListRow>
         ))}
       </RowCard>

@@ -10,19 +10,14 @@ import { STATUS_APPEARANCES } from './taskAppearance';
 
 const SEGMENT_ORDER: TaskStatus[] = ['done', 'in_progress', 'todo', 'cancelled'];
 
-interface StackedBarProps {
-  counts: TaskCounts['statusCounts'];
-  /** The count that fills the whole width. */
-  maxCount: number;
-}
-
 /** Decorative: text beside it states the counts. */
-export function StackedBar({ counts, maxCount }: StackedBarProps): ReactNode {
+export function StackedBar({ counts }: { counts: TaskCounts['statusCounts'] }): ReactNode {
   const { tones } = useColors();
   const styles = useStyles();
-  const getPercentage = (count: number): string => `${(100 * count) / Math.max(1, maxCount)}%`;
   const sumCountsBefore = (index: number): number =>
     SEGMENT_ORDER.slice(0, index).reduce((sum, status) => sum + counts[status], 0);
+  const totalCount = sumCountsBefore(SEGMENT_ORDER.length);
+  const getPercentage = (count: number): string => `${(100 * count) / Math.max(1, totalCount)}%`;
   return (
     <View aria-hidden style={styles.track}>
       <Svg width="100%" height={sizes.bar}>

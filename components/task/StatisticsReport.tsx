@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TaskScope, TaskStatistics, TaskStatus } from '@/core/api/generated';
 import type { FilterChange } from '@/domains/task/filters';
 import { formatRate } from '@/domains/task/statistics';
+import { fontScales } from '@/tokens';
 
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Flex';
@@ -16,6 +17,34 @@ import { openTaskList } from './navigation';
 import { StackedBar } from './StackedBar';
 import { STATUS_APPEARANCES } from './taskAppearance';
 
+function OnTimeCard({ statistics }: { statistics: TaskStatistics }): ReactNode {
+  const { t } = useTranslation();
+  const { onTimeRate, onTimeCount, completedCount } = statistics;
+  const rateLabel = t('task.statistics.onTimeRate');
+  return (
+    <Card>
+      <Column accessible role="group" aria-label={`${rateLabel}: ${formatRate(onTimeRate)}`}>
+        <ProgressRing fraction={onTimeRate ?? 0}>
+          <Text variant="figure">{formatRate(onTimeRate)}</Text>
+          <Text
+            variant="eyebrow"
+            color="secondaryText"
+            align="center"
+            maxFontSizeMultiplier={fontScales.large}
+          >
+            {rateLabel}
+          </Text>
+        </ProgressRing>
+      </Column>
+      <Text variant="label" align="center">
+        {onTimeRate === null
+          ? t('task.statistics.nothingCompleted')
+          : t('task.statistics.onTimeSummary', { onTimeCount, completedCount })}
+      </Text>
+    </Card>
+  );
+}
+
 interface StatisticsReportProps {
   scope: TaskScope;
   statistics: TaskStatistics;
@@ -23,9 +52,7 @@ interface StatisticsReportProps {
 
 export function StatisticsReport({ scope, statistics }: StatisticsReportProps): ReactNode {
   const { t } = useTranslation();
-  const { from, to, totalCount, statusCounts, onTimeRate, onTimeCount, completedCount } =
-    statistics;
-  const rateLabel = t('task.statistics.onTimeRate');
+  const { from, to, totalCount, statusCounts } = statistics;
   const openMatchingList = (filter: FilterChange): void =>
     openTaskList({ ...filter, scope, from, to });
 
@@ -38,26 +65,12 @@ export function StatisticsReport({ scope, statistics }: StatisticsReportProps): 
     />
   );
 
+  if (totalCount === 0) return <OnTimeCard statistics={statistics} />;
   return (
     <>
-      <Card>
-        <Column accessible role="group" aria-label={`${rateLabel}: ${formatRate(onTimeRate)}`}>
-          <ProgressRing fraction={onTimeRate ?? 0}>
-            <Text variant="figure">{formatRate(onTimeRate)}</Text>
-            <Text variant="eyebrow" color="secondaryText" align="center">
-              {rateLabel}
-            </Text>
-          </ProgressRing>
-        </Column>
-        <Text variant="label" align="center">
-          {onTimeRate === null
-            ? t('task.statistics.nothingCompleted')
-            : t('task.statistics.onTimeSummary', { onTimeCount, completedCount })}
-        </Text>
-      </Card>
-
+      <OnTimeCard statistics={statistics} />
       <SectionHeader title={t('task.statistics.byStatus')} />
-      <StackedBar counts={statusCounts} maxCount={totalCount} />
+      <StackedBar counts={statusCounts} />
       <Column gap="sm">
         <StatTileRow>
           {renderStatusTile('done')}

@@ -33,6 +33,7 @@ function AssigneeFilter({ filters, onChange }: FilterProps): ReactNode {
   return (
     <Field label={t('task.fields.assignee')}>
       <PickerButton
+        hasChevron
         label={t('task.fields.assignee')}
         icon={User}
         valueText={filters.assigneeName}

@@ -14,10 +14,10 @@ import { Text } from '../ui/Text';
 import { useIsNarrow } from '../ui/windowMetrics';
 import { PRIORITY_APPEARANCES, STATUS_APPEARANCES, URGENCY_TONES } from './taskAppearance';
 
-function Deadline({ task: { deadline, urgency, status } }: { task: Task }): ReactNode {
+function Deadline({ task: { deadline, completedAt, urgency, status } }: { task: Task }): ReactNode {
   const { t } = useTranslation();
   const { formatDate, formatTime, getLocalDate } = useFormatters();
-  const date = formatDate(getLocalDate(deadline), 'short');
+  const date = formatDate(getLocalDate(completedAt ?? deadline), 'short');
   const [label, detail] = {
     overdue: [t('task.urgencies.overdue'), date],
     today: [t('dates.today'), formatTime(deadline)],

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestDevice } from '@/testing/createTestDevice';
 import { buildErrorReply, throwTimeout } from '@/testing/FakeApi';
+import { getCampusInstant } from '@/testing/fixtures/account';
 import {
   buildTask,
   buildTaskDetail,
@@ -114,4 +115,11 @@ test("the Semester period requests the default semester's dates", async () => {
     from: semester.start,
     to: semester.end,
   });
+});
+
+test('a done row shows the day of completion, not the deadline', async () => {
+  const completedAt = getCampusInstant('2027-02-27 10:00');
+  const task = buildTask({ status: 'done', urgency: 'closed', completedAt });
+  await renderTasks('/tasks', { 'GET /tasks': { items: [task], nextCursor: null } });
+  expect(await screen.findByText('27 Feb')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Column, Row } from '../ui/Flex';
+import { Subtitle } from '../ui/Subtitle';
 import { Text } from '../ui/Text';
 import { CourseTile } from './CourseTile';
 
@@ -17,11 +18,7 @@ export function CourseHeading({
       <CourseTile course={course} />
       <Column fill>
         <Text variant="rowTitle">{course}</Text>
-        {Boolean(detail) && (
-          <Text variant="detail" color="secondaryText">
-            {detail}
-          </Text>
-        )}
+        <Subtitle text={detail ?? undefined} />
       </Column>
     </Row>
   );

@@ -68,6 +68,11 @@ function ClusterRow({ cluster }: { cluster: SessionCluster }): ReactNode {
   );
 }
 
+/** A moved class is cancelled in its original slot. */
+function isCancelled({ columns }: SessionCluster): boolean {
+  return columns.flat().every(({ status }) => status === 'cancelled');
+}
+
 /** The free time before `cluster`, or the current-time line while that class is the next of today. */
 function GapRow({
   cluster,
@@ -86,6 +91,7 @@ function GapRow({
     ? previousCluster.endsAt <= now
     : getLocalDate(now) === getLocalDate(cluster.startsAt);
 
+  if (isCancelled(cluster)) return null;
   if (hasGapBegun && now < cluster.startsAt) {
     return (
       <Row>
@@ -101,7 +107,8 @@ function GapRow({
       </Row>
     );
   }
-  if (!previousCluster || previousCluster.endsAt === cluster.startsAt) return null;
+  if (!previousCluster || isCancelled(previousCluster)) return null;
+  if (previousCluster.endsAt === cluster.startsAt) return null;
   return (
     <Row>
       <View style={styles.gapLine} />

@@ -16,6 +16,7 @@ import { STATUS_APPEARANCES } from '../attendance/statusAppearance';
 import { Icon } from '../ui/Icon';
 
 const TRACK_HEIGHT = 104;
+const MARK_GAP = 1;
 const { holiday } = STATUS_APPEARANCES;
 
 interface DayTrackProps {
@@ -49,7 +50,7 @@ export function DayTrack({
             top:
               (parseMinutes(formatTime(session.startsAt)) - firstHour * MINUTES_PER_HOUR) *
               heightPerMinute,
-            height: getDurationMinutes(session) * heightPerMinute,
+            height: getDurationMinutes(session) * heightPerMinute - MARK_GAP,
             left: `${(100 * index) / columns.length}%`,
             width: `${100 / columns.length}%`,
           },

@@ -41,6 +41,8 @@ export function MiniatureWeek({
   const { formatDate, formatTime, getLocalDate } = useFormatters();
   const { formatLoad } = useSessionFormatters();
   const today = useToday();
+  const hasSessions = schedule.items.length > 0;
+  const hasTracks = hasSessions || schedule.days.some(({ holidayName }) => holidayName !== null);
   const hourRange = getHourRange(schedule.items, formatTime);
 
   function renderDay({ date, holidayName }: CalendarDay): ReactNode {
@@ -75,7 +77,9 @@ export function MiniatureWeek({
             {getDayOfMonth(date)}
           </Text>
         </Column>
-        <DayTrack sessions={sessions} hourRange={hourRange} isHoliday={holidayName !== null} />
+        {hasTracks && (
+          <DayTrack sessions={sessions} hourRange={hourRange} isHoliday={holidayName !== null} />
+        )}
         <View style={styles.dotSlot}>{hasChange && <View style={styles.dot} />}</View>
       </Touchable>
     );
@@ -86,23 +90,25 @@ export function MiniatureWeek({
       <Row role="tablist" style={styles.days}>
         {schedule.days.map(renderDay)}
       </Row>
-      <Row wrap justify="space-between" style={styles.legend}>
-        {schedule.items.some(isChanged) ? (
-          <Row gap="xs">
-            <View style={styles.dot} />
-            <Text variant="eyebrow" color="secondaryText">
-              {t('teaching.change.title')}
+      {hasSessions && (
+        <Row wrap justify="space-between" style={styles.legend}>
+          {schedule.items.some(isChanged) ? (
+            <Row gap="xs">
+              <View style={styles.dot} />
+              <Text variant="eyebrow" color="secondaryText">
+                {t('teaching.change.title')}
+              </Text>
+            </Row>
+          ) : (
+            <Text variant="time" color="secondaryText">
+              {`${formatHour(hourRange.firstHour)}–${formatHour(hourRange.lastHour)}`}
             </Text>
-          </Row>
-        ) : (
-          <Text variant="time" color="secondaryText">
-            {`${formatHour(hourRange.firstHour)}–${formatHour(hourRange.lastHour)}`}
+          )}
+          <Text variant="eyebrow" color="secondaryText">
+            {formatLoad(schedule.items)}
           </Text>
-        )}
-        <Text variant="eyebrow" color="secondaryText">
-          {formatLoad(schedule.items)}
-        </Text>
-      </Row>
+        </Row>
+      )}
     </Card>
   );
 }

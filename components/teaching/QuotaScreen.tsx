@@ -32,6 +32,7 @@ function LecturerRow({
   const { workload } = lecturer;
   const { unit, quota } = workload;
   const total = sumWorkload(workload);
+  const isBelowQuota = quota !== null && total < quota;
   return (
     <ListRow
       leading={<Avatar person={lecturer} />}
@@ -40,24 +41,19 @@ function LecturerRow({
       trailing={isNarrow ? false : undefined}
       onPress={onPress}
     >
-      {(total > 0 || quota !== null) && (
-        <>
-          <WorkloadBar workload={workload} />
-          <Row wrap gap="xxs" justify="space-between">
-            <Text variant="caption">
-              {t('teaching.workload.total', { amount: describeAmount(t, unit, total) })}
-            </Text>
-            <Text
-              variant="caption"
-              color={quota !== null && total < quota ? 'warning' : 'secondaryText'}
-            >
-              {quota === null
-                ? t('teaching.workload.quotas.none')
-                : t('teaching.workload.quotas.amount', { amount: describeAmount(t, unit, quota) })}
-            </Text>
-          </Row>
-        </>
-      )}
+      {(total > 0 || quota !== null) && <WorkloadBar workload={workload} />}
+      <Row wrap gap="xxs" justify="space-between">
+        <Text variant="caption">
+          {t('teaching.workload.total', { amount: describeAmount(t, unit, total) })}
+        </Text>
+        <Text variant="caption" color={isBelowQuota ? 'warning' : 'secondaryText'}>
+          {quota === null
+            ? t('teaching.workload.quotas.none')
+            : t(`teaching.workload.quotas.${isBelowQuota ? 'below' : 'amount'}`, {
+                amount: describeAmount(t, unit, quota),
+              })}
+        </Text>
+      </Row>
     </ListRow>
   );
 }

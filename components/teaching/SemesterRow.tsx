@@ -14,9 +14,11 @@ import {
 import { spacing, type Tone } from '@/tokens';
 
 import { Column, Row } from '../ui/Flex';
+import { joinAtDashes } from '../ui/lineBreaks';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
+import { useIsNarrow } from '../ui/windowMetrics';
 
 const PHASE_TONES: Record<SemesterPhase, Tone> = {
   upcoming: 'lecturers',
@@ -31,6 +33,7 @@ interface SemesterRowProps extends Pick<ListRowProps, 'isSelected' | 'onPress'> 
 export function SemesterRow({ semester, ...rowProps }: SemesterRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
+  const isNarrow = useIsNarrow();
   const today = useToday();
   const { start, end } = semester;
   const phase = getSemesterPhase(semester, today);
@@ -43,7 +46,7 @@ export function SemesterRow({ semester, ...rowProps }: SemesterRowProps): ReactN
       {...rowProps}
       icon={CalendarRange}
       tone={tone}
-      title={semester.name}
+      title={isNarrow ? joinAtDashes(semester.name) : semester.name}
       subtitle={`${formatDate(start, startStyle)} – ${formatDate(end, 'withYear')}`}
     >
       {phase === 'current' && (

@@ -126,3 +126,17 @@ test('an edit sends only the changed field', async () => {
   await screen.findByText('Timetable saved');
   expect(api.listRequests('PATCH /teaching-sessions/session-1')[0].body).toEqual({ room: 'C3' });
 });
+
+test('no free time is counted up to a cancelled class', async () => {
+  const cancelledSession = buildTeachingSession({
+    id: 'session-2',
+    course: 'Optics',
+    status: 'cancelled',
+    startsAt: getCampusInstant('2027-03-01 15:00'),
+    endsAt: getCampusInstant('2027-03-01 16:00'),
+  });
+  const items = [buildTeachingSession(), cancelledSession];
+  await renderRoute('/schedule', { 'GET /schedule': buildSchedule({ items }) });
+  await screen.findByText('Optics');
+  expect(screen.queryByText(/free$/)).toBeNull();
+});

@@ -28,6 +28,7 @@ export function useClashConfirmation(): (preview: TimetablePreview) => Promise<b
       title: t('teaching.clash.title', { count: clashCount }),
       message: lines.join('\n\n'),
       confirmLabel: t('teaching.clash.confirm'),
+      isDestructive: true,
       cancelLabel: t('form.keepEditing'),
     });
   };

@@ -37,10 +37,15 @@ export function Chip({
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, (fill || isNarrow) && styles.fill, isSelected && styles.selected]}
+      style={[
+        styles.chip,
+        isNarrow && styles.narrow,
+        fill && styles.fill,
+        isSelected && styles.selected,
+      ]}
     >
       {icon && <Icon icon={icon} color={color} size={sizes.smallIcon} />}
-      <Text variant="label" color={color}>
+      <Text variant="label" color={color} align="center">
         {label}
       </Text>
     </Touchable>
@@ -100,6 +105,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  narrow: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.sm },
   fill: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.xs },
   selected: { borderColor: colors.contrast, backgroundColor: colors.contrast },
 }));

@@ -15,7 +15,7 @@ import { StatusChip, type StatusChipProps } from './StatusChip';
 import { Subtitle } from './Subtitle';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import { useIsNarrow } from './windowMetrics';
+import { useIsLargeText, useIsNarrow } from './windowMetrics';
 
 export interface ListRowProps {
   title: string;
@@ -104,16 +104,17 @@ interface ValueRowProps {
 }
 
 export function ValueRow({ label, value, isMonospace, isPlaceholder }: ValueRowProps): ReactNode {
+  const isStacked = useIsLargeText();
   return (
-    <View accessible style={styles.row}>
-      <Text variant="eyebrow" color="secondaryText" style={styles.label}>
+    <View accessible style={[styles.row, isStacked && styles.stackedRow]}>
+      <Text variant="eyebrow" color="secondaryText" style={!isStacked && styles.label}>
         {label}
       </Text>
       <Text
         variant={isMonospace ? 'timeLabel' : 'label'}
         color={isPlaceholder ? 'secondaryText' : 'text'}
-        align="right"
-        fill
+        align={isStacked ? undefined : 'right'}
+        fill={!isStacked}
       >
         {value}
       </Text>
@@ -130,6 +131,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  stackedRow: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   // Gives the glyph's blank side to the text.
   chevron: { marginLeft: -spacing.sm },
   statusLine: { marginTop: spacing.xs },

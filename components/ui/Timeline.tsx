@@ -57,7 +57,7 @@ export function Timeline({ entries }: { entries: TimelineEntry[] }): ReactNode {
                   {chip && !isNarrow && <StatusChip {...chip} />}
                 </Row>
                 <Subtitle text={subtitle} />
-                <Row wrap gap="xs" justify="flex-end">
+                <Row wrap gap="xs" justify={occurredAt ? 'flex-end' : 'flex-start'}>
                   {occurredAt && (
                     <Text variant="caption" color="secondaryText" style={styles.time}>
                       {formatDateTime(occurredAt)}

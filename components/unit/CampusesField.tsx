@@ -1,5 +1,6 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import { type ReactNode, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -51,7 +52,7 @@ export function CampusesField({
             <Chip
               key={campus.id}
               role="checkbox"
-              icon={MapPin}
+              icon={isSelected(campus) ? SquareCheck : Square}
               label={campus.name}
               isSelected={isSelected(campus)}
               onPress={() => toggleCampus(campus)}

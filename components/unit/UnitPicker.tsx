@@ -65,6 +65,7 @@ export function UnitField<Values extends FieldValues, Output>({
   return (
     <Field {...labelProps} error={fieldState.error?.message}>
       <PickerButton
+        hasChevron
         label={labelProps.label}
         icon={Building}
         valueText={unit?.name}

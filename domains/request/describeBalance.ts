@@ -14,7 +14,7 @@ export function describeBalance(
 ): string {
   return joinMetadata(
     remainingDays === null
-      ? t('request.balance.usedDays', { days: usedDays })
+      ? t('request.balance.usedDays', { count: usedDays })
       : t('request.balance.available', { days: remainingDays, allowanceDays }),
     pendingDays > 0 && t('request.balance.pendingDays', { days: pendingDays }),
   );

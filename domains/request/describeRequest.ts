@@ -59,7 +59,7 @@ function describeLeave(
   return {
     title,
     note,
-    summary: joinMetadata(dates, dayPart ?? t('request.dayCount', { count })),
+    summary: joinMetadata(dates, dayPart ?? t('request.leave.workingDayCount', { count })),
     fields: [...dateFields, { label: t('request.fields.duration'), value: duration }],
   };
 }

@@ -8,7 +8,7 @@ test('timesheet', async ({ openApp, text, captureScreen }, testInfo) => {
 
   await getButton(page, text.pickers.chooseUnit).click();
   await captureScreen(page, 'report-timesheet-scope');
-  await getButton(page, text.timesheet.wholeUniversity).click();
+  await page.getByRole('button', { name: text.timesheet.wholeUniversity }).click();
 
   const downloadPromise = page.waitForEvent('download');
   await getButton(page, text.timesheet.export).click();

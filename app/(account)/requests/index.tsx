@@ -51,7 +51,9 @@ function RequestListScreen(): ReactNode {
       query={{ ...query, refetch: () => Promise.all([query.refetch(), balancesQuery.refetch()]) }}
       skeleton={['card', 'rows']}
       items={requests}
-      getGroup={({ createdAt }) => ({ title: formatDate(getLocalDate(createdAt), 'month') })}
+      getGroup={({ createdAt }) => ({
+        title: t('request.sentIn', { month: formatDate(getLocalDate(createdAt), 'month') }),
+      })}
       renderItem={(request) => <RequestRow request={request} />}
       summary={
         (requests.length > 0 || adjustedBalances.length > 0) && (

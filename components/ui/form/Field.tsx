@@ -40,8 +40,8 @@ export function Field({ label, hint, isOptional, error, children }: FieldProps):
   return (
     <Column ref={fieldRef} collapsable={false} gap="sm">
       {label !== undefined && (
-        <Row>
-          <Text variant="groupLabel" color="secondaryText" fill>
+        <Row wrap gap="xs" justify="space-between">
+          <Text variant="groupLabel" color="secondaryText">
             {label}
           </Text>
           {isOptional && (

@@ -21,7 +21,7 @@ interface PickerButtonProps {
   valueText: string | undefined;
   placeholder: string;
   hasError?: boolean;
-  /** For a picker outside a form, where no label says that it can change. */
+  /** For a choice from a list, as opposed to a date or a time. */
   hasChevron?: boolean;
   onPress: () => void;
   onClear?: () => void;
@@ -41,6 +41,7 @@ export function PickerButton({
 }: PickerButtonProps): ReactNode {
   const { t } = useTranslation();
   const text = valueText ?? placeholder;
+  const isClearable = onClear !== undefined && valueText !== undefined;
   return (
     <InputFrame hasError={hasError} style={styles.frame}>
       <Touchable aria-label={`${label}: ${text}`} onPress={onPress} style={styles.button}>
@@ -48,9 +49,9 @@ export function PickerButton({
         <Text variant="input" color={valueText === undefined ? 'secondaryText' : 'text'} fill>
           {text}
         </Text>
-        {hasChevron && <Icon icon={ChevronDown} color="secondaryText" />}
+        {hasChevron && !isClearable && <Icon icon={ChevronDown} color="secondaryText" />}
       </Touchable>
-      {onClear && valueText !== undefined && (
+      {isClearable && (
         <IconButton
           variant="plain"
           icon={X}

@@ -3,6 +3,7 @@ import { batchApproval } from './batchApproval';
 
 export const approval = {
   actingHead,
+  sentOn: 'Sent {{date}}',
   batch: batchApproval,
   title: 'Approvals',
   tabs: { pending: 'Waiting', history: 'Decided' },

@@ -22,7 +22,7 @@ export const calendar = {
       'The date follows the usual week again. Attendance and leave days are recounted.',
     deleted: '{{name}} deleted',
     emptyTitle: 'No holidays yet',
-    emptyMessage: 'Add the days off, and any weekend dates that are worked instead.',
+    emptyMessage: 'Add days off and weekend make-up days.',
   },
   university: {
     title: 'University settings',

@@ -23,7 +23,7 @@ export const home = {
   },
   hints: {
     actingHead: 'Who decides during an absence',
-    attendance: 'Check-in and monthly history',
+    attendance: 'Today and history',
     profile: 'Your personnel record',
     statistics: 'Counts and on-time rate',
     documents: 'Your files, by course',

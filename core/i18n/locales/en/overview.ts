@@ -1,7 +1,7 @@
 export const overview = {
   title: 'Semester overview',
   hoursDone: 'hours done',
-  hoursPlanned: 'of {{hours}} planned',
+  hoursPlanned: 'of {{hours}} timetabled',
   classCounts: { held: 'Classes held', notHeld: 'Not held', upcoming: 'To come' },
   courses: 'Hours by course',
   courseHours: '{{done}} of {{planned}}\u00A0h',

@@ -58,7 +58,7 @@ export const process = {
     cancelMessage: 'It leaves the approver’s queue. You can start it again with the same answers.',
     keep: 'Keep it',
     cancelled: 'Process cancelled',
-    restart: 'Start again with these answers',
+    restart: 'Edit and send again',
     approved: 'Step approved',
     rejected: 'Process rejected',
   },
@@ -86,8 +86,7 @@ export const process = {
     create: 'New template',
     archived: 'Archived',
     emptyTitle: 'No templates yet',
-    emptyMessage:
-      'Add the common university procedures in one go, or build your own with the plus.',
+    emptyMessage: 'Start with the common university procedures, or tap + to build your own.',
   },
   starters: {
     title: 'Starter templates',
@@ -109,8 +108,8 @@ export const process = {
     submit_one: 'Add {{count}} template',
     submit_other: 'Add {{count}} templates',
     added: 'Starter templates added',
-    completeTitle: 'All starter templates are in the library',
-    completeMessage: 'Open one in the list to adapt its form and steps.',
+    completeTitle: 'All starter templates added',
+    completeMessage: 'Go back and open one to edit its form and steps.',
   },
   editor: {
     title: 'Edit template',
@@ -166,7 +165,7 @@ export const process = {
     decider: 'Who decides',
     deciders: {
       unit_head: 'Applicant’s unit head',
-      office: 'Head of an office',
+      office: 'Office head',
       hr: 'Human Resources',
       colleague: 'A named colleague',
     },

@@ -30,7 +30,7 @@ export const profile = {
   },
   form: {
     title: 'Edit profile',
-    notice: 'Your record changes once HR has verified what you send.',
+    notice: 'Changes appear once HR has verified them.',
     submit: 'Send for verification',
     submitted: 'Sent to HR for verification',
   },

@@ -79,7 +79,7 @@ export const spreadsheetImport = {
     optional:
       'Title, degree, phone, date of birth, address and start date. Other columns are ignored.',
     effect:
-      'People are matched by code or e-mail. An empty cell keeps what is saved. Nobody is e-mailed or deactivated.',
+      'People are matched by code or e-mail. An empty cell keeps what is saved. Nobody is invited or deactivated.',
     limits: 'Up to 20 MB and 150,000 rows',
     nextStep: 'Nobody has been e-mailed. Invite people when you are ready for them to sign in.',
     nextAction: 'Invite staff',
@@ -114,7 +114,7 @@ export const spreadsheetImport = {
     empty: { title: 'Nothing to import', message: 'No row of this file adds or changes anything.' },
     needsAnswer: {
       title: 'Your answer is needed',
-      message: 'The file leaves something open. Settle it below to continue.',
+      message: 'Answer the questions below to continue.',
     },
     hasErrors: {
       title_one: '1 problem to fix',

@@ -1,5 +1,6 @@
 export const staff = {
   title: 'Staff',
+  activeTotal: '{{count, number}} active',
   record: 'Staff record',
   add: 'Add staff member',
   search: 'Name, e-mail or code',
@@ -8,7 +9,7 @@ export const staff = {
   emptyUnitMessage: 'Add someone, or edit a colleague’s record to move them here.',
   account: 'Account',
   personalDetails: 'Personal details',
-  leaveBalanceHint: 'Days left, and adjustments',
+  leaveBalanceHint: 'View and adjust',
   reactivate: 'Reactivate',
   reactivated: '{{fullName}} is active again',
   fields: {
@@ -26,7 +27,7 @@ export const staff = {
   },
   roles: { lecturer: 'Lecturer', approver: 'Approver', hr_admin: 'HR administrator' },
   accountStatuses: {
-    password_set: 'Password set',
+    password_set: 'Activated',
     invited: 'Invited',
     uninvited: 'To invite',
     deactivated: 'Deactivated',
@@ -71,21 +72,19 @@ export const staff = {
   },
   deactivation: {
     action: 'Deactivate',
-    hint: 'Starts with the hand-over',
+    hint: 'Review the handover first',
     confirmTitle: 'Deactivate {{fullName}}?',
     confirmMessage:
       'They are signed out at once. Their records stay, and you can reactivate them later.',
     done: '{{fullName}} deactivated',
   },
   handover: {
-    title: 'Hand-over',
+    title: 'Handover',
     hint: 'Tasks and classes still in their name',
     emptyTitle: 'Nothing to hand over',
     emptyMessage: 'They head no unit and have no open tasks or future classes.',
-    pendingItemCount_one:
-      '{{count}} pending item of theirs stays out of the approval queues while they are deactivated.',
-    pendingItemCount_other:
-      '{{count}} pending items of theirs stay out of the approval queues while they are deactivated.',
+    pendingItemCount_one: 'Deactivating hides their {{count}} pending item from approvers.',
+    pendingItemCount_other: 'Deactivating hides their {{count}} pending items from approvers.',
     units: {
       title: 'Units they head',
       hint: 'Appoint a new head, or the unit’s requests will go to HR.',

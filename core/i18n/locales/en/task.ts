@@ -115,7 +115,8 @@ export const task = {
     onTimeSummary: '{{onTimeCount, number}} of {{completedCount, number}} completed on time',
     nothingCompleted: 'No task was completed in this period',
     byStatus: 'By status',
-    countsHint: 'Tasks due or completed in this period. Tap a count to see them.',
+    countsHint:
+      'Tasks due or completed in this period. Overdue tasks also count under their status.',
     byMember: 'By member',
     overdueCount: '{{total, number}} overdue',
     doneOfTotal: '{{doneCount, number}} of {{total, number}} done',

@@ -30,7 +30,7 @@ export const unit = {
   },
   attendanceModes: { fixed: 'Fixed hours', timetable: 'The timetable' },
   attendanceModeHints: {
-    fixed: 'Everyone checks in on every working day, by the hours below.',
+    fixed: 'Everyone checks in each working day and follows the hours below.',
     timetable:
       'Staff check in only on days when they teach, from their first class to their last. Past days do not change.',
   },
@@ -46,7 +46,7 @@ export const unit = {
     fieldHint: 'Staff can also check in at the campuses that you select.',
     fieldEmptyHint: 'For staff who also work at another site.',
     emptyTitle: 'No additional campuses',
-    emptyMessage: 'Add another site, then allow it for the units that work there.',
+    emptyMessage: 'Add a campus, then assign it to the units that work there.',
     deleteTitle: 'Delete {{name}}?',
     deleteMessage: 'Nobody can check in there any more. Past records keep its name.',
     deleted: '{{name}} deleted',
@@ -72,7 +72,7 @@ export const unit = {
     locationAccessMissing: 'Turn on precise location for Rostra to use your position.',
     radiusHint: 'Staff can check in within this distance of the point.',
     timeHints: {
-      lateThreshold: 'A check-in after this minute is late.',
+      lateThreshold: 'A check-in after this time is late.',
       morningEndTime: 'With an afternoon off, staff stay until this time.',
       afternoonStartTime: 'With a morning off, staff arrive by this time.',
       workdayEndTime: 'An earlier check-out counts as leaving early.',

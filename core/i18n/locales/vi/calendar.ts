@@ -1,7 +1,7 @@
 export const calendar = {
   holidays: {
     title: 'Ngày nghỉ lễ',
-    upcomingCount: 'Sắp tới có {{count}} ngày',
+    upcomingCount: '{{count}} ngày sắp tới',
     add: 'Thêm ngày',
     edit: 'Sửa ngày',
     search: 'Tìm ngày nghỉ',

@@ -3,7 +3,7 @@ export const classChange = {
   actions: { move: 'Dời lịch', make_up: 'Dạy bù', substitute: 'Dạy thay' },
   actionHints: {
     move: 'Dạy vào giờ khác hoặc ở phòng khác',
-    make_up: 'Chọn giờ mà bạn, phòng học và sinh viên đều trống',
+    make_up: 'Chọn giờ bạn và sinh viên đều rảnh, phòng còn trống',
     substitute: 'Nhờ một đồng nghiệp trống lịch dạy buổi này',
   },
   states: {
@@ -25,7 +25,7 @@ export const classChange = {
   makeUpCount: '{{count}} buổi cần dạy bù',
   makeUpHint: 'Chọn giờ mới hoặc nhờ đồng nghiệp',
   slots: 'Giờ trống gần nhất',
-  slotsHint: 'Bạn, phòng học và sinh viên đều trống vào các giờ này.',
+  slotsHint: 'Vào các giờ này, bạn và sinh viên đều rảnh, phòng còn trống.',
   noSlots: 'Không có giờ trống trong năm tuần tới. Hãy tự chọn giờ hoặc phòng khác bên dưới.',
   otherSlot: 'Giờ hoặc phòng khác',
   colleagues: 'Trống lịch vào giờ đó',
@@ -55,7 +55,7 @@ export const workload = {
   shortfall: 'Thiếu {{amount}}',
   surplus: 'Vượt {{amount}}',
   met: 'Đủ định mức',
-  total: 'Tổng {{amount}}',
+  total: 'Dự kiến {{amount}}',
   empty: {
     done: { title: 'Chưa dạy buổi nào', message: 'Buổi dạy sẽ hiện ở đây sau khi kết thúc.' },
     upcoming: { title: 'Không còn buổi dạy', message: 'Lịch của bạn không còn buổi dạy nào.' },
@@ -69,6 +69,7 @@ export const workload = {
     hint: 'Theo giảng viên và học kỳ',
     amount: 'Định mức {{amount}}',
     none: 'Chưa có định mức',
+    below: 'Dưới định mức {{amount}}',
     fields: { hours: 'Định mức (giờ)', periods: 'Định mức (tiết)' },
     fieldHint: 'Cho {{semester}}. Để trống nếu không có định mức.',
     range: 'Nhập một số từ 1 đến {{limit}}.',

@@ -1,5 +1,5 @@
 export const home = {
-  tabs: { home: 'Trang chủ', more: 'Thêm' },
+  tabs: { home: 'Trang chủ', more: 'Khác' },
   greetings: { morning: 'Chào buổi sáng', afternoon: 'Chào buổi chiều', evening: 'Chào buổi tối' },
   groups: { hr: 'Nhân sự', work: 'Công việc', lecturers: 'Giảng viên', processes: 'Quy trình' },
   waitingForYou: 'Chờ bạn duyệt',
@@ -20,7 +20,7 @@ export const home = {
   },
   hints: {
     actingHead: 'Người duyệt thay khi vắng mặt',
-    attendance: 'Chấm công và lịch sử theo tháng',
+    attendance: 'Hôm nay và lịch sử',
     profile: 'Hồ sơ cán bộ của bạn',
     statistics: 'Số lượng và tỷ lệ đúng hạn',
     documents: 'Tệp của bạn theo học phần',

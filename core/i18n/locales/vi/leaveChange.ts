@@ -1,10 +1,10 @@
 export const cancellation = {
   title: 'Đơn hủy nghỉ',
-  action: 'Hủy kỳ nghỉ này',
+  action: 'Xin hủy đơn này',
   scope: 'Ngày cần hủy',
   scopes: { whole: 'Toàn bộ', partial: 'Từ một ngày trở đi' },
   from: 'Hủy từ ngày',
-  hint: 'Kỳ nghỉ vẫn có hiệu lực cho đến khi đơn hủy được duyệt.',
+  hint: 'Đơn đã duyệt vẫn có hiệu lực cho đến khi đơn hủy được duyệt.',
   summary: 'Hủy nghỉ {{dates}}',
   notes: {
     pending: 'Đang chờ duyệt hủy',
@@ -16,7 +16,7 @@ export const cancellation = {
 
 export const adjustment = {
   title: 'Quỹ phép',
-  listTitle: 'Nhân sự điều chỉnh',
+  listTitle: 'Các điều chỉnh',
   create: 'Điều chỉnh quỹ phép',
   emptyTitle: 'Năm {{year}} chưa có điều chỉnh',
   emptyMessage: 'Ngày phép được cộng hoặc trừ, như phép tồn hay thâm niên, sẽ hiện ở đây.',
@@ -32,7 +32,7 @@ export const adjustment = {
 };
 
 export const leaveChangeErrors = {
-  leave_not_cancellable: 'Kỳ nghỉ này đã được hủy hoặc đang có đơn hủy chờ duyệt.',
+  leave_not_cancellable: 'Đơn này đã được hủy hoặc đang có đơn hủy chờ duyệt.',
   cancellation_date_invalid: 'Hãy chọn một ngày trong kỳ nghỉ.',
   adjustment_requires_allowance: 'Loại nghỉ này không có định mức năm để điều chỉnh.',
   adjustment_exceeds_allowance: 'Chỉ trừ được tối đa {{limit, number}} ngày.',

@@ -1,7 +1,7 @@
 export const overview = {
   title: 'Tổng quan học kỳ',
   hoursDone: 'giờ đã dạy',
-  hoursPlanned: 'trên {{hours}} giờ kế hoạch',
+  hoursPlanned: 'trên {{hours}} giờ theo lịch',
   classCounts: { held: 'Buổi đã dạy', notHeld: 'Không dạy', upcoming: 'Sắp tới' },
   courses: 'Số giờ theo học phần',
   courseHours: '{{done}}/{{planned}}\u00A0giờ',

@@ -84,7 +84,7 @@ export const process = {
     create: 'Mẫu mới',
     archived: 'Đã lưu trữ',
     emptyTitle: 'Chưa có mẫu nào',
-    emptyMessage: 'Thêm một lần các thủ tục thường gặp, hoặc tự tạo mẫu bằng nút dấu cộng.',
+    emptyMessage: 'Thêm nhanh các thủ tục thường gặp, hoặc nhấn + để tự tạo mẫu.',
   },
   starters: {
     title: 'Mẫu có sẵn',
@@ -104,8 +104,8 @@ export const process = {
     contents: 'Các mẫu sẽ được thêm',
     submit: 'Thêm {{count}} mẫu',
     added: 'Đã thêm các mẫu có sẵn',
-    completeTitle: 'Thư viện đã có đủ các mẫu có sẵn',
-    completeMessage: 'Mở một mẫu trong danh sách để sửa biểu mẫu và các bước.',
+    completeTitle: 'Đã thêm đủ mẫu có sẵn',
+    completeMessage: 'Hãy quay lại và mở một mẫu để chỉnh sửa.',
   },
   editor: {
     title: 'Sửa mẫu',
@@ -161,7 +161,7 @@ export const process = {
     decider: 'Người duyệt',
     deciders: {
       unit_head: 'Trưởng đơn vị của người nộp',
-      office: 'Trưởng một phòng ban',
+      office: 'Trưởng phòng ban',
       hr: 'Phòng Nhân sự',
       colleague: 'Đồng nghiệp được chỉ định',
     },

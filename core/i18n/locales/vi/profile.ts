@@ -50,12 +50,12 @@ export const profile = {
   },
   queue: {
     title: 'Thay đổi hồ sơ',
-    pendingCount: '{{count}} chờ xác minh',
-    verify: 'Duyệt',
+    pendingCount: '{{count}} hồ sơ chờ xác minh',
+    verify: 'Xác minh',
     approved: 'Đã cập nhật hồ sơ của {{name}}',
     rejected: 'Đã từ chối thay đổi của {{name}}',
     emptyTitle: 'Không có gì cần xác minh',
-    emptyMessage: 'Khi có người sửa hồ sơ, thay đổi sẽ chờ bạn tại đây.',
+    emptyMessage: 'Các thay đổi hồ sơ cần xác minh sẽ hiện ở đây.',
   },
 };
 

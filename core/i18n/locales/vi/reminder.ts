@@ -4,7 +4,7 @@ export const reminder = {
     switch: 'Trước giờ dạy',
     hint: 'Nhắc trước {{minutes}} phút, kể cả khi đã đóng ứng dụng',
     leadTime: 'Nhắc trước bao lâu',
-    minutes: '{{minutes}} phút',
+    minutes: '{{minutes}} ph',
     notificationTitle: 'Buổi dạy lúc {{time}}',
   },
   checkOut: {

@@ -71,7 +71,7 @@ export const spreadsheetImport: Translation<typeof en.spreadsheetImport> = {
   },
   staff: {
     title: 'Nhập cán bộ',
-    headline: 'Thêm toàn bộ cán bộ từ một bảng tính',
+    headline: 'Thêm tất cả cán bộ từ một bảng tính',
     templateName: 'Mẫu danh sách cán bộ',
     required: 'Mã cán bộ, họ và tên, e-mail và đơn vị; tiêu đề bằng tiếng Việt hoặc tiếng Anh.',
     optional:
@@ -90,7 +90,8 @@ export const spreadsheetImport: Translation<typeof en.spreadsheetImport> = {
       'Mã hoặc e-mail giảng viên, học phần, giờ hoặc tiết, và ngày học hoặc thứ kèm các tuần.',
     optional:
       'Mã lớp, phòng, và khoảng ngày kèm cách tuần thay cho danh sách tuần. Các cột khác được bỏ qua.',
-    effect: 'Tệp điều chỉnh chỉ thay các buổi sắp tới đã nhập từ tệp của những lớp có trong đó.',
+    effect:
+      'Khi nhập lại, chỉ các buổi sắp tới đã nhập trước đó của những lớp trong tệp bị thay thế.',
     limits: 'Tối đa 20 MB, 150.000 dòng và 250.000 buổi',
     nextStep: 'Mỗi giảng viên có lịch thay đổi đã nhận một thông báo.',
     nextAction: 'Mở thời khóa biểu',
@@ -155,8 +156,8 @@ export const spreadsheetImport: Translation<typeof en.spreadsheetImport> = {
       'Một số lớp, như {{value}}, không có giảng viên trong tệp này. Giữ các buổi sắp tới của lớp?',
   },
   choices: {
-    day_first: 'Ngày trước',
-    month_first: 'Tháng trước',
+    day_first: 'Ngày/tháng',
+    month_first: 'Tháng/ngày',
     restore: 'Có, thêm số 0',
     omit: 'Không',
     given_name: 'Có, ghép lại',

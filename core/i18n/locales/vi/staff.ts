@@ -1,4 +1,5 @@
 export const staff = {
+  activeTotal: '{{count, number}} đang làm việc',
   title: 'Cán bộ',
   record: 'Hồ sơ cán bộ',
   add: 'Thêm cán bộ',
@@ -77,11 +78,10 @@ export const staff = {
     hint: 'Công việc và buổi dạy còn đứng tên',
     emptyTitle: 'Không có gì cần bàn giao',
     emptyMessage: 'Người này không phụ trách đơn vị nào, không còn công việc hay buổi dạy sắp tới.',
-    pendingItemCount:
-      '{{count}} mục đang chờ của người này sẽ không hiện trong danh sách chờ duyệt khi tài khoản bị khóa.',
+    pendingItemCount: 'Khi khóa tài khoản, {{count}} mục đang chờ sẽ bị ẩn khỏi danh sách duyệt.',
     units: {
       title: 'Đơn vị phụ trách',
-      hint: 'Hãy chỉ định trưởng đơn vị mới, nếu không đơn từ sẽ chuyển về Phòng Nhân sự.',
+      hint: 'Hãy chỉ định trưởng đơn vị mới. Nếu không, đơn sẽ chuyển về Phòng Nhân sự.',
     },
     courses: {
       title: 'Buổi dạy sắp tới',
@@ -89,7 +89,7 @@ export const staff = {
     },
     tasks: {
       title: 'Công việc chưa xong',
-      hint: 'Hãy đề nghị trưởng đơn vị hoặc người giao việc giao lại cho người khác.',
+      hint: 'Hãy đề nghị trưởng đơn vị hoặc người tạo việc phân công lại.',
     },
     sessionCount: '{{count}} buổi',
     nextSession: 'Từ {{date}}',

@@ -113,7 +113,8 @@ export const task = {
     onTimeSummary: '{{onTimeCount, number}}/{{completedCount, number}} việc hoàn thành đúng hạn',
     nothingCompleted: 'Chưa có việc nào hoàn thành trong kỳ này',
     byStatus: 'Theo trạng thái',
-    countsHint: 'Các việc đến hạn hoặc hoàn thành trong kỳ này. Chạm vào một số để xem.',
+    countsHint:
+      'Các việc đến hạn hoặc hoàn thành trong kỳ này. Việc quá hạn cũng được tính theo trạng thái của việc đó.',
     byMember: 'Theo thành viên',
     overdueCount: '{{total, number}} quá hạn',
     doneOfTotal: 'Xong {{doneCount, number}}/{{total, number}}',

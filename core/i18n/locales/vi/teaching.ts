@@ -42,7 +42,7 @@ export const teaching = {
     goToNextClass: 'Đến tuần đó',
   },
   nextClass: {
-    next: 'Buổi dạy tới',
+    next: 'Buổi tiếp theo',
     current: 'Đang dạy',
     startsIn: 'sau {{duration}}',
     emptyTitle: 'Không có buổi dạy sắp tới',
