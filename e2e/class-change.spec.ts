@@ -106,7 +106,7 @@ test("a quota that HR sets shows in the lecturer's overview, whose figures open 
   await getButton(hrPage, /Trần Thị Ánh/).click();
   await getTextbox(hrPage, 'Quota in hours').fill('7,5');
   await getButton(hrPage, 'Save').click();
-  await getButton(hrPage, /Quota 7.5/).waitFor();
+  await getButton(hrPage, /Under the quota of 7.5/).waitFor();
 
   const page = await openApp(lecturer, '/semester-overview');
   await expect(page.getByText('2.5 h short of the quota')).toBeVisible();

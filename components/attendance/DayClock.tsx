@@ -3,8 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '@/core/i18n/useFormatters';
 import type { DayState } from '@/domains/attendance/dayState';
-import { fontScales } from '@/tokens';
-import { spacing } from '@/tokens';
+import { fontScales, spacing } from '@/tokens';
 
 import { Column } from '../ui/Flex';
 import { ProgressRing } from '../ui/ProgressRing';
