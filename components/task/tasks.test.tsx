@@ -110,7 +110,7 @@ test("the Semester period requests the default semester's dates", async () => {
     'GET /semesters': { items: [semester] },
   });
   await pressControl('Semester', 'radio');
-  await screen.findByText('By status');
+  await screen.findByText('On-time rate');
   expect(api.listRequests('GET /tasks/stats').at(-1).query).toMatchObject({
     from: semester.start,
     to: semester.end,
