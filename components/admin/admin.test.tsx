@@ -85,3 +85,12 @@ test('Use my position offers the settings when location is denied', async () => 
   await pressControl('Open settings');
   expect(device.services.openSettings).toHaveBeenCalled();
 });
+
+test('a complete set-up shows how many people can sign in', async () => {
+  const accounts = { activeCount: 5, passwordSetCount: 3, invitedCount: 2, uninvitedCount: 0 };
+  const checklist = [{ step: 'staff', isDone: true }];
+  await renderAdminRoute('/admin', {
+    'GET /admin/summary': { ...ADMIN_REPLIES['GET /admin/summary'], accounts, checklist },
+  });
+  expect(await screen.findByText('3 of 5 can sign in')).toBeOnTheScreen();
+});

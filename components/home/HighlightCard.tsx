@@ -8,7 +8,7 @@ import { Card } from '../ui/Card';
 import { Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { useIsLargeText } from '../ui/windowMetrics';
+import { useIsLargeText, useIsNarrow } from '../ui/windowMetrics';
 
 interface HighlightCardProps extends PropsWithChildren {
   title: string;
@@ -17,13 +17,14 @@ interface HighlightCardProps extends PropsWithChildren {
 
 /** Half the width of a wrapping row, or all of it with a large system font. */
 export function HighlightCard({ title, onPress, children }: HighlightCardProps): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
     <Card style={[styles.card, useIsLargeText() && styles.wideCard]} onPress={onPress}>
       <Row gap="xxs">
-        <Text variant="label" numberOfLines={1} fill>
+        <Text variant="label" fill>
           {title}
         </Text>
-        <Icon icon={ChevronRight} color="secondaryText" size={sizes.smallIcon} />
+        {!isNarrow && <Icon icon={ChevronRight} color="secondaryText" size={sizes.smallIcon} />}
       </Row>
       {children}
     </Card>

@@ -12,6 +12,16 @@ async function pressButtons(page, ...names: string[]) {
   }
 }
 
+test('a complete set-up', async ({ openApp, context, server, text, captureScreen }) => {
+  await context.route(`${server.url}/admin/summary`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), checklist: [] } });
+  });
+  const page = await openApp(accounts.hr, '/admin');
+  await page.getByText(text.admin.signInHint).waitFor();
+  await captureScreen(page, 'admin-complete');
+});
+
 test('staff', async ({ openApp, text, captureScreen }) => {
   const page = await openApp(accounts.hr, '/admin');
 
