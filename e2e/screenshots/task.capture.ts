@@ -15,7 +15,7 @@ test('lecturer', async ({ openApp, text: { task, actions }, captureScreen }) => 
   await getButton(page, actions.back).click();
 
   await getButton(page, task.statistics.title).click();
-  await getVisibleText(page, task.statistics.byStatus).waitFor();
+  await page.getByRole('heading', { name: task.statistics.byStatus }).waitFor();
   await captureScreen(page, 'task-statistics');
   await getButton(page, new RegExp(`^${task.statuses.done}:`)).click();
   await getButton(page, /Select the olympiad team/).waitFor();

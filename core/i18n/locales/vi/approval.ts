@@ -3,7 +3,7 @@ import { batchApproval } from './batchApproval';
 
 export const approval = {
   actingHead,
-  sentOn: 'Gửi ngày {{date}}',
+  sentOn: 'Gửi {{date}}',
   batch: batchApproval,
   title: 'Phê duyệt',
   tabs: { pending: 'Đang chờ', history: 'Đã xử lý' },
